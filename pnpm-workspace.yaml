@@ -1,0 +1,10 @@
+packages:
+  - apps/*
+  - packages/*
+nodeLinker: hoisted
+minimumReleaseAge: 0
+allowBuilds:
+  "@parcel/watcher": false
+overrides:
+  "@react-native/jest-preset": 0.88.1
+  "@react-native/metro-config": 0.88.1
