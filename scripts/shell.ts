@@ -1,0 +1,46 @@
+import { spawn } from "node:child_process";
+import { delimiter, join, resolve } from "node:path";
+
+export const root = resolve(import.meta.dirname, "..");
+export const app = join(root, "apps/mobile");
+
+export class CommandFailed extends Error {
+  readonly status: number;
+
+  constructor(command: string, status: number, output: string) {
+    super(`${output}${command} failed with status ${status}`);
+    this.status = status;
+  }
+}
+
+type Options = {
+  cwd?: string;
+  env?: Record<string, string>;
+  /** Leaves standard input alone, and shows the output only if the command fails. */
+  quiet?: boolean;
+};
+
+/** Runs a program with the workspace's tools on PATH, and rejects unless it succeeds. */
+export function execute(program: string, args: string[], options: Options = {}): Promise<void> {
+  const child = spawn(program, args, {
+    cwd: options.cwd ?? root,
+    stdio: options.quiet ? ["ignore", "pipe", "pipe"] : "inherit",
+    env: {
+      ...process.env,
+      PATH: join(root, "node_modules/.bin") + delimiter + process.env.PATH,
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      ...options.env,
+    },
+  });
+  let output = "";
+  for (const stream of [child.stdout, child.stderr]) stream?.on("data", (text) => (output += text));
+  return new Promise((succeed, fail) => {
+    child.on("error", fail);
+    child.on("close", (status) =>
+      status === 0
+        ? succeed()
+        : fail(new CommandFailed([program, ...args].join(" "), status ?? 1, output)),
+    );
+  });
+}
