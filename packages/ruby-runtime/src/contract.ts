@@ -1,7 +1,10 @@
 /** A file in the script's folder. `path` is relative to that folder, with `/` between names. */
 export type ScriptFile = { path: string; bytes: Uint8Array };
 
-/** What a run did to its copy of the folder. */
+/**
+ * What a run did to its copy of the folder, also when it was stopped or timed out. Folders come
+ * before what they hold. `deleted` lists every file and folder that is gone.
+ */
 export type FolderChanges = { written: ScriptFile[]; createdFolders: string[]; deleted: string[] };
 
 export type RunOptions = {
@@ -33,6 +36,8 @@ export type RunEvent =
   | { type: "started" }
   | { type: "out" | "err"; text: string }
   | { type: "needInput" }
+  /** The script gave up waiting for a line, as in `Timeout.timeout(5) { gets }`, and runs on. */
+  | { type: "inputCancelled" }
   | { type: "done"; stopped: boolean; changes: FolderChanges }
   | { type: "error"; failure: RunFailure; changes: FolderChanges };
 

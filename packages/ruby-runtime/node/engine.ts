@@ -1,0 +1,23 @@
+export const ENGINES = ["chromium", "webkit"] as const;
+export type EngineName = (typeof ENGINES)[number];
+
+export type EngineOptions = {
+  /** Called with each string that the page gives to `ReactNativeWebView.postMessage`. */
+  onMessage(text: string): void;
+  onLost(): void;
+  /** An IANA name. The default is this machine's zone. */
+  timeZone?: string;
+};
+
+/** A browser page that behaves as react-native-webview does towards the sandbox. */
+export interface Engine {
+  /** Resolves when the page has loaded and has the bridge. */
+  open(url: string): Promise<void>;
+  post(text: string): void;
+  close(): Promise<void>;
+}
+
+export const environmentWith = (timeZone?: string) => ({
+  ...process.env,
+  ...(timeZone && { TZ: timeZone }),
+});

@@ -1,0 +1,3 @@
+export { type EngineName, ENGINES } from "./engine.ts";
+export { runScript, type ScriptOptions, type ScriptResult } from "./run-script.ts";
+export { openSandbox, type Sandbox, type SandboxOptions } from "./sandbox.ts";

@@ -1,0 +1,99 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { type AddressInfo, createServer } from "node:net";
+import { setTimeout as delay } from "node:timers/promises";
+import { type Engine, type EngineOptions, environmentWith } from "./engine.ts";
+
+const BROWSER_ARGUMENTS = ["--automation", "--allow-file-access-from-file-urls=true"];
+const START_LIMIT_MS = 30_000;
+
+/** WebDriver runs one command at a time, so each call delivers messages and briefly collects some. */
+const EXCHANGE = `
+  const [incoming, reply] = arguments;
+  const box = (window.driverBox ??= { texts: [] });
+  window.ReactNativeWebView ??= { postMessage(text) { box.texts.push(text); box.send?.(); } };
+  for (const data of incoming) window.dispatchEvent(new MessageEvent("message", { data }));
+  const timer = setTimeout(() => box.send(), 10);
+  box.send = () => { clearTimeout(timer); box.send = null; reply(box.texts.splice(0)); };
+  if (box.texts.length > 0) box.send();`;
+
+/** WebKitGTK, with the bridge of an iOS WebView. */
+export async function launchWebKit({
+  onMessage,
+  onLost,
+  timeZone,
+}: EngineOptions): Promise<Engine> {
+  const port = await freePort();
+  const driver = spawn("xvfb-run", ["-a", "WebKitWebDriver", `--port=${port}`], {
+    detached: true,
+    stdio: "ignore",
+    env: environmentWith(timeZone),
+  });
+  await once(driver, "spawn");
+  const killDriver = () => {
+    process.off("exit", killDriver);
+    if (driver.exitCode === null) process.kill(-driver.pid!);
+  };
+  process.on("exit", killDriver);
+
+  async function command<Value>(path: string, body?: object, method = "POST"): Promise<Value> {
+    const url = `http://127.0.0.1:${port}${path}`;
+    const response = await fetch(url, { method, body: JSON.stringify(body) });
+    const { value } = await response.json();
+    if (!response.ok) throw new Error(`WebKitWebDriver: ${value.error} ${value.message}`);
+    return value;
+  }
+
+  const deadline = Date.now() + START_LIMIT_MS;
+  while (!(await command("/status", undefined, "GET").catch(() => false))) {
+    if (driver.exitCode !== null || Date.now() > deadline)
+      throw new Error("WebKitWebDriver did not start");
+    await delay(50);
+  }
+  const { sessionId } = await command<{ sessionId: string }>("/session", {
+    capabilities: { alwaysMatch: { "webkitgtk:browserOptions": { args: BROWSER_ARGUMENTS } } },
+  });
+  const session = `/session/${sessionId}`;
+
+  const outgoing: string[] = [];
+  let exchanging = Promise.resolve();
+  let connected = false;
+
+  async function exchange(): Promise<void> {
+    while (connected) {
+      const args = [outgoing.splice(0)];
+      const texts = await command<string[]>(`${session}/execute/async`, { script: EXCHANGE, args });
+      for (const text of texts) onMessage(text);
+    }
+  }
+
+  async function disconnect(): Promise<void> {
+    connected = false;
+    await exchanging;
+    outgoing.length = 0;
+  }
+
+  return {
+    async open(url) {
+      await disconnect();
+      await command(`${session}/url`, { url });
+      connected = true;
+      exchanging = exchange().catch(onLost);
+      // WebDriver cannot add the bridge before the page's script runs, so its greeting was missed.
+      onMessage(JSON.stringify({ type: "loaded" }));
+    },
+    post: (text) => void outgoing.push(text),
+    async close() {
+      await disconnect();
+      await command(session, undefined, "DELETE").finally(killDriver);
+    },
+  };
+}
+
+async function freePort(): Promise<number> {
+  const server = createServer().listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), "close");
+  return port;
+}
