@@ -1,0 +1,107 @@
+import { mapOffset, type Change, type Span } from "../text/change.ts";
+import type { TextDocument } from "../text/document.ts";
+import { remember, type EditKind } from "../text/history.ts";
+import { caretAt, selectionSpan, type Selection } from "../text/selection.ts";
+import {
+  closersAround,
+  normaliseLineBreaks,
+  type EditorState,
+  type InsertedCloser,
+} from "./state.ts";
+
+/** An edit as a value. */
+export interface Edit {
+  /** In order and not overlapping, all in offsets of the text before the edit. */
+  readonly changes: readonly Change[];
+  /** In offsets of the text after the edit. Left out, the selection follows its text. */
+  readonly selection?: Selection;
+  /** How it joins the undo step before it. Left out, it is a step of its own. */
+  readonly kind?: EditKind;
+}
+
+export function applyEdit(state: EditorState, edit: Edit): EditorState {
+  const { changes, kind = "single" } = edit;
+  if (changes.length === 0) return state;
+  const change = merge(state.document, changes);
+  const { document, syntax, revert } = applyChange(state, change);
+  const { anchor, head } = edit.selection ?? {
+    anchor: mapOffset(state.selection.anchor, changes, "after"),
+    head: mapOffset(state.selection.head, changes, "after"),
+  };
+  const selection = { anchor: document.clamp(anchor), head: document.clamp(head) };
+  const changed = revert.insert !== change.insert;
+  return {
+    ...state,
+    document: changed ? document : state.document,
+    syntax: changed ? syntax : state.syntax,
+    selection,
+    closers: closersAround(mapClosers(state.closers, changes), selection),
+    goalColumn: null,
+    history: changed ? remember(state.history, revert, state.selection, kind) : state.history,
+  };
+}
+
+/**
+ * Replaces a span with exactly `text`, with no pairing or indentation: for a paste, an IME, a
+ * completion or a snippet. The caret lands `caret` units into the text, by default at its end.
+ * It is an undo step of its own unless `kind` says otherwise, as "word" does for an IME's letters.
+ */
+export function replaceRange(
+  state: EditorState,
+  span: Span,
+  text: string,
+  { caret = text.length, kind }: { caret?: number; kind?: EditKind } = {},
+): EditorState {
+  const from = state.document.clamp(span.from);
+  const to = state.document.clamp(Math.max(from, span.to));
+  return applyEdit(state, {
+    changes: [{ from, to, insert: normaliseLineBreaks(text) }],
+    selection: caretAt(from + normaliseLineBreaks(text.slice(0, caret)).length),
+    kind,
+  });
+}
+
+/** `replaceRange` on the selection. */
+export function replaceSelection(state: EditorState, text: string, kind?: EditKind): EditorState {
+  return replaceRange(state, selectionSpan(state.selection), text, { kind });
+}
+
+/** The text and tokens after a change, and the change that reverts it. */
+export function applyChange(before: Pick<EditorState, "document" | "syntax">, change: Change) {
+  const { from, to, insert } = change;
+  const old = before.document;
+  const document = old.replace(change);
+  const syntax = before.syntax.edited(document, old.positionAt(from).row, old.positionAt(to).row);
+  const revert: Change = { from, to: from + insert.length, insert: old.slice(from, to) };
+  return { document, syntax, revert };
+}
+
+/** One change for many, so that editing every line of a file costs one pass. */
+function merge(document: TextDocument, changes: readonly Change[]): Change {
+  if (changes.length === 1) return changes[0];
+  const { from } = changes[0];
+  const { to } = changes[changes.length - 1];
+  const old = document.slice(from, to);
+  let insert = "";
+  let at = from;
+  for (const change of changes) {
+    insert += old.slice(at - from, change.from - from) + change.insert;
+    at = change.to;
+  }
+  return { from, to, insert };
+}
+
+function mapClosers(
+  closers: readonly InsertedCloser[],
+  changes: readonly Change[],
+): InsertedCloser[] {
+  const touched = (at: number, length: number) =>
+    changes.some(({ from, to }) => from < at + length && to > at);
+  return closers
+    .filter(({ text, at, opener }) => !touched(at, text.length) && !touched(opener, 1))
+    .map(({ text, at, opener }) => ({
+      text,
+      at: mapOffset(at, changes, "after"),
+      opener: mapOffset(opener, changes, "after"),
+    }));
+}

@@ -1,0 +1,93 @@
+import { Syntax } from "../ruby/syntax.ts";
+import { TextDocument } from "../text/document.ts";
+import { closeStep, emptyHistory, type History } from "../text/history.ts";
+import { caretAt, selectionSpan, type Selection } from "../text/selection.ts";
+import { defaultOptions, type EditorOptions } from "./options.ts";
+
+/** A closer that the editor wrote, and that typing may therefore step over. */
+export interface InsertedCloser {
+  readonly text: string;
+  readonly at: number;
+  /** The offset of the opener's last character. */
+  readonly opener: number;
+}
+
+/**
+ * Everything the editor knows, as an immutable value. Every command is a pure function from one
+ * state to the next, so a key can be replayed on an older state. `document` keeps its identity
+ * until the text is edited.
+ */
+export interface EditorState {
+  readonly document: TextDocument;
+  readonly syntax: Syntax;
+  readonly selection: Selection;
+  /** Those of the pairs around the selection, innermost first. */
+  readonly closers: readonly InsertedCloser[];
+  /** The column, in whole characters, that a run of up and down moves aims for. */
+  readonly goalColumn: number | null;
+  readonly history: History;
+  readonly options: EditorOptions;
+  /** How the file ended its lines. The document itself always uses "\n". */
+  readonly lineBreak: "\n" | "\r\n";
+}
+
+/** Opens a file's text with the caret at its start. A byte order mark is dropped. */
+export function createEditorState(text: string, options: Partial<EditorOptions> = {}): EditorState {
+  const document = TextDocument.from(normaliseLineBreaks(text.replace(/^\ufeff/, "")));
+  const all = { ...defaultOptions, ...options };
+  return {
+    document,
+    syntax: Syntax.of(document, all.language),
+    selection: caretAt(0),
+    closers: [],
+    goalColumn: null,
+    history: emptyHistory,
+    options: all,
+    lineBreak: text[text.indexOf("\n") - 1] === "\r" ? "\r\n" : "\n",
+  };
+}
+
+/** The text to save, with the line breaks that the file came with. */
+export function fileText({ document, lineBreak }: EditorState): string {
+  return document.lines().join(lineBreak);
+}
+
+export function selectedText({ document, selection }: EditorState): string {
+  const { from, to } = selectionSpan(selection);
+  return document.slice(from, to);
+}
+
+export function setOptions(state: EditorState, changed: Partial<EditorOptions>): EditorState {
+  const options = { ...state.options, ...changed };
+  const sameLanguage = options.language === state.options.language;
+  const syntax = sameLanguage ? state.syntax : Syntax.of(state.document, options.language);
+  return { ...state, options, syntax };
+}
+
+/** Moves the selection, kept inside the document. Returns the same state if it is already there. */
+export function select(state: EditorState, anchor: number, head = anchor): EditorState {
+  const selection = { anchor: state.document.clamp(anchor), head: state.document.clamp(head) };
+  if (selection.anchor === state.selection.anchor && selection.head === state.selection.head) {
+    return state;
+  }
+  return {
+    ...state,
+    selection,
+    closers: closersAround(state.closers, selection),
+    goalColumn: null,
+    history: closeStep(state.history),
+  };
+}
+
+/** Once the selection leaves a pair, its closer is ordinary text. */
+export function closersAround(
+  closers: readonly InsertedCloser[],
+  selection: Selection,
+): InsertedCloser[] {
+  const { from, to } = selectionSpan(selection);
+  return closers.filter(({ opener, at }) => opener < from && to <= at);
+}
+
+export function normaliseLineBreaks(text: string): string {
+  return text.replace(/\r\n?/g, "\n");
+}

@@ -1,0 +1,31 @@
+// Text. Offsets and columns are UTF-16 units; rows count from zero.
+export { mapOffset, type Change, type Span } from "./text/change.ts";
+export { TextDocument, type Position } from "./text/document.ts";
+export type { EditKind } from "./text/history.ts";
+export { caretAt, selectionSpan, type Selection } from "./text/selection.ts";
+
+// Ruby. `state.syntax.line(row)` gives an editor's tokens; `highlight(text)` colours any text.
+export { colourRuns, highlight, tokenize, type ColourRun } from "./ruby/highlight.ts";
+export type { Frame, FrameKind, LineState } from "./ruby/nesting.ts";
+export { Syntax, type Language } from "./ruby/syntax.ts";
+export { tokenKinds, type Token, type TokenKind, type TokenRole } from "./ruby/token.ts";
+export type { LineSyntax } from "./ruby/tokenize.ts";
+
+// The editor. Each command is a pure function that returns the next state.
+export { applyEdit, replaceRange, replaceSelection, type Edit } from "./commands/edit.ts";
+export {
+  defaultOptions,
+  pairNames,
+  type EditorOptions,
+  type PairName,
+} from "./commands/options.ts";
+export {
+  createEditorState,
+  fileText,
+  select,
+  selectedText,
+  setOptions,
+  type EditorState,
+} from "./commands/state.ts";
+export { pressBackspace, pressReturn, typeText } from "./commands/typing.ts";
+export { canRedo, canUndo, redo, undo } from "./commands/undo.ts";
