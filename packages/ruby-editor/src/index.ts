@@ -6,19 +6,27 @@ export { caretAt, selectionSpan, type Selection } from "./text/selection.ts";
 
 // Ruby. `state.syntax.line(row)` gives an editor's tokens; `highlight(text)` colours any text.
 export { colourRuns, highlight, tokenize, type ColourRun } from "./ruby/highlight.ts";
+export { indentationFor } from "./ruby/indentation.ts";
+export { matchingPair } from "./ruby/matching.ts";
 export type { Frame, FrameKind, LineState } from "./ruby/nesting.ts";
+export { repairPaste, type PasteProblem, type PasteRepair } from "./ruby/paste-repair.ts";
 export { Syntax, type Language } from "./ruby/syntax.ts";
 export { tokenKinds, type Token, type TokenKind, type TokenRole } from "./ruby/token.ts";
 export type { LineSyntax } from "./ruby/tokenize.ts";
 
 // The editor. Each command is a pure function that returns the next state.
+export { pressTab, shiftLeft, shiftRight, toggleComment } from "./commands/block.ts";
 export { applyEdit, replaceRange, replaceSelection, type Edit } from "./commands/edit.ts";
+export { moveCaret, type Direction } from "./commands/move.ts";
 export {
   defaultOptions,
   pairNames,
   type EditorOptions,
   type PairName,
 } from "./commands/options.ts";
+export { reindentLine } from "./commands/reindent.ts";
+export { offerRepair, type RepairOffer } from "./commands/repair.ts";
+export { pressReturn } from "./commands/return.ts";
 export {
   createEditorState,
   fileText,
@@ -27,5 +35,7 @@ export {
   setOptions,
   type EditorState,
 } from "./commands/state.ts";
-export { pressBackspace, pressReturn, typeText } from "./commands/typing.ts";
+export { pressBackspace, typeText } from "./commands/typing.ts";
 export { canRedo, canUndo, redo, undo } from "./commands/undo.ts";
+
+export { findMatches, nearestMatch, nextMatch, previousMatch } from "./search/search.ts";

@@ -1,4 +1,5 @@
 import { Syntax } from "../ruby/syntax.ts";
+import type { Change } from "../text/change.ts";
 import { TextDocument } from "../text/document.ts";
 import { closeStep, emptyHistory, type History } from "../text/history.ts";
 import { caretAt, selectionSpan, type Selection } from "../text/selection.ts";
@@ -25,6 +26,12 @@ export interface EditorState {
   readonly closers: readonly InsertedCloser[];
   /** The column, in whole characters, that a run of up and down moves aims for. */
   readonly goalColumn: number | null;
+  /** How to put back the comment marks last removed, while the text and selection are these. */
+  readonly uncommented: {
+    readonly document: TextDocument;
+    readonly selection: Selection;
+    readonly restore: { readonly changes: readonly Change[]; readonly selection: Selection };
+  } | null;
   readonly history: History;
   readonly options: EditorOptions;
   /** How the file ended its lines. The document itself always uses "\n". */
@@ -41,6 +48,7 @@ export function createEditorState(text: string, options: Partial<EditorOptions> 
     selection: caretAt(0),
     closers: [],
     goalColumn: null,
+    uncommented: null,
     history: emptyHistory,
     options: all,
     lineBreak: text[text.indexOf("\n") - 1] === "\r" ? "\r\n" : "\n",

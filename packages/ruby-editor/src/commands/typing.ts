@@ -1,17 +1,64 @@
-import { selectionSpan } from "../text/selection.ts";
+import { INDENT_WIDTH, indentWidth, isWordCode, spaceEnd } from "../ruby/characters.ts";
+import { stateAfter } from "../ruby/tokenize.ts";
+import { previousCharacter } from "../text/graphemes.ts";
+import { settleEnd } from "./auto-end.ts";
+import { pressTab } from "./block.ts";
+import { caretLine, type CaretLine } from "./caret-line.ts";
 import { replaceRange, replaceSelection } from "./edit.ts";
+import { deleteEmptyPair, openPair, stepOverCloser } from "./pairs.ts";
+import { reindentAfterKey } from "./reindent.ts";
+import { pressReturn } from "./return.ts";
 import type { EditorState } from "./state.ts";
 
-/** One typed character, with pairing and indentation. "\n" is Return and "\t" is Tab. */
-export function typeText(state: EditorState, key: string): EditorState {
-  return replaceSelection(state, key, "word");
+/**
+ * Types `keys` one character at a time, with pairing and indentation. "\n" is Return and "\t" is
+ * Tab. In Ruby a curly quote, which phone keyboards put in place of a straight one, is straightened.
+ */
+export function typeText(state: EditorState, keys: string): EditorState {
+  let next = state;
+  for (const key of keys) next = typeKey(next, key);
+  return next;
 }
 
-export function pressReturn(state: EditorState): EditorState {
-  return typeText(state, "\n");
+function typeKey(state: EditorState, typed: string): EditorState {
+  if (typed === "\n") return pressReturn(state);
+  if (typed === "\t") return pressTab(state);
+  const kind = isWordCode(typed.charCodeAt(0)) ? "word" : "separator";
+  if (state.options.language === "text") return replaceSelection(state, typed, kind);
+
+  const line = caretLine(state);
+  const key = straighten(typed, line);
+  const next =
+    stepOverCloser(state, line, key) ??
+    openPair(state, line, key) ??
+    replaceSelection(state, key, kind);
+  return reindentAfterKey(state, settleEnd(state, next));
 }
 
+function straighten(key: string, { before, start }: CaretLine): string {
+  if ("“”„«»".includes(key)) {
+    // Guillemets and low quotes inside a string are the user's own text, as in "«Привет»".
+    const prose = key !== "“" && key !== "”" && stateAfter(before, start).frame?.literal;
+    return prose ? key : '"';
+  }
+  return "‘’‚".includes(key) ? "'" : key;
+}
+
+/** Deletes the selection, an empty pair, one level of indentation or one whole character. */
 export function pressBackspace(state: EditorState): EditorState {
-  const { from, to } = selectionSpan(state.selection);
-  return replaceRange(state, { from: from === to ? from - 1 : from, to }, "", { kind: "deletion" });
+  const line = caretLine(state);
+  const { from, to, before, lineStart } = line;
+  if (from !== to) return replaceSelection(state, "");
+  if (from === 0) return state;
+  const deleteFrom = (at: number) =>
+    replaceRange(state, { from: at, to }, "", { kind: "deletion" });
+  if (before === "") return deleteFrom(from - 1);
+
+  const character = lineStart + previousCharacter(before, before.length);
+  if (state.options.language === "text") return deleteFrom(character);
+  if (spaceEnd(before) === before.length) {
+    const level = indentWidth(before) % INDENT_WIDTH || INDENT_WIDTH;
+    return deleteFrom(before.endsWith(" ".repeat(level)) ? from - level : character);
+  }
+  return reindentAfterKey(state, deleteEmptyPair(state) ?? deleteFrom(character));
 }

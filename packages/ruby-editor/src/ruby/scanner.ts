@@ -40,6 +40,7 @@ export class Scanner {
   indent: number;
   /** The same for a `do`, which belongs to the whole of `call a,⏎ b do`. */
   blockIndent: number;
+  lowest: number;
   heredocs: PendingHeredoc[] | null;
   /** Collected only for callers that ask. */
   boundaries: Boundary[] | null;
@@ -56,6 +57,7 @@ export class Scanner {
     this.hanging = state.hanging;
     this.indent = indent;
     this.blockIndent = indent;
+    this.lowest = state.frame ? state.frame.depth : 0;
     this.heredocs = null;
     this.boundaries = null;
   }
@@ -105,6 +107,7 @@ export class Scanner {
   /** Closes `frame` and any inside it. Call before taking the closing token. */
   close(frame: Frame): void {
     this.frame = frame.parent;
+    if (frame.depth <= this.lowest) this.lowest = frame.depth - 1;
     this.statement = frame.outerStatement;
     this.awaiting = frame.outerAwaiting;
     this.hanging = this.statement >= 0 && frame.indent > this.statement ? frame.indent : -1;

@@ -51,12 +51,16 @@ export class Syntax {
     return this.read(index, row - this.document.chunkRows[index]);
   }
 
+  /** The state that the lines above `row` leave, without reading the row itself. */
+  lineStartState(row: number): LineState {
+    return row === 0 ? initialState : this.line(row - 1).end;
+  }
+
   /** The state that the text before `offset` leaves; its `frame` is what is open there. */
   stateAt(offset: number): LineState {
     if (this.language === "text") return initialState;
     const { row, column } = this.document.positionAt(offset);
-    const { text, start } = this.line(row);
-    return stateAfter(text.slice(0, column), start);
+    return stateAfter(this.document.line(row).slice(0, column), this.lineStartState(row));
   }
 
   /** The token that holds the character just before `offset`, if one does. */
@@ -124,10 +128,10 @@ export class Syntax {
   }
 }
 
-export function readLine(text: string, start: LineState, language: Language): LineSyntax {
+function readLine(text: string, start: LineState, language: Language): LineSyntax {
   if (language === "ruby") return tokenizeLine(text, start);
   const token: Token = { kind: "plain", role: "content", from: 0, to: text.length };
-  return { text, tokens: text ? [token] : [], start, end: start };
+  return { text, tokens: text ? [token] : [], start, end: start, lowest: 0 };
 }
 
 function latestLines({ lines, earlier }: Page, count: number): (LineSyntax | undefined)[] {

@@ -12,6 +12,8 @@ export interface LineSyntax {
   readonly tokens: readonly Token[];
   readonly start: LineState;
   readonly end: LineState;
+  /** The least depth of nesting anywhere on the line. */
+  readonly lowest: number;
 }
 
 const PROSE: Literal = { colour: "comment", interpolates: false, opener: "" };
@@ -19,7 +21,8 @@ const LEADING_OPERATOR = /\.(?!\.)|&[.&]|\|\||(?:and|or)(?![\w?!:\u0080-\uffff])
 
 export function tokenizeLine(text: string, start: LineState): LineSyntax {
   const scanner = scanLine(text, start, null);
-  return { text, tokens: scanner.tokens, start, end: finishLine(scanner, start) };
+  const end = finishLine(scanner, start);
+  return { text, tokens: scanner.tokens, start, end, lowest: scanner.lowest };
 }
 
 /** The state in mid-line, after `text`. Unlike a line's end, it starts no statement or heredoc. */
@@ -30,7 +33,7 @@ export function stateAfter(text: string, start: LineState): LineState {
 /** Where frames open and close on a line, in order. */
 export function boundariesOf({ text, start }: Pick<LineSyntax, "text" | "start">): Boundary[] {
   const boundaries: Boundary[] = [];
-  scanLine(text, start, boundaries);
+  finishLine(scanLine(text, start, boundaries), start);
   return boundaries;
 }
 

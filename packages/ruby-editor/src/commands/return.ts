@@ -1,0 +1,54 @@
+import { indentWidth, spaceEnd } from "../ruby/characters.ts";
+import { indentationFor, indentsFreely } from "../ruby/indentation.ts";
+import type { LineState } from "../ruby/nesting.ts";
+import { tokenizeLine } from "../ruby/tokenize.ts";
+import { caretAt } from "../text/selection.ts";
+import { addMissingEnd } from "./auto-end.ts";
+import { caretLine, type CaretLine } from "./caret-line.ts";
+import { applyEdit, replaceSelection } from "./edit.ts";
+import type { EditorState } from "./state.ts";
+
+/** Breaks the line and indents the new one. In plain text it keeps the line's own indentation. */
+export function pressReturn(state: EditorState): EditorState {
+  const line = caretLine(state);
+  const { before, after, start } = line;
+  if (state.options.language === "text") {
+    return replaceSelection(state, `\n${before.slice(0, spaceEnd(before))}`, "separator");
+  }
+  const above = tokenizeLine(before, start);
+  const { end } = above;
+  const gap = indentsFreely(end) ? spaceEnd(after) : 0;
+  const rest = after.slice(gap);
+  const waiting = state.closers[0]?.at === line.to + gap;
+  const blank = spaceEnd(before) === before.length && indentsFreely(start);
+  const from = blank ? line.lineStart : line.from;
+
+  const opensLine = closerMovesDown(line, end, rest, waiting);
+  const first = `\n${spaces(widthBelow(line, end, opensLine || waiting ? "" : rest, blank))}`;
+  const second = opensLine ? `\n${spaces(indentationFor(end, rest))}` : "";
+  const next = applyEdit(state, {
+    changes: [{ from, to: line.to + gap, insert: first + second }],
+    selection: caretAt(from + first.length),
+    kind: "separator",
+  });
+  const openedHere = (end.frame?.depth ?? 0) > above.lowest;
+  return openedHere && (!rest || waiting) ? addMissingEnd(next) : next;
+}
+
+function widthBelow(line: CaretLine, end: LineState, text: string, blank: boolean): number {
+  // Return at the start of a line pushes it down as it is.
+  if (blank && text) return indentWidth(line.before + line.after);
+  return indentationFor(end, text);
+}
+
+/** Between `{}`, `[]` or `()`, and in `{ |x|}`, the closer gets a line of its own. */
+function closerMovesDown(line: CaretLine, end: LineState, rest: string, waiting: boolean): boolean {
+  const { frame } = end;
+  if (!frame || !indentsFreely(end) || rest[0] !== frame.closer) return false;
+  if (frame.kind === "interpolation" || frame.kind === "pipes") return false;
+  const last = line.before.trimEnd().slice(-1);
+  if (last === "") return false;
+  return "([{".includes(last) || (frame.closer !== ")" && (waiting || last === "|"));
+}
+
+const spaces = (width: number) => " ".repeat(width);
