@@ -6,9 +6,12 @@ export const app = join(root, "apps/mobile");
 
 export class CommandFailed extends Error {
   readonly status: number;
+  /** What a quiet command printed. */
+  readonly output: string;
 
   constructor(command: string, status: number, output: string) {
-    super(`${output}${command} failed with status ${status}`);
+    super(`${command} failed with status ${status}`);
+    this.output = output;
     this.status = status;
   }
 }
@@ -33,6 +36,9 @@ export function execute(program: string, args: string[], options: Options = {}):
       ...options.env,
     },
   });
+  const forward = (signal: NodeJS.Signals) => child.kill(signal);
+  process.on("SIGINT", forward).on("SIGTERM", forward);
+  child.on("exit", () => process.off("SIGINT", forward).off("SIGTERM", forward));
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream?.on("data", (text) => (output += text));
   return new Promise((succeed, fail) => {

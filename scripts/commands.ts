@@ -1,0 +1,82 @@
+import { globSync } from "node:fs";
+import { join } from "node:path";
+
+import { installChromium, installWebKit } from "./browsers.ts";
+import { serveWeb } from "./serve.ts";
+import { app, execute, root } from "./shell.ts";
+import { buildWeb } from "./web-build.ts";
+
+const DEFAULT_PORT = 8081;
+
+/** npm runs scripts in the root, and says here where the user was. */
+const userFolder = process.env.INIT_CWD ?? process.cwd();
+
+const expo = (...args: string[]) => execute("expo", args, { cwd: app });
+
+async function start() {
+  await buildWeb();
+  // The browser keeps files per address, so the port changes only when it must.
+  const wanted = Number(process.env.PORT ?? DEFAULT_PORT);
+  const { url } = await serveWeb(wanted).catch(() => {
+    console.log(`Port ${wanted} is in use. Files saved at that address do not show at this one.`);
+    return serveWeb();
+  });
+  console.log(`Ruby Script Learning is at ${url}`);
+}
+
+async function test() {
+  await installChromium();
+  await installWebKit();
+  await execute("oxlint", ["--deny-warnings"]);
+  await execute("oxfmt", ["--check"]);
+  for (const project of globSync(["{apps,packages}/*/tsconfig.json", "scripts/tsconfig.json"], {
+    cwd: root,
+  })) {
+    await execute("tsc", ["-p", project]);
+  }
+  await execute("vitest", ["run"]);
+  await execute("jest", [], { cwd: app });
+  await buildWeb();
+  await execute("playwright", ["test"]);
+}
+
+async function build() {
+  await buildWeb();
+  // Hermes's compiler ships for x64 only on Linux. A phone build compiles the bundle itself.
+  const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+  await expo("export", "-p", "ios", "-p", "android", "--output-dir", "dist/native", ...bytecode);
+}
+
+async function bench(args: string[]) {
+  await installChromium();
+  await installWebKit();
+  await buildWeb();
+  const editor = join(root, "packages/ruby-editor/bench/index.ts");
+  for (const path of globSync(["packages/*/bench/index.ts", "e2e/bench/*.ts"], {
+    cwd: root,
+  }).sort()) {
+    console.log(`\n# ${path}`);
+    const script = join(root, path);
+    await execute("node", [script, ...(script === editor ? args : [])], { cwd: userFolder });
+  }
+}
+
+async function ruby(args: string[]) {
+  await (args.some((arg) => /^(--engine=)?webkit$/.test(arg))
+    ? installWebKit()
+    : installChromium());
+  await execute("node", [join(root, "packages/ruby-runtime/cli/index.ts"), ...args], {
+    cwd: userFolder,
+  });
+}
+
+export const commands: Record<string, (args: string[]) => Promise<void>> = {
+  start,
+  test,
+  build,
+  bench,
+  ruby,
+  dev: (args) => expo("start", "--localhost", ...args),
+  ios: (args) => expo("run:ios", ...args),
+  android: (args) => expo("run:android", ...args),
+};
