@@ -1,0 +1,28 @@
+import { Refusal } from "@/lib/refusal";
+
+export const MAX_TEXT_BYTES = 2 * 1024 * 1024;
+
+/** How a file was saved, which a later save repeats. */
+export type TextFormat = { bom: boolean; lineEnding: "\n" | "\r\n" | "\r" };
+
+export const PLAIN_FORMAT: TextFormat = { bom: false, lineEnding: "\n" };
+
+const BOM = "\uFEFF";
+
+/** The text with `\n` between lines and no BOM. A file with mixed line endings takes its first. */
+export function decodeText(bytes: Uint8Array): { text: string; format: TextFormat } {
+  let decoded: string;
+  try {
+    decoded = new TextDecoder("utf-8", { fatal: true, ignoreBOM: true }).decode(bytes);
+  } catch {
+    throw new Refusal("This file is not UTF-8 text. Save it as UTF-8 and import it again.");
+  }
+  const bom = decoded.startsWith(BOM);
+  const lineEnding = (/\r\n?|\n/.exec(decoded)?.[0] ?? "\n") as TextFormat["lineEnding"];
+  return { text: decoded.slice(bom ? 1 : 0).replace(/\r\n?/g, "\n"), format: { bom, lineEnding } };
+}
+
+export function encodeText(text: string, format = PLAIN_FORMAT): Uint8Array {
+  const lines = text.replace(/\r\n?|\n/g, format.lineEnding);
+  return new TextEncoder().encode(format.bom ? BOM + lines : lines);
+}

@@ -1,0 +1,37 @@
+import { z } from "zod";
+
+import { editorSettingsShape } from "./editor-settings";
+import { colour, eachOrDefault } from "./setting-shapes";
+import { stored } from "./stored";
+
+export const tabIds = ["files", "learn", "browser", "settings"] as const;
+export type TabId = (typeof tabIds)[number];
+
+const tabsSchema = z
+  .array(z.object({ id: z.enum(tabIds), visible: z.boolean(), order: z.int() }))
+  .length(tabIds.length)
+  .refine((tabs) => tabIds.every((id) => tabs.some((tab) => tab.id === id)))
+  .refine((tabs) => tabs.some((tab) => tab.id === "settings" && tab.visible))
+  .refine((tabs) => tabs.filter((tab) => tab.visible).length >= 2);
+
+export const settingsSchema = eachOrDefault({
+  ...editorSettingsShape,
+  backgroundColor: colour("#191919"),
+  backgroundImagePath: z.string().nullable().catch(null),
+  backgroundAnimation: z.enum(["none", "bubbles", "waves"]).catch("none"),
+  textColor: colour("#F2F2F2"),
+  textShadow: z.boolean().catch(false),
+  screenTransition: z.enum(["none", "slide", "fade"]).catch("slide"),
+  tabs: tabsSchema.catch(() => tabIds.map((id, order) => ({ id, visible: true, order }))),
+  voiceOn: z.boolean().catch(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const settings$ = stored("settings", settingsSchema);
+
+export const visibleTabs = (tabs: Settings["tabs"]): TabId[] =>
+  tabs
+    .filter((tab) => tab.visible)
+    .sort((a, b) => a.order - b.order)
+    .map((tab) => tab.id);
