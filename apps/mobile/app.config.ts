@@ -1,0 +1,36 @@
+import type { ExpoConfig } from "expo/config";
+
+const PAGE = "#191919";
+const APP_ID = "org.rubyscriptlearning.app";
+
+const config: ExpoConfig = {
+  name: "Ruby Script Learning",
+  slug: "ruby-script-learning",
+  version: "1.0.0",
+  scheme: "rubyscriptlearning",
+  orientation: "default",
+  userInterfaceStyle: "dark",
+  backgroundColor: PAGE,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { ITSAppUsesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { backgroundColor: PAGE, foregroundImage: "./assets/mark.png" },
+    predictiveBackGestureEnabled: false,
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
+  plugins: [
+    // One bundle, so that the browser build needs no network after it has loaded.
+    ["expo-router", { asyncRoutes: false, sitemap: false }],
+    "expo-font",
+    "expo-system-ui",
+    ["expo-splash-screen", { backgroundColor: PAGE, image: "./assets/mark.png", imageWidth: 200 }],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;

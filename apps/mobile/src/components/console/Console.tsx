@@ -1,0 +1,51 @@
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { classes } from "@/components/ui/class-names";
+import { useAndroidBack } from "@/components/ui/use-android-back";
+import { closeConsole, startRun } from "@/state/run";
+import type { RunSession } from "@/state/run-session";
+
+import { ConsoleHeader } from "./ConsoleHeader";
+import { ConsoleOutput } from "./ConsoleOutput";
+import { InputComposer } from "./InputComposer";
+import { RunReport, type ReportActions } from "./RunReport";
+
+export type ConsoleActions = ReportActions & {
+  /** Runs the text now on screen. Without it, the same code runs again. */
+  onRunAgain?: () => void;
+};
+
+type Props = ConsoleActions & { run: RunSession; beside: boolean };
+
+export function Console({ run, beside, onRunAgain, ...reportActions }: Props) {
+  const [expanded, setExpanded] = useState(false);
+  const close = () => closeConsole(run.request.owner);
+  const runAgain = onRunAgain ?? (() => void startRun(run.request));
+  useAndroidBack(useIsFocused(), close);
+
+  // The keyboard takes half the screen while a script reads input, so the console takes the rest.
+  const height = expanded ? "flex-[20]" : run.takesInput ? "flex-[2]" : "flex-1";
+  return (
+    <View
+      role="region"
+      aria-label="Console"
+      className={classes(
+        "overflow-hidden border-line bg-well",
+        beside ? "w-[45%] border-l" : classes("rounded-t-2xl border-t", height),
+      )}
+    >
+      <ConsoleHeader
+        run={run}
+        expanded={expanded}
+        onToggleExpanded={beside ? undefined : () => setExpanded(!expanded)}
+        onRunAgain={runAgain}
+        onClose={close}
+      />
+      <ConsoleOutput key={run.id} run={run} />
+      <RunReport run={run} onRetry={runAgain} {...reportActions} />
+      {run.takesInput && <InputComposer waiting={run.state === "waitingInput"} />}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import * as Clipboard from "expo-clipboard";
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/Badge";
+import { IconButton } from "@/components/ui/Button";
+import { notify } from "@/state/notices";
+import { outputText, stopRun } from "@/state/run";
+import { isActive, runStateNames, type RunSession } from "@/state/run-session";
+
+import { ElapsedTime } from "./ElapsedTime";
+
+const COLOURS = {
+  running: "blue",
+  waitingInput: "amber",
+  finished: "green",
+  error: "red",
+  stopped: "muted",
+} as const;
+
+async function copyOutput() {
+  const copied = await Clipboard.setStringAsync(outputText()).catch(() => false);
+  if (copied) notify("Output copied");
+  else notify("Could not copy", "error");
+}
+
+type Props = {
+  run: RunSession;
+  expanded: boolean;
+  onToggleExpanded?: () => void;
+  onRunAgain: () => void;
+  onClose: () => void;
+};
+
+export function ConsoleHeader({ run, expanded, onToggleExpanded, onRunAgain, onClose }: Props) {
+  return (
+    <View className="min-h-12 flex-row items-center border-b border-line bg-card px-1.5">
+      <IconButton label="Close console" icon="close" variant="quiet" onPress={onClose} />
+      <View className="min-w-0 flex-1 flex-row flex-wrap items-center gap-x-2">
+        <Badge testID="console-state" aria-live="polite" colour={COLOURS[run.state]}>
+          {runStateNames[run.state]}
+        </Badge>
+        <ElapsedTime run={run} />
+      </View>
+      {onToggleExpanded && (
+        <IconButton
+          label={expanded ? "Shrink console" : "Expand console"}
+          icon={expanded ? "chevronDown" : "chevronUp"}
+          variant="quiet"
+          onPress={onToggleExpanded}
+        />
+      )}
+      {isActive(run) ? (
+        <IconButton label="Stop" icon="stop" filled variant="primary" onPress={stopRun} />
+      ) : (
+        <>
+          <IconButton label="Copy output" icon="copy" variant="quiet" onPress={copyOutput} />
+          <IconButton label="Run again" icon="reload" onPress={onRunAgain} />
+        </>
+      )}
+    </View>
+  );
+}

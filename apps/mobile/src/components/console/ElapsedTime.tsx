@@ -1,0 +1,20 @@
+import { useEffect, useState } from "react";
+
+import { Text } from "@/components/ui/Text";
+import type { RunSession } from "@/state/run-session";
+
+export function ElapsedTime({ run: { startedAt, endedAt } }: { run: RunSession }) {
+  const [now, setNow] = useState(0);
+  useEffect(() => {
+    if (endedAt !== null) return;
+    const timer = setInterval(() => setNow(Date.now()), 100);
+    return () => clearInterval(timer);
+  }, [endedAt]);
+  if (startedAt === null) return null;
+  const seconds = Math.max((endedAt ?? now) - startedAt, 0) / 1000;
+  return (
+    <Text testID="console-time" variant="meta">
+      {seconds.toFixed(endedAt !== null && seconds < 1 ? 2 : 1)} s
+    </Text>
+  );
+}

@@ -1,0 +1,76 @@
+import type { RunFailure } from "@workbench/ruby-runtime";
+import { router } from "expo-router";
+import { ScrollView, View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { joinPath, parentOf } from "@/lib/files/paths";
+import { fileAt, fileById } from "@/state/file-index";
+import type { RunSession } from "@/state/run-session";
+
+export type ReportActions = {
+  /** Moves the editor to a line of the script that ran. Lines count from 1. */
+  onJumpToLine?: (line: number) => void;
+  /** Given while the code has curly quotes or other paste damage that can be mended. */
+  onRepair?: () => void;
+};
+
+/** For these, Ruby's own report is in the output already. */
+const REPORTED_BY_RUBY: RunFailure["cause"][] = ["exception", "syntax"];
+
+/** The innermost line in each file of the backtrace that can be opened. */
+function jumps({ failure, fileName, request }: RunSession, onJumpToLine?: (line: number) => void) {
+  const script = fileById(request.sourceFileId ?? "");
+  const places = failure?.places ?? [];
+  return places
+    .filter((place) => places.find(({ path }) => path === place.path) === place)
+    .flatMap(({ path, line }) => {
+      if (path === fileName) {
+        return onJumpToLine ? [{ label: `Line ${line}`, go: () => onJumpToLine(line) }] : [];
+      }
+      const id = script && fileAt(joinPath(parentOf(script.path), path))?.id;
+      const go = () => router.push({ pathname: "/editor", params: { id, line } });
+      return id ? [{ label: `${path} line ${line}`, go }] : [];
+    });
+}
+
+type Props = ReportActions & { run: RunSession; onRetry: () => void };
+
+/** What the app adds to Ruby's output: why the run failed, where, and what to try. */
+export function RunReport({ run, onJumpToLine, onRepair, onRetry }: Props) {
+  const { failure, notes } = run;
+  const message = failure && !REPORTED_BY_RUBY.includes(failure.cause) && failure.message;
+  const advice = failure?.help ? [failure.help, ...notes] : notes;
+  const chips = jumps(run, onJumpToLine);
+  if (failure && onRepair) chips.push({ label: "Fix pasted code", go: onRepair });
+  if (failure?.cause === "unavailable") chips.push({ label: "Retry", go: onRetry });
+  if (!message && advice.length === 0 && chips.length === 0) return null;
+
+  return (
+    <ScrollView
+      testID="console-report"
+      className="border-t border-line bg-card"
+      style={{ flexGrow: 0, flexShrink: 0, maxHeight: "45%" }}
+      contentContainerClassName="px-3"
+      keyboardShouldPersistTaps="always"
+    >
+      {message && (
+        <Text role="alert" className="pt-2 text-[14px] text-red">
+          {message}
+        </Text>
+      )}
+      {advice.map((sentence, index) => (
+        <View key={index} className="flex-row items-start gap-2 pt-2">
+          <Icon name="help" size={16} colour="amber" />
+          <Text className="flex-1 text-[13px]">{sentence}</Text>
+        </View>
+      ))}
+      <View className="min-h-2 flex-row flex-wrap gap-x-2">
+        {chips.map(({ label, go }) => (
+          <Chip key={label} label={label} onPress={go} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,73 @@
+import { GeistMono_400Regular } from "@expo-google-fonts/geist-mono/400Regular";
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { PortalHost } from "@rn-primitives/portal";
+import { useFonts } from "expo-font";
+import { DarkTheme, ThemeProvider } from "expo-router/react-navigation";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { Uniwind } from "uniwind";
+
+import { RubyHost } from "@/components/console/RubyHost";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QuestionDialog } from "@/components/ui/QuestionDialog";
+import { Screen } from "@/components/ui/Screen";
+import { Toast } from "@/components/ui/Toast";
+import { MONO_FONT } from "@/constants/fonts";
+import { loadIndex } from "@/state/file-index";
+
+import { ScreenStack } from "./ScreenStack";
+
+void SplashScreen.preventAutoHideAsync();
+Uniwind.setTheme("dark");
+
+/** Everything that stands once around the screens. The splash stays until fonts and files are read. */
+export function AppShell() {
+  const [fontLoaded, fontError] = useFonts({ [MONO_FONT]: GeistMono_400Regular });
+  const [files, setFiles] = useState<"loading" | "loaded" | "failed">("loading");
+  useEffect(() => {
+    if (files !== "loading") return;
+    loadIndex().then(
+      () => setFiles("loaded"),
+      () => setFiles("failed"),
+    );
+  }, [files]);
+
+  const ready = files !== "loading" && (fontLoaded || fontError !== null);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  if (!ready) return null;
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <ThemeProvider value={DarkTheme}>
+        <KeyboardProvider>
+          <StatusBar style="light" />
+          <BottomSheetModalProvider>
+            {files === "loaded" ? (
+              <ScreenStack />
+            ) : (
+              <Screen>
+                <EmptyState
+                  icon="warning"
+                  title="Could not read your files"
+                  message="Free some storage on this device, then try again."
+                >
+                  <Button label="Retry" variant="primary" onPress={() => setFiles("loading")} />
+                </EmptyState>
+              </Screen>
+            )}
+          </BottomSheetModalProvider>
+          <RubyHost />
+          <QuestionDialog />
+          <PortalHost />
+          <Toast />
+        </KeyboardProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

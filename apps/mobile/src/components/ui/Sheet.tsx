@@ -1,0 +1,94 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useRef, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "./Button";
+import { Text } from "./Text";
+import { useAndroidBack } from "./use-android-back";
+
+const MAX_WIDTH = 560;
+
+function Dimmer(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function Surface({ style }: BottomSheetBackgroundProps) {
+  return <View style={style} className="rounded-t-2xl border-t border-line bg-page" />;
+}
+
+type Props = { title: string; subtitle?: string; onClose: () => void; children: ReactNode };
+
+/**
+ * Open for as long as it is mounted: render it as `{open && <Sheet … />}`. Its children are drawn
+ * at the root of the app, outside the contexts of the screen that opened it.
+ */
+export function Sheet({ title, subtitle, onClose, children }: Props) {
+  const sheet = useRef<BottomSheetModal>(null);
+  const mounted = useRef(false);
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const close = () => sheet.current?.dismiss();
+  useAndroidBack(true, close);
+  useEffect(() => {
+    mounted.current = true;
+    sheet.current?.present();
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      // A sheet that another has replaced finishes closing later, and must not close that one.
+      onDismiss={() => mounted.current && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={insets.top + 8}
+      keyboardBlurBehavior="restore"
+      animationConfigs={{ duration: 200 }}
+      backdropComponent={Dimmer}
+      backgroundComponent={Surface}
+      handleComponent={null}
+      style={{ marginHorizontal: Math.max((width - MAX_WIDTH) / 2, 0) }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="always">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-4 px-4 pt-3"
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          <View className="flex-row items-center gap-2">
+            <View className="min-w-0 flex-1">
+              <Text role="heading" variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+            </View>
+            <IconButton label="Close" icon="close" onPress={close} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,38 @@
+import { useSelector } from "@legendapp/state/react";
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { notice$ } from "@/state/notices";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+const SHOWN_MS = { info: 2500, error: 6000 };
+
+/** Shows what `notify` said, below the header where no keyboard covers it. It stands once, at the root. */
+export function Toast() {
+  const notice = useSelector(notice$);
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!notice) return;
+    AccessibilityInfo.announceForAccessibility(notice.text);
+    const timer = setTimeout(() => notice$.set(null), SHOWN_MS[notice.tone]);
+    return () => clearTimeout(timer);
+  }, [notice]);
+  if (!notice) return null;
+  return (
+    <View
+      className="absolute inset-x-4 items-center"
+      style={{ top: top + 60, pointerEvents: "none" }}
+    >
+      <View
+        role="status"
+        className="max-w-[480px] flex-row items-center gap-2 rounded-xl border border-line bg-selected px-4 py-3"
+      >
+        {notice.tone === "error" && <Icon name="warning" size={16} colour="red" />}
+        <Text className="shrink text-[14px]">{notice.text}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { twMerge as classes } from "tailwind-merge";

@@ -1,0 +1,13 @@
+import { Directory, Paths } from "expo-file-system";
+
+import { deleteFile } from "@/state/file-actions";
+import { allFiles, loadIndex } from "@/state/file-index";
+
+/** Leaves the in-memory disk and the index as after a fresh install. */
+export async function emptyFiles(): Promise<void> {
+  for (const { id } of allFiles()) await deleteFile(id);
+  for (const item of new Directory(Paths.document).list()) item.delete();
+  await loadIndex();
+}
+
+export const bytesOf = (text: string) => new TextEncoder().encode(text);

@@ -1,0 +1,16 @@
+import "react-native-gesture-handler/jestSetup";
+
+// MMKV swaps in its own in-memory store under Jest, but still imports Nitro.
+jest.mock("react-native-nitro-modules", () => ({ NitroModules: {} }));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("uniwind", () => ({
+  useCSSVariable: () => "#808080",
+  Uniwind: { setTheme: jest.fn(), updateCSSVariables: jest.fn() },
+}));
+jest.mock("react-native-webview", () => require("./web-view"));
