@@ -1,9 +1,9 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { classes } from "@/components/ui/class-names";
 import { useAndroidBack } from "@/components/ui/use-android-back";
+import { Well } from "@/components/ui/Well";
 import { closeConsole, startRun } from "@/state/run";
 import type { RunSession } from "@/state/run-session";
 
@@ -28,11 +28,11 @@ export function Console({ run, beside, onRunAgain, ...reportActions }: Props) {
   // The keyboard takes half the screen while a script reads input, so the console takes the rest.
   const height = expanded ? "flex-[20]" : run.takesInput ? "flex-[2]" : "flex-1";
   return (
-    <View
+    <Well
       role="region"
       aria-label="Console"
       className={classes(
-        "overflow-hidden border-line bg-well",
+        "overflow-hidden border-line",
         beside ? "w-[45%] border-l" : classes("rounded-t-2xl border-t", height),
       )}
     >
@@ -46,6 +46,6 @@ export function Console({ run, beside, onRunAgain, ...reportActions }: Props) {
       <ConsoleOutput key={run.id} run={run} />
       <RunReport run={run} onRetry={runAgain} {...reportActions} />
       {run.takesInput && <InputComposer waiting={run.state === "waitingInput"} />}
-    </View>
+    </Well>
   );
 }

@@ -9,7 +9,7 @@ const LOOKS = {
   green: ["border-green/40 bg-green/10", "text-green"],
   amber: ["border-amber/40 bg-amber/10", "text-amber"],
   red: ["border-red/40 bg-red/10", "text-red"],
-  muted: ["border-line bg-white/5", "text-muted"],
+  muted: ["border-line bg-ink/5", "text-muted"],
 };
 
 export function Badge({

@@ -28,7 +28,7 @@ export function Row(props: RowProps) {
   const content = (
     <>
       {icon && (
-        <View className="size-8 items-center justify-center rounded-full bg-white/8">
+        <View className="size-8 items-center justify-center rounded-full bg-ink/8">
           <Icon name={icon} size={16} colour={destructive ? "red" : iconColour} />
         </View>
       )}
@@ -51,7 +51,7 @@ export function Row(props: RowProps) {
       {pressable.onPress ? (
         <Pressable
           role="button"
-          className={classes(layout, "active:bg-white/8", pressable.disabled && "opacity-40")}
+          className={classes(layout, "active:bg-ink/8", pressable.disabled && "opacity-40")}
           {...pressable}
         >
           {content}

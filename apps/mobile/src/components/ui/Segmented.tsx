@@ -13,7 +13,7 @@ type Props<Value extends string> = {
 /** One choice among a few. `options` maps each value to its name. */
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-lg bg-black/25">
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-lg bg-page/70">
       {(Object.keys(options) as Value[]).map((option) => (
         <Pressable
           key={option}

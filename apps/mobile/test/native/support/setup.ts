@@ -11,6 +11,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 jest.mock("uniwind", () => ({
   useCSSVariable: () => "#808080",
+  ScopedVariables: ({ children }: { children: unknown }) => children,
   Uniwind: { setTheme: jest.fn(), updateCSSVariables: jest.fn() },
 }));
 jest.mock("react-native-webview", () => require("./web-view"));
