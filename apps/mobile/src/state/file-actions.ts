@@ -1,31 +1,14 @@
 import { disk } from "@/lib/disk";
 import type { FileEntry } from "@/lib/files/entry";
-import { fileNameSchema, numberedName } from "@/lib/files/names";
-import { isInside, joinPath } from "@/lib/files/paths";
+import { fitName, numberedName } from "@/lib/files/names";
+import { isInside, joinPath, parentOf } from "@/lib/files/paths";
 import { decodeText, MAX_TEXT_BYTES } from "@/lib/files/text";
 import { formatSize } from "@/lib/format";
 import { Refusal } from "@/lib/refusal";
 
 import { allFiles, entryFor, fileAt, fileById, updateIndex } from "./file-index";
-
-let lastChange: Promise<unknown> = Promise.resolve();
-
-/** Changes run one at a time, so a name that was free when checked is still free when taken. */
-function inTurn<T>(change: () => Promise<T>): Promise<T> {
-  const result = lastChange.then(change);
-  lastChange = result.catch(() => {});
-  return result;
-}
-
-/** The path for a new name in a folder. Refuses a name that breaks the rules or is taken. */
-function claimPath(folder: string, typedName: string): string {
-  const name = fileNameSchema.safeParse(typedName);
-  if (!name.success) throw new Refusal(name.error.issues[0].message);
-  const path = joinPath(folder, name.data);
-  const taken = fileAt(path);
-  if (taken) throw new Refusal(`${taken.name} already exists here`);
-  return path;
-}
+import { claimPath, inTurn } from "./file-turns";
+import { settings$ } from "./settings";
 
 /** The name itself where it is free, else the first free of `a 2.rb`, `a 3.rb`… */
 export function freeName(folder: string, name: string): string {
@@ -44,6 +27,20 @@ function record(entry: FileEntry): FileEntry {
 export const createFile = (folder: string, name: string, bytes: Uint8Array) =>
   inTurn(async () => record(entryFor(await disk.write(claimPath(folder, name), bytes))));
 
+/** Something from outside the app: a file at an address, or text. */
+export type Incoming = { name: string; uri: string } | { name: string; text: string };
+
+/** Keeps the bytes exactly, under the nearest name that is allowed and free. */
+export const importFile = (folder: string, item: Incoming) =>
+  inTurn(async () => {
+    const path = claimPath(folder, freeName(folder, fitName(item.name)));
+    const written =
+      "uri" in item
+        ? await disk.copyIn(path, item.uri)
+        : await disk.write(path, new TextEncoder().encode(item.text));
+    return record(entryFor(written));
+  });
+
 export const createFolder = (folder: string, name: string) =>
   inTurn(async () => record(entryFor(await disk.makeFolder(claimPath(folder, name)))));
 
@@ -51,12 +48,47 @@ export const saveFile = (id: string, bytes: Uint8Array) =>
   inTurn(async () => {
     const entry = fileById(id);
     if (!entry) throw new Refusal("Could not save: this file was deleted");
-    return record(entryFor(await disk.write(entry.path, bytes), entry));
+    const written = await disk.write(entry.path, bytes);
+    return record(entryFor(written, fileById(id)));
   });
 
 /** Everything below a folder, at any depth. */
 export const contentsOf = (folder: string) =>
   allFiles().filter((entry) => isInside(entry.path, folder));
+
+export function markFile(id: string, marks: Partial<Pick<FileEntry, "isTemplate" | "onWatch">>) {
+  const entry = fileById(id);
+  if (entry) record({ ...entry, ...marks });
+}
+
+/** The setting holds a path, so it follows the picture to where it went, or to nothing. */
+function redirectBackground(from: string, to: string | null): void {
+  const path = settings$.backgroundImagePath.peek();
+  if (path === null || (path !== from && !isInside(path, from))) return;
+  settings$.backgroundImagePath.set(to && to + path.slice(from.length));
+}
+
+/** Entries keep their ids, and with them their marks and drafts. */
+const relocate = (id: string, place: { folder?: string; name?: string }) =>
+  inTurn(async () => {
+    const entry = fileById(id);
+    if (!entry) throw new Refusal("This file was deleted");
+    const from = entry.path;
+    const to = claimPath(place.folder ?? parentOf(from), place.name ?? entry.name, id);
+    if (to === from) return;
+    if (isInside(to, from)) throw new Refusal("A folder cannot move into itself");
+    await disk.move(from, to);
+    const moved = [fileById(id) ?? entry, ...contentsOf(from)].map((old) => {
+      const path = to + old.path.slice(from.length);
+      return entryFor({ ...old, path, isFolder: old.kind === "folder" }, old);
+    });
+    updateIndex(moved);
+    redirectBackground(from, to);
+  });
+
+export const renameFile = (id: string, name: string) => relocate(id, { name });
+
+export const moveFile = (id: string, folder: string) => relocate(id, { folder });
 
 export const deleteFile = (id: string) =>
   inTurn(async () => {
@@ -64,6 +96,7 @@ export const deleteFile = (id: string) =>
     if (!entry) return;
     await disk.remove(entry.path);
     updateIndex([], [id, ...contentsOf(entry.path).map((inner) => inner.id)]);
+    redirectBackground(entry.path, null);
   });
 
 /** Refuses a file that is too large to edit or is not UTF-8. */

@@ -4,7 +4,7 @@ import { useSelector } from "@legendapp/state/react";
 import { disk } from "@/lib/disk";
 import type { DiskItem } from "@/lib/disk/types";
 import { fileEntrySchema, kindOf, type FileEntry } from "@/lib/files/entry";
-import { comparable, nameOf } from "@/lib/files/paths";
+import { comparable, nameOf, parentOf } from "@/lib/files/paths";
 import { newId } from "@/lib/ids";
 import { recordTable } from "@/lib/records";
 
@@ -26,18 +26,38 @@ export const fileById = (id: string) => byId.get(id);
 /** Finds a path whatever its letter case or Unicode form. */
 export const fileAt = (path: string) => byPath.get(comparable(path));
 
+const foldersOf = new WeakMap<readonly FileEntry[], Map<string, FileEntry[]>>();
+const NOTHING: FileEntry[] = [];
+
+/** What lies directly in a folder. The same array until something changes. Tracked like `allFiles`. */
+export function childrenOf(folder: string): readonly FileEntry[] {
+  const entries = allFiles();
+  let folders = foldersOf.get(entries);
+  if (!folders) {
+    foldersOf.set(entries, (folders = new Map()));
+    for (const entry of entries) {
+      const siblings = folders.get(parentOf(entry.path));
+      if (siblings) siblings.push(entry);
+      else folders.set(parentOf(entry.path), [entry]);
+    }
+  }
+  return folders.get(folder) ?? NOTHING;
+}
+
 export const useFiles = () => useSelector(allFiles);
 
 export const useFile = (id: string | undefined) =>
-  useSelector(() => allFiles().find((entry) => entry.id === id));
+  useSelector(() => (allFiles() && id ? fileById(id) : undefined));
 
 /** The entry for what is on disk, keeping the identity and marks of the one it replaces. */
 export function entryFor(item: DiskItem, known?: FileEntry): FileEntry {
-  const name = nameOf(item.path);
+  // iOS can list a name in another Unicode form than it was given.
+  const path = item.path.normalize("NFC");
+  const name = nameOf(path);
   const modifiedAt = item.modifiedAt || known?.modifiedAt || Date.now();
   return {
     id: known?.id ?? newId(),
-    path: item.path,
+    path,
     name,
     kind: item.isFolder ? "folder" : kindOf(name),
     sizeBytes: item.sizeBytes,
@@ -80,12 +100,12 @@ export async function loadIndex(): Promise<void> {
   for (const record of ids.map(records.get)) {
     if (record) known.set(record.path.normalize("NFC"), record);
   }
+  byId.clear();
+  byPath.clear();
   const outdated: FileEntry[] = [];
   for (const item of items) {
-    // iOS can list a name in another Unicode form than it was given.
-    const path = item.path.normalize("NFC");
-    const record = known.get(path);
-    const entry = entryFor({ ...item, path }, record);
+    const record = known.get(item.path.normalize("NFC"));
+    const entry = entryFor(item, record);
     index(entry);
     if (JSON.stringify(entry) !== JSON.stringify(record)) outdated.push(entry);
   }

@@ -1,59 +1,62 @@
-import { router } from "expo-router";
 import { useState } from "react";
 
-import { Button } from "@/components/ui/Button";
-import { Field } from "@/components/ui/Field";
 import { Group } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
+import { disk } from "@/lib/disk";
+import { isEditable } from "@/lib/files/entry";
+import { withEnding } from "@/lib/files/names";
+import { sortFiles } from "@/lib/files/order";
+import { parentOf } from "@/lib/files/paths";
 import { encodeText } from "@/lib/files/text";
-import { explain } from "@/lib/refusal";
 import { createFile } from "@/state/file-actions";
+import { useFiles } from "@/state/file-index";
 
-const BUILT_IN = [
-  { name: "Blank", text: "" },
-  { name: "Hello world", text: 'puts "Hello, world!"\n' },
+import { NameForm } from "./NameForm";
+import { editFile } from "./open-file";
+
+type Template = { id: string; name: string; meta?: string; read: () => Promise<Uint8Array> };
+
+const BUILT_IN: Template[] = [
+  { id: "blank", name: "Blank", read: async () => encodeText("") },
+  { id: "hello", name: "Hello world", read: async () => encodeText('puts "Hello, world!"\n') },
 ];
 
 export function TemplatePicker({ folder, onClose }: { folder: string; onClose: () => void }) {
-  const [template, setTemplate] = useState(BUILT_IN[0]);
-  const [name, setName] = useState("");
-  const [error, setError] = useState<string>();
+  const marked = useFiles().filter((entry) => entry.isTemplate);
+  const templates: Template[] = [
+    ...BUILT_IN,
+    ...sortFiles(marked, "name").map(({ id, name, path }) => {
+      return { id, name, meta: parentOf(path), read: () => disk.read(path) };
+    }),
+  ];
+  const [chosenId, setChosenId] = useState(BUILT_IN[0].id);
+  const chosen = templates.find(({ id }) => id === chosenId) ?? BUILT_IN[0];
 
-  async function create() {
-    try {
-      const { id } = await createFile(folder, name, encodeText(template.text));
-      onClose();
-      router.push({ pathname: "/editor", params: { id } });
-    } catch (failure) {
-      setError(explain(failure, "Could not save"));
-    }
+  async function create(name: string) {
+    const entry = await createFile(folder, withEnding(name, ".rb"), await chosen.read());
+    onClose();
+    if (isEditable(entry) || entry.kind === "other") editFile(entry);
   }
 
   return (
     <Sheet title="New file" onClose={onClose}>
       <Group label="Template">
-        {BUILT_IN.map((option) => (
+        {templates.map(({ id, name, meta }) => (
           <Row
-            key={option.name}
+            key={id}
             icon="template"
-            title={option.name}
-            mark={option === template && <Icon name="check" colour="green" />}
-            onPress={() => setTemplate(option)}
+            title={name}
+            meta={meta}
+            aria-pressed={id === chosen.id}
+            accessibilityState={{ selected: id === chosen.id }}
+            mark={id === chosen.id && <Icon name="check" colour="green" />}
+            onPress={() => setChosenId(id)}
           />
         ))}
       </Group>
-      <Field
-        testID="file-name-input"
-        label="File name"
-        placeholder="hello.rb"
-        value={name}
-        error={error}
-        onChangeText={setName}
-        onSubmitEditing={create}
-      />
-      <Button label="Create" variant="primary" onPress={create} />
+      <NameForm label="File name" placeholder="hello.rb" action="Create" onSubmit={create} />
     </Sheet>
   );
 }

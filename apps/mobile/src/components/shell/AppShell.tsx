@@ -11,6 +11,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Uniwind } from "uniwind";
 
 import { RubyHost } from "@/components/console/RubyHost";
+import { FileSheets } from "@/components/files/FileSheets";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QuestionDialog } from "@/components/ui/QuestionDialog";
@@ -61,6 +62,7 @@ export function AppShell() {
                 </EmptyState>
               </Screen>
             )}
+            <FileSheets />
           </BottomSheetModalProvider>
           <RubyHost />
           <QuestionDialog />

@@ -1,16 +1,16 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
+import { comparable } from "@/lib/files/paths";
 import { newId } from "@/lib/ids";
 
-import type { Disk, DiskItem } from "./types";
+import type { Disk, DiskItem, HiddenFolder } from "./types";
+import { uriIn } from "./uris";
 
 const root = new Directory(Paths.document, "files");
 const staging = new Directory(Paths.document, "saving");
 const TARGET_SUFFIX = ".target";
 
-// expo-file-system leaves `[`, `]` and `|` unescaped, and Android's URI parser rejects them.
-const uriOf = (path: string) =>
-  `${root.uri.replace(/\/$/, "")}/${path.split("/").map(encodeURIComponent).join("/")}`;
+const uriOf = (path: string) => uriIn(root, path);
 
 function describe(path: string, item: File | Directory): DiskItem {
   // `Directory.info()` adds up the whole tree below it, so a folder's date comes from its record.
@@ -38,6 +38,40 @@ async function finishInterruptedSaves(): Promise<void> {
   for (const leftover of staging.list()) leftover.delete();
 }
 
+function makeHiddenFolder(): HiddenFolder {
+  const id = newId();
+  const folder = new Directory(staging, id);
+  folder.create();
+  return {
+    makeFolder: (path) => new Directory(uriIn(folder, path)).create(),
+    async write(path, chunks) {
+      const file = new File(uriIn(folder, path));
+      file.create();
+      const handle = file.open(FileMode.WriteOnly);
+      try {
+        for await (const chunk of chunks) await handle.writeBytes(chunk);
+      } finally {
+        handle.close();
+      }
+    },
+    async reveal(path) {
+      const target = new Directory(uriOf(path));
+      await new Directory(staging, id).move(target);
+      return [describe(path, target), ...walk(target, `${path}/`)];
+    },
+    discard() {
+      if (folder.exists) folder.delete();
+    },
+  };
+}
+
+async function relocate(from: string, to: string): Promise<void> {
+  // A folder that is moved onto an existing folder would go inside it.
+  if (Paths.info(uriOf(to)).exists) throw new Error(`${to} exists`);
+  const Item = Paths.info(uriOf(from)).isDirectory ? Directory : File;
+  await new Item(uriOf(from)).move(new Item(uriOf(to)));
+}
+
 export const disk: Disk = {
   async scan() {
     for (const folder of [root, staging]) folder.create({ idempotent: true });
@@ -46,6 +80,21 @@ export const disk: Disk = {
   },
 
   read: (path) => new File(uriOf(path)).bytes(),
+
+  async open(path) {
+    const file = new File(uriOf(path));
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      size: file.size,
+      read(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      close: () => handle.close(),
+    };
+  },
+
+  link: async (path) => ({ uri: uriOf(path), release() {} }),
 
   async write(path, bytes) {
     const id = newId();
@@ -67,10 +116,35 @@ export const disk: Disk = {
     return describe(path, target);
   },
 
+  async copyIn(path, uri) {
+    const staged = new File(staging, newId());
+    const target = new File(uriOf(path));
+    try {
+      await new File(uri).copy(staged);
+      await new File(staged.uri).move(target);
+    } finally {
+      if (staged.exists) staged.delete();
+    }
+    return describe(path, target);
+  },
+
   async makeFolder(path) {
     const folder = new Directory(uriOf(path));
     folder.create();
     return describe(path, folder);
+  },
+
+  makeHiddenFolder,
+
+  async move(from, to) {
+    if (comparable(from) !== comparable(to)) return relocate(from, to);
+    // Where the file system ignores case, as the iOS Simulator's does, the new path exists already.
+    const between = to.replace(/[^/]+$/, newId());
+    await relocate(from, between);
+    await relocate(between, to).catch(async (error) => {
+      await relocate(between, from);
+      throw error;
+    });
   },
 
   async remove(path) {

@@ -37,3 +37,7 @@ export function kindOf(name: string): FileKind {
   const extension = extensionOf(name);
   return namedKinds.find((kind) => EXTENSIONS[kind].includes(extension)) ?? "other";
 }
+
+/** Whether the Editor can open it. */
+export const isEditable = ({ kind }: FileEntry) =>
+  kind === "ruby" || kind === "text" || kind === "html";

@@ -7,7 +7,10 @@ export type TextFormat = { bom: boolean; lineEnding: "\n" | "\r\n" | "\r" };
 
 export const PLAIN_FORMAT: TextFormat = { bom: false, lineEnding: "\n" };
 
+export const byteLength = (text: string) => new TextEncoder().encode(text).length;
+
 const BOM = "\uFEFF";
+const NOT_TEXT = "This file is not UTF-8 text. Save it as UTF-8 and import it again.";
 
 /** The text with `\n` between lines and no BOM. A file with mixed line endings takes its first. */
 export function decodeText(bytes: Uint8Array): { text: string; format: TextFormat } {
@@ -15,8 +18,10 @@ export function decodeText(bytes: Uint8Array): { text: string; format: TextForma
   try {
     decoded = new TextDecoder("utf-8", { fatal: true, ignoreBOM: true }).decode(bytes);
   } catch {
-    throw new Refusal("This file is not UTF-8 text. Save it as UTF-8 and import it again.");
+    throw new Refusal(NOT_TEXT);
   }
+  // UTF-16 without a BOM is valid UTF-8 too, with a zero after each letter.
+  if (decoded.includes("\0")) throw new Refusal(NOT_TEXT);
   const bom = decoded.startsWith(BOM);
   const lineEnding = (/\r\n?|\n/.exec(decoded)?.[0] ?? "\n") as TextFormat["lineEnding"];
   return { text: decoded.slice(bom ? 1 : 0).replace(/\r\n?/g, "\n"), format: { bom, lineEnding } };

@@ -15,3 +15,14 @@ jest.mock("uniwind", () => ({
   Uniwind: { setTheme: jest.fn(), updateCSSVariables: jest.fn() },
 }));
 jest.mock("react-native-webview", () => require("./web-view"));
+jest.mock("expo-media-library", () => ({
+  requestPermissionsAsync: jest.fn(),
+  Asset: { create: jest.fn() },
+}));
+jest.mock("expo-sharing", () => ({
+  shareAsync: jest.fn(),
+  getSharedPayloads: jest.fn(() => []),
+  getResolvedSharedPayloadsAsync: jest.fn(),
+  clearSharedPayloads: jest.fn(),
+}));
+jest.mock("expo-mail-composer", () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));

@@ -1,0 +1,51 @@
+import { useSelector } from "@legendapp/state/react";
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/Badge";
+import { IconButton } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import type { FileEntry } from "@/lib/files/entry";
+import { counted, formatSize } from "@/lib/format";
+import { showFileSheet } from "@/state/file-browsing";
+import { childrenOf } from "@/state/file-index";
+
+import { formatDate, kindLooks } from "./file-looks";
+import { openFile } from "./open-file";
+
+type Props = { entry: FileEntry; onOpen?: (entry: FileEntry) => void };
+
+/** A tap opens the file. Its button, or a long press, shows what else can be done with it. */
+export function FileRow({ entry, onOpen = openFile }: Props) {
+  const size = useSelector(() =>
+    entry.kind === "folder"
+      ? counted(childrenOf(entry.path).length, "item")
+      : formatSize(entry.sizeBytes),
+  );
+  const showActions = () => showFileSheet("actions", entry.id);
+  return (
+    <Row
+      {...kindLooks[entry.kind]}
+      testID="file-row"
+      title={entry.name}
+      meta={`${size} · ${formatDate(entry.modifiedAt)}`}
+      mark={
+        (entry.isTemplate || entry.onWatch) && (
+          <View className="-mr-3 items-end gap-0.5">
+            {entry.isTemplate && <Badge colour="blue">Template</Badge>}
+            {entry.onWatch && <Badge colour="green">On watch</Badge>}
+          </View>
+        )
+      }
+      onPress={() => onOpen(entry)}
+      onLongPress={showActions}
+      trailing={
+        <IconButton
+          label={`Actions for ${entry.name}`}
+          icon="more"
+          variant="quiet"
+          onPress={showActions}
+        />
+      }
+    />
+  );
+}

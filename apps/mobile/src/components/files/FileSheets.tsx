@@ -1,0 +1,27 @@
+import { useSelector } from "@legendapp/state/react";
+
+import { ShareSheet } from "@/components/share/ShareSheet";
+import { fileSheet$ } from "@/state/file-browsing";
+import { useFile } from "@/state/file-index";
+
+import { ActionsSheet } from "./ActionsSheet";
+import { MoveSheet } from "./MoveSheet";
+import { RenameSheet } from "./RenameSheet";
+
+const close = () => fileSheet$.set(null);
+
+/** Shows the sheet that `showFileSheet` asked for. It stands once, at the root. */
+export function FileSheets() {
+  const sheet = useSelector(fileSheet$);
+  const entry = useFile(sheet?.id);
+  if (!sheet || !entry) return null;
+  if (sheet.kind === "share") return <ShareSheet subject={entry} onClose={close} />;
+  const sheets = {
+    actions: ActionsSheet,
+    rename: RenameSheet,
+    move: MoveSheet,
+    extract: ActionsSheet,
+  };
+  const Shown = sheets[sheet.kind];
+  return <Shown key={entry.id} entry={entry} onClose={close} />;
+}

@@ -1,0 +1,73 @@
+import { useSelector } from "@legendapp/state/react";
+import { useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Group } from "@/components/ui/Group";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import type { FileEntry } from "@/lib/files/entry";
+import { sortFiles } from "@/lib/files/order";
+import { nameOf, parentOf, ROOT } from "@/lib/files/paths";
+import { moveFile } from "@/state/file-actions";
+import { childrenOf } from "@/state/file-index";
+import { notify } from "@/state/notices";
+
+import { kindLooks } from "./file-looks";
+import { useSubmit } from "./use-submit";
+
+const titleOf = (folder: string) => nameOf(folder) || "Files";
+
+/** Walks the folders, one level at a time, to where the entry should go. */
+export function MoveSheet({ entry, onClose }: { entry: FileEntry; onClose: () => void }) {
+  const [folder, setFolder] = useState(parentOf(entry.path));
+  const children = useSelector(() => childrenOf(folder));
+  const folders = children.filter(({ id, kind }) => kind === "folder" && id !== entry.id);
+  const { submit, error, clearError } = useSubmit(async () => {
+    await moveFile(entry.id, folder);
+    onClose();
+    notify(`Moved to ${titleOf(folder)}`);
+  }, "Could not move");
+  const enter = (path: string) => () => {
+    clearError();
+    setFolder(path);
+  };
+  return (
+    <Sheet title={`Move ${entry.name}`} subtitle={`to /${folder}`} onClose={onClose}>
+      {folder === ROOT && folders.length === 0 ? (
+        <Text variant="note">There is no folder to move it to. Make one with New folder.</Text>
+      ) : (
+        <Group>
+          {folder !== ROOT && (
+            <Row
+              icon="up"
+              title={`Up to ${titleOf(parentOf(folder))}`}
+              onPress={enter(parentOf(folder))}
+            />
+          )}
+          {sortFiles(folders, "name").map(({ id, name, path }) => (
+            <Row
+              key={id}
+              {...kindLooks.folder}
+              title={name}
+              mark={<Icon name="chevronRight" colour="muted" />}
+              onPress={enter(path)}
+            />
+          ))}
+        </Group>
+      )}
+      {error && (
+        <Text role="alert" variant="note" className="text-red">
+          {error}
+        </Text>
+      )}
+      <Button
+        label="Move here"
+        variant="primary"
+        disabled={folder === parentOf(entry.path)}
+        onPress={submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { Group } from "@/components/ui/Group";
+import { Row } from "@/components/ui/Row";
+import { Sheet } from "@/components/ui/Sheet";
+import { formatSize } from "@/lib/format";
+import {
+  fitsMessage,
+  shareAsFile,
+  shareAsText,
+  shareByMail,
+  sizeOf,
+  type ShareSubject,
+} from "@/state/sharing";
+
+export function ShareSheet({ subject, onClose }: { subject: ShareSubject; onClose: () => void }) {
+  const sendWith = (send: (subject: ShareSubject) => Promise<void>) => () => {
+    onClose();
+    void send(subject);
+  };
+  return (
+    <Sheet title={`Share ${subject.name}`} subtitle={formatSize(sizeOf(subject))} onClose={onClose}>
+      <Group>
+        <Row icon="share" title="Share file" onPress={sendWith(shareAsFile)} />
+        {fitsMessage(subject) && (
+          <Row
+            icon="text"
+            title="Share as text"
+            subtitle="For chats and social networks"
+            onPress={sendWith(shareAsText)}
+          />
+        )}
+        <Row icon="mail" title="E-mail" onPress={sendWith(shareByMail)} />
+      </Group>
+    </Sheet>
+  );
+}
