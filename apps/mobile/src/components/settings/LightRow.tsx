@@ -29,7 +29,13 @@ export function LightRow() {
   const lit = light === "ready" && inView;
   return (
     <View aria-live="polite">
-      <SwitchRow icon="light" title="Light" subtitle={SUBTITLES[light]} value={lit} onChange={turn} />
+      <SwitchRow
+        icon="light"
+        title="Light"
+        subtitle={SUBTITLES[light]}
+        value={lit}
+        onChange={turn}
+      />
       {lit && <Torch onFail={setLight} />}
     </View>
   );

@@ -12,7 +12,7 @@ import { inOrder, moveTab, whyShown } from "@/state/tabs";
 import { TabRow, type Drag } from "./TabRow";
 
 export function TabSettings() {
-  const tabs = inOrder(useSelector(settings$.tabs));
+  const tabs = useSelector(() => inOrder(settings$.tabs.get()));
   const drag = useSharedValue<Drag | null>(null);
   const [moving, setMoving] = useState<TabId | null>(null);
   const place = tabs.findIndex((tab) => tab.id === moving);

@@ -41,7 +41,11 @@ export function WatchSettings() {
   useFocusEffect(refresh);
   return (
     <Group label="Watch">
-      <Row icon="watch" iconColour={status === "ready" ? "green" : "muted"} {...STATUS_ROWS[status]} />
+      <Row
+        icon="watch"
+        iconColour={status === "ready" ? "green" : "muted"}
+        {...STATUS_ROWS[status]}
+      />
       <Row
         icon="reload"
         title="Sync scripts"

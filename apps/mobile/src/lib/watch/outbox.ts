@@ -12,14 +12,16 @@ function cutPoint(text: string): number {
  * the next `flush`.
  */
 export class Outbox {
+  readonly scriptId: string;
+  private readonly link: Pick<WatchLink, "send">;
   private readonly waiting: WatchMessage[] = [];
   private sending = false;
   private discarded = false;
 
-  constructor(
-    private readonly link: Pick<WatchLink, "send">,
-    readonly scriptId: string,
-  ) {}
+  constructor(link: Pick<WatchLink, "send">, scriptId: string) {
+    this.link = link;
+    this.scriptId = scriptId;
+  }
 
   post(type: WatchMessage["type"], payload: string): void {
     const last = this.waiting.at(-1);
