@@ -28,6 +28,35 @@ const config: ExpoConfig = {
     ["expo-router", { asyncRoutes: false, sitemap: false }],
     "expo-font",
     "expo-system-ui",
+    [
+      "expo-sharing",
+      {
+        ios: {
+          enabled: true,
+          appGroupId: `group.${APP_ID}`,
+          activationRule: {
+            supportsText: true,
+            supportsFileWithMaxCount: 100,
+            supportsImageWithMaxCount: 100,
+            supportsMovieWithMaxCount: 100,
+          },
+        },
+        android: { enabled: true, singleShareMimeTypes: ["*/*"], multipleShareMimeTypes: ["*/*"] },
+      },
+    ],
+    [
+      "expo-media-library",
+      {
+        savePhotosPermission: "Saves the QR code of a script as a picture.",
+        granularPermissions: [],
+      },
+    ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    "@config-plugins/react-native-blob-util",
+    "@config-plugins/react-native-pdf",
     ["expo-splash-screen", { backgroundColor: PAGE, image: "./assets/mark.png", imageWidth: 200 }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -4,6 +4,7 @@ import { fitName, numberedName } from "@/lib/files/names";
 import { isInside, joinPath, parentOf } from "@/lib/files/paths";
 import { decodeText, MAX_TEXT_BYTES } from "@/lib/files/text";
 import { formatSize } from "@/lib/format";
+import type { Incoming } from "@/lib/incoming/types";
 import { Refusal } from "@/lib/refusal";
 
 import { allFiles, entryFor, fileAt, fileById, updateIndex } from "./file-index";
@@ -26,9 +27,6 @@ function record(entry: FileEntry): FileEntry {
 
 export const createFile = (folder: string, name: string, bytes: Uint8Array) =>
   inTurn(async () => record(entryFor(await disk.write(claimPath(folder, name), bytes))));
-
-/** Something from outside the app: a file at an address, or text. */
-export type Incoming = { name: string; uri: string } | { name: string; text: string };
 
 /** Keeps the bytes exactly, under the nearest name that is allowed and free. */
 export const importFile = (folder: string, item: Incoming) =>

@@ -5,6 +5,7 @@ import { fileSheet$ } from "@/state/file-browsing";
 import { useFile } from "@/state/file-index";
 
 import { ActionsSheet } from "./ActionsSheet";
+import { ExtractSheet } from "./ExtractSheet";
 import { MoveSheet } from "./MoveSheet";
 import { RenameSheet } from "./RenameSheet";
 
@@ -20,7 +21,7 @@ export function FileSheets() {
     actions: ActionsSheet,
     rename: RenameSheet,
     move: MoveSheet,
-    extract: ActionsSheet,
+    extract: ExtractSheet,
   };
   const Shown = sheets[sheet.kind];
   return <Shown key={entry.id} entry={entry} onClose={close} />;

@@ -1,63 +1,87 @@
-import { router } from "expo-router";
+import { useSelector } from "@legendapp/state/react";
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
+import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
-import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
-import { ROOT } from "@/lib/files/paths";
-import { formatSize } from "@/lib/format";
-import { deleteFile } from "@/state/file-actions";
-import { useFiles } from "@/state/file-index";
-import { ask } from "@/state/questions";
+import { useAndroidBack } from "@/components/ui/use-android-back";
+import type { FileEntry } from "@/lib/files/entry";
+import { sortFiles } from "@/lib/files/order";
+import { parentOf, ROOT } from "@/lib/files/paths";
+import { counted } from "@/lib/format";
+import { fileOrder$, shownFolder$ } from "@/state/file-browsing";
+import { childrenOf, fileAt, useFile } from "@/state/file-index";
 
+import { FileList } from "./FileList";
+import { ImportSheet } from "./ImportSheet";
+import { NewFolderSheet } from "./NewFolderSheet";
+import { openFile } from "./open-file";
 import { TemplatePicker } from "./TemplatePicker";
 
+const SHEETS = { file: TemplatePicker, folder: NewFolderSheet, import: ImportSheet };
+
+const open = (entry: FileEntry) =>
+  entry.kind === "folder" ? shownFolder$.set(entry.id) : openFile(entry);
+
 export function FilesScreen() {
-  const files = useFiles();
-  const [picking, setPicking] = useState(false);
+  const folder = useFile(useSelector(shownFolder$) ?? undefined);
+  const path = folder?.path ?? ROOT;
+  const order = useSelector(fileOrder$);
+  const children = useSelector(() => childrenOf(path));
+  const entries = sortFiles(children, order);
+  const [sheet, setSheet] = useState<keyof typeof SHEETS>();
+  const OpenSheet = sheet && SHEETS[sheet];
+
+  const goUp = () => shownFolder$.set(fileAt(parentOf(path))?.id ?? null);
+  useAndroidBack(useIsFocused() && path !== ROOT, goUp);
+
+  const count = children.length > 0 ? counted(children.length, "item") : undefined;
   return (
     <Screen inTabs>
       <Header
-        title="Files"
+        title={folder?.name ?? "Files"}
+        subtitle={folder ? `/${path}` : count}
+        left={folder && <IconButton label="Back" icon="back" onPress={goUp} />}
         right={
           <IconButton
             label="New file"
             icon="add"
             variant="primary"
-            onPress={() => setPicking(true)}
+            onPress={() => setSheet("file")}
           />
         }
       />
-      {files.length === 0 ? (
-        <EmptyState icon="ruby" title="No files yet — tap + to create your first script" />
+      <View className="flex-row gap-2 px-4 pb-1">
+        <Chip label="New folder" icon="newFolder" onPress={() => setSheet("folder")} />
+        <Chip label="Import" icon="importFile" onPress={() => setSheet("import")} />
+        {children.length > 1 && (
+          <Chip
+            label={order === "name" ? "Name" : "Date"}
+            aria-label={
+              order === "name" ? "Sorted by name. Sort by date" : "Sorted by date. Sort by name"
+            }
+            icon="sort"
+            className="ml-auto"
+            onPress={() => fileOrder$.set(order === "name" ? "date" : "name")}
+          />
+        )}
+      </View>
+      {children.length > 0 ? (
+        <FileList key={`${order}/${folder?.id}`} entries={entries} onOpen={open} />
+      ) : folder ? (
+        <EmptyState
+          icon="folder"
+          title="This folder is empty"
+          message="Tap + to create a script here."
+        />
       ) : (
-        <Group>
-          {files.map(({ id, name, sizeBytes }) => (
-            <Row
-              key={id}
-              icon="ruby"
-              title={name}
-              meta={formatSize(sizeBytes)}
-              onPress={() => router.push({ pathname: "/editor", params: { id } })}
-              trailing={
-                <IconButton
-                  label="Delete"
-                  icon="trash"
-                  variant="quiet"
-                  onPress={async () => {
-                    const choices = [{ label: "Delete", destructive: true }];
-                    if (await ask({ title: `Delete ${name}?`, choices })) await deleteFile(id);
-                  }}
-                />
-              }
-            />
-          ))}
-        </Group>
+        <EmptyState icon="ruby" title="No files yet — tap + to create your first script" />
       )}
-      {picking && <TemplatePicker folder={ROOT} onClose={() => setPicking(false)} />}
+      {OpenSheet && <OpenSheet folder={path} onClose={() => setSheet(undefined)} />}
     </Screen>
   );
 }

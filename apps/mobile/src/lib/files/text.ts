@@ -31,3 +31,19 @@ export function encodeText(text: string, format = PLAIN_FORMAT): Uint8Array {
   const lines = text.replace(/\r\n?|\n/g, format.lineEnding);
   return new TextEncoder().encode(format.bom ? BOM + lines : lines);
 }
+
+const BLOCK_LENGTH = 2000;
+
+/** Pieces that are small enough to lay out one at a time, cut at a line's end where there is one. */
+export function textBlocks(text: string): string[] {
+  const blocks: string[] = [];
+  let start = 0;
+  while (text.length - start > BLOCK_LENGTH) {
+    const piece = text.slice(start, start + BLOCK_LENGTH);
+    const lineEnd = piece.lastIndexOf("\n");
+    const block = lineEnd >= 0 ? piece.slice(0, lineEnd) : piece.replace(/[\uD800-\uDBFF]$/, "");
+    blocks.push(block);
+    start += block.length + (lineEnd >= 0 ? 1 : 0);
+  }
+  return [...blocks, text.slice(start)];
+}

@@ -26,3 +26,10 @@ jest.mock("expo-sharing", () => ({
   clearSharedPayloads: jest.fn(),
 }));
 jest.mock("expo-mail-composer", () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
+jest.mock("react-native-pdf", () => ({ __esModule: true, default: jest.fn(() => null) }));
+jest.mock("expo-audio", () => ({
+  setAudioModeAsync: jest.fn(),
+  useAudioPlayer: jest.fn(),
+  useAudioPlayerStatus: jest.fn(),
+}));
+jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));

@@ -1,0 +1,67 @@
+import { useState, type ComponentType } from "react";
+
+import { kindLooks } from "@/components/files/file-looks";
+import { useFileUri } from "@/components/files/use-file-uri";
+import { useText } from "@/components/files/use-text";
+import { ShareInstead } from "@/components/share/ShareInstead";
+import { isEditable, type FileEntry, type FileKind } from "@/lib/files/entry";
+
+import { AudioPlayer } from "./AudioPlayer";
+import { Picture } from "./Picture";
+import { PdfPages } from "./PdfPages";
+import { TextLines } from "./TextLines";
+import type { MediaProps } from "./types";
+import { VideoPlayer } from "./VideoPlayer";
+
+type Props = { entry: FileEntry };
+
+const MEDIA: Partial<Record<FileKind, ComponentType<MediaProps>>> = {
+  pdf: PdfPages,
+  image: Picture,
+  audio: AudioPlayer,
+  video: VideoPlayer,
+};
+
+const DAMAGED = "It is damaged, or in a format that this device cannot show.";
+
+function Unsupported({ entry }: Props) {
+  const { icon } = kindLooks[entry.kind];
+  return <ShareInstead subject={entry} icon={icon} title="Preview not supported, share to open" />;
+}
+
+function Failed({ entry, reason }: Props & { reason: string }) {
+  return (
+    <ShareInstead
+      subject={entry}
+      icon="warning"
+      title="Could not open this file"
+      message={reason}
+    />
+  );
+}
+
+function MediaPreview({ entry, Media }: Props & { Media: ComponentType<MediaProps> }) {
+  const uri = useFileUri(entry);
+  const [failure, setFailure] = useState<string>();
+  if (failure || uri === null) return <Failed entry={entry} reason={failure ?? DAMAGED} />;
+  if (!uri) return null;
+  return <Media uri={uri} name={entry.name} onFail={(reason) => setFailure(reason ?? DAMAGED)} />;
+}
+
+function TextPreview({ entry }: Props) {
+  const { text, error } = useText(entry);
+  if (!error) return text === undefined ? null : <TextLines text={text} />;
+  return isEditable(entry) ? (
+    <Failed entry={entry} reason={error} />
+  ) : (
+    <Unsupported entry={entry} />
+  );
+}
+
+/** A file of an unknown kind, such as `Gemfile`, is shown if it turns out to be text. */
+export function Preview({ entry }: Props) {
+  const Media = MEDIA[entry.kind];
+  if (Media) return <MediaPreview entry={entry} Media={Media} />;
+  if (isEditable(entry) || entry.kind === "other") return <TextPreview entry={entry} />;
+  return <Unsupported entry={entry} />;
+}

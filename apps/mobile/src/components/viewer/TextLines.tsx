@@ -1,0 +1,26 @@
+import { LegendList } from "@legendapp/list/react-native";
+
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Text } from "@/components/ui/Text";
+import { Well } from "@/components/ui/Well";
+import { textBlocks } from "@/lib/files/text";
+
+export function TextLines({ text }: { text: string }) {
+  if (text === "") return <EmptyState icon="text" title="This file is empty" />;
+  return (
+    <Well testID="text-preview" className="min-h-0 flex-1 border-t border-line">
+      <LegendList
+        data={textBlocks(text)}
+        keyExtractor={(_block, index) => String(index)}
+        renderItem={({ item }) => (
+          // Without the space, a last line that is empty would take no room.
+          <Text selectable variant="code" className="leading-5">{`${item} `}</Text>
+        )}
+        estimatedItemSize={800}
+        recycleItems
+        contentContainerStyle={{ padding: 16 }}
+        style={{ flex: 1 }}
+      />
+    </Well>
+  );
+}
