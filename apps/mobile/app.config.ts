@@ -2,6 +2,8 @@ import type { ExpoConfig } from "expo/config";
 
 const PAGE = "#191919";
 const APP_ID = "org.rubyscriptlearning.app";
+const CAMERA_REASON = "The Light in Settings uses the camera's torch. Nothing is recorded.";
+const PHOTOS_REASON = "You can choose a photo as the app's background.";
 
 const config: ExpoConfig = {
   name: "Ruby Script Learning",
@@ -57,6 +59,25 @@ const config: ExpoConfig = {
     ],
     "@config-plugins/react-native-blob-util",
     "@config-plugins/react-native-pdf",
+    // The camera is opened only for its torch.
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        photosPermission: PHOTOS_REASON,
+      },
+    ],
+    "@bacons/apple-targets",
     ["expo-splash-screen", { backgroundColor: PAGE, image: "./assets/mark.png", imageWidth: 200 }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

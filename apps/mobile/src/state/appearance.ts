@@ -25,6 +25,17 @@ export const palette$ = computed(() =>
   paletteFor(settings$.backgroundColor.get(), settings$.textColor.get(), showThrough$.get()),
 );
 
+/** A faint copy of the text's own colour, since a black shadow would not show on a dark page. */
+export const textShadow$ = computed(() =>
+  settings$.textShadow.get()
+    ? {
+        textShadowColor: `${palette$.ink.get()}47`,
+        textShadowOffset: { width: 1, height: 2 },
+        textShadowRadius: 2,
+      }
+    : null,
+);
+
 export const isLightLook = () => isLight(settings$.backgroundColor.get());
 
 /** For what stands on the code well, which is dark whatever the background is. */

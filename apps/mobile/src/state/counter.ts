@@ -4,7 +4,7 @@ import { stored } from "./stored";
 
 export const COUNTER_RANGE = { min: -99_999, max: 99_999 };
 
-const counterSchema = z
+export const counterSchema = z
   .object({ value: z.int().min(COUNTER_RANGE.min).max(COUNTER_RANGE.max) })
   .catch(() => ({ value: 0 }));
 

@@ -1,10 +1,43 @@
+import { useSelector } from "@legendapp/state/react";
+import { ScrollView, View } from "react-native";
+
+import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { settings$ } from "@/state/settings";
+
+import { AppearanceSettings } from "./AppearanceSettings";
+import { CounterRow } from "./CounterRow";
+import { LightRow } from "./LightRow";
+import { TabSettings } from "./TabSettings";
+import { WatchSettings } from "./WatchSettings";
 
 export function SettingsScreen() {
+  const voiceOn = useSelector(settings$.voiceOn);
   return (
     <Screen inTabs>
-      <Header title="Settings" />
+      <Header title="Settings" subtitle="Kept on this device" />
+      <ScrollView>
+        <View className="w-full max-w-[640px] gap-6 self-center px-4 pt-2 pb-8">
+          <AppearanceSettings />
+          <TabSettings />
+          <Group label="Running">
+            <SwitchRow
+              icon="voice"
+              title="Execution voice"
+              subtitle="Says “Finished” or “Error”"
+              value={voiceOn}
+              onChange={(on) => settings$.voiceOn.set(on)}
+            />
+          </Group>
+          <Group label="Tools">
+            <CounterRow />
+            <LightRow />
+          </Group>
+          <WatchSettings />
+        </View>
+      </ScrollView>
     </Screen>
   );
 }

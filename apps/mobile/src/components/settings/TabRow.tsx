@@ -81,7 +81,7 @@ export function TabRow({ id, visible, place, lockedBecause, drag, onPressHandle 
         icon={icon}
         title={title}
         subtitle={lockedBecause}
-        disabled={lockedBecause !== undefined}
+        locked={lockedBecause !== undefined}
         value={visible}
         onChange={(show) => showTab(id, show)}
         trailing={

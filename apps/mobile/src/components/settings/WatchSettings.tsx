@@ -19,9 +19,10 @@ const STATUS_ROWS = {
 };
 
 async function sync() {
-  if (!watchLink) return;
-  if (await syncWatch(watchLink)) notify("Scripts synced");
-  else if (watchStatus$.peek() === "ready") notify("They will show when you open the watch app");
+  if (watchLink && (await syncWatch(watchLink))) return notify("Scripts synced");
+  const status = watchStatus$.peek();
+  if (status === "ready") notify("Your scripts will show when you open the watch app");
+  else notify(STATUS_ROWS[status].title, "error");
 }
 
 // The library says nothing when its session becomes active, and until then no watch seems paired.
@@ -46,13 +47,7 @@ export function WatchSettings() {
         iconColour={status === "ready" ? "green" : "muted"}
         {...STATUS_ROWS[status]}
       />
-      <Row
-        icon="reload"
-        title="Sync scripts"
-        subtitle={scripts}
-        disabled={status !== "ready"}
-        onPress={sync}
-      />
+      <Row icon="reload" title="Sync scripts" subtitle={scripts} onPress={sync} />
     </Group>
   );
 }

@@ -2,13 +2,10 @@ import { GeistMono_400Regular } from "@expo-google-fonts/geist-mono/400Regular";
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { PortalHost } from "@rn-primitives/portal";
 import { useFonts } from "expo-font";
-import { DarkTheme, ThemeProvider } from "expo-router/react-navigation";
 import * as SplashScreen from "expo-splash-screen";
-import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { Uniwind } from "uniwind";
 
 import { RubyHost } from "@/components/console/RubyHost";
 import { FileSheets } from "@/components/files/FileSheets";
@@ -21,9 +18,10 @@ import { MONO_FONT } from "@/constants/fonts";
 import { loadIndex } from "@/state/file-index";
 
 import { ScreenStack } from "./ScreenStack";
+import { UserTheme } from "./UserTheme";
+import { WatchHost } from "./WatchHost";
 
 void SplashScreen.preventAutoHideAsync();
-Uniwind.setTheme("dark");
 
 /** Everything that stands once around the screens. The splash stays until fonts and files are read. */
 export function AppShell() {
@@ -45,9 +43,8 @@ export function AppShell() {
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <ThemeProvider value={DarkTheme}>
+      <UserTheme>
         <KeyboardProvider>
-          <StatusBar style="light" />
           <BottomSheetModalProvider>
             {files === "loaded" ? (
               <ScreenStack />
@@ -65,11 +62,12 @@ export function AppShell() {
             <FileSheets />
           </BottomSheetModalProvider>
           <RubyHost />
+          {files === "loaded" && <WatchHost />}
           <QuestionDialog />
           <PortalHost />
           <Toast />
         </KeyboardProvider>
-      </ThemeProvider>
+      </UserTheme>
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,11 @@
 import { Stack } from "expo-router";
 
+import { useScreenTransition } from "./use-screen-transition";
+
+// iOS draws `slide_from_right` as its standard push.
+const ANIMATIONS = { none: "none", slide: "slide_from_right", fade: "fade" } as const;
+
 export function ScreenStack() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  const animation = ANIMATIONS[useScreenTransition()];
+  return <Stack screenOptions={{ headerShown: false, animation }} />;
 }

@@ -13,7 +13,7 @@ import { Sheet } from "./Sheet";
 export function Swatch({ colour, className }: { colour: string; className?: string }) {
   return (
     <View
-      className={classes("size-6 rounded-full border border-white/25", className)}
+      className={classes("size-6 rounded-full border border-ink/25", className)}
       style={{ backgroundColor: colour }}
     />
   );

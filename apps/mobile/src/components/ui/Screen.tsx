@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Backdrop } from "@/components/backdrop/Backdrop";
+
 type Props = {
   /** The tab bar, not the screen, keeps clear of the home bar. */
   inTabs?: boolean;
@@ -18,6 +20,7 @@ export function Screen({ inTabs, children }: Props) {
       className="flex-1 bg-page"
       style={{ paddingTop: top, paddingRight: right, paddingBottom, paddingLeft: left }}
     >
+      <Backdrop />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {children}
       </KeyboardAvoidingView>

@@ -2,7 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import { cva, type VariantProps } from "class-variance-authority";
 import { Text as NativeText, type TextProps } from "react-native";
 
-import { settings$ } from "@/state/settings";
+import { textShadow$ } from "@/state/appearance";
 
 import { classes } from "./class-names";
 
@@ -20,24 +20,18 @@ const textClasses = cva("", {
   defaultVariants: { variant: "body" },
 });
 
-const SHADOW = {
-  textShadowColor: "#000000CC",
-  textShadowOffset: { width: 0, height: 1 },
-  textShadowRadius: 3,
-};
-
 export function Text({
   variant,
   className,
   style,
   ...props
 }: TextProps & VariantProps<typeof textClasses>) {
-  const shadowed = useSelector(settings$.textShadow);
+  const shadow = useSelector(textShadow$);
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
       className={classes(textClasses({ variant }), className)}
-      style={[shadowed && SHADOW, style]}
+      style={[shadow, style]}
       {...props}
     />
   );

@@ -33,3 +33,4 @@ jest.mock("expo-audio", () => ({
   useAudioPlayerStatus: jest.fn(),
 }));
 jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
+jest.mock("react-native-watch-connectivity", () => require("./watch-connectivity"));

@@ -1,0 +1,41 @@
+import { useSelector } from "@legendapp/state/react";
+import { Image } from "expo-image";
+import { StyleSheet, View } from "react-native";
+
+import { useFileUri } from "@/components/files/use-file-uri";
+import { backgroundImage, showThrough$ } from "@/state/appearance";
+import { settings$ } from "@/state/settings";
+
+import { Motion } from "./Motion";
+
+/**
+ * The user's picture and animation. Both lie under a veil of the page's colour, so the palette
+ * knows the worst ground that text can have.
+ */
+export function Backdrop() {
+  const uri = useFileUri(useSelector(backgroundImage));
+  const animation = useSelector(settings$.backgroundAnimation);
+  const showThrough = useSelector(showThrough$);
+  if (showThrough === 0) return null;
+  return (
+    <View
+      aria-hidden
+      className="absolute inset-0 overflow-hidden"
+      style={{ pointerEvents: "none" }}
+    >
+      {uri ? (
+        <Image
+          testID="background-image"
+          source={{ uri }}
+          // A file can change under the same address.
+          cachePolicy="none"
+          contentFit="cover"
+          autoplay={false}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {animation !== "none" && <Motion animation={animation} />}
+      <View className="absolute inset-0 bg-page" style={{ opacity: 1 - showThrough }} />
+    </View>
+  );
+}
