@@ -16,12 +16,22 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
+    // Signs the watch app and the share extension too.
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     infoPlist: { ITSAppUsesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
     adaptiveIcon: { backgroundColor: PAGE, foregroundImage: "./assets/mark.png" },
+    // Libraries and the template declare these, and nothing in the app needs them.
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     predictiveBackGestureEnabled: false,
   },
   web: { output: "single", favicon: "./assets/icon.png" },
@@ -77,6 +87,7 @@ const config: ExpoConfig = {
         photosPermission: PHOTOS_REASON,
       },
     ],
+    "./plugins/with-torch-only",
     "@bacons/apple-targets",
     ["expo-splash-screen", { backgroundColor: PAGE, image: "./assets/mark.png", imageWidth: 200 }],
   ],
