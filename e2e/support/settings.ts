@@ -35,7 +35,7 @@ export async function cornerColour(page: Page): Promise<number[]> {
     async (bytes) => {
       const canvas = new OffscreenCanvas(1, 1).getContext("2d")!;
       canvas.drawImage(await createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0);
-      return [...canvas.getImageData(0, 0, 1, 1).data.slice(0, 3)];
+      return [...canvas.getImageData(0, 0, 1, 1).data].slice(0, 3);
     },
     [...png],
   );
