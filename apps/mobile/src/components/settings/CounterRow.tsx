@@ -10,19 +10,12 @@ export function CounterRow() {
   const value = useSelector(counter$.value);
   const count = (next: number) => counter$.value.set(next);
   return (
-    <Row
-      icon="counter"
-      title="Counter"
-      className="pr-2"
-      trailing={
-        <View className="flex-row items-center">
-          <Stepper
-            label="counter"
-            testID="counter-value"
-            value={value}
-            onChange={count}
-            {...COUNTER_RANGE}
-          />
+    <View>
+      <Row
+        icon="counter"
+        title="Counter"
+        className="pr-2"
+        trailing={
           <IconButton
             label="Reset counter"
             icon="reset"
@@ -30,8 +23,19 @@ export function CounterRow() {
             disabled={value === 0}
             onPress={() => count(0)}
           />
-        </View>
-      }
-    />
+        }
+      />
+      {/* On a line of its own, which has room for the longest number on the narrowest phone. */}
+      <View className="mx-3.5 mb-3 rounded-lg border border-line bg-page/70 p-1">
+        <Stepper
+          wide
+          label="counter"
+          testID="counter-value"
+          value={value}
+          onChange={count}
+          {...COUNTER_RANGE}
+        />
+      </View>
+    </View>
   );
 }

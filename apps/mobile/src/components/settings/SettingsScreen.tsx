@@ -18,8 +18,9 @@ export function SettingsScreen() {
   return (
     <Screen inTabs>
       <Header title="Settings" subtitle="Kept on this device" />
+      <View className="h-px bg-line" />
       <ScrollView>
-        <View className="w-full max-w-[640px] gap-6 self-center px-4 pt-2 pb-8">
+        <View className="w-full max-w-[640px] gap-6 self-center px-4 pt-4 pb-8">
           <AppearanceSettings />
           <TabSettings />
           <Group label="Running">

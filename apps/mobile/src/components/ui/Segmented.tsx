@@ -13,7 +13,11 @@ type Props<Value extends string> = {
 /** One choice among a few. `options` maps each value to its name. */
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-lg bg-page/70">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-[10px] border border-line bg-page/70 p-0.5"
+    >
       {(Object.keys(options) as Value[]).map((option) => (
         <Pressable
           key={option}

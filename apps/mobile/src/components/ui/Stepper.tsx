@@ -12,12 +12,14 @@ type Props = {
   min: number;
   max: number;
   onChange: (value: number) => void;
+  /** Fills its line, so that the buttons stay put as the number grows. */
+  wide?: boolean;
   /** On the text that shows the value. */
   testID?: string;
 };
 
 /** A whole number between a minus and a plus button. */
-export function Stepper({ label, value, min, max, onChange, testID }: Props) {
+export function Stepper({ label, value, min, max, onChange, wide, testID }: Props) {
   const step = (by: number) => () => {
     feelTap();
     onChange(value + by);
@@ -34,7 +36,7 @@ export function Stepper({ label, value, min, max, onChange, testID }: Props) {
         testID={testID}
         aria-live="polite"
         variant="code"
-        className="min-w-9 text-center text-[16px]"
+        className={wide ? "flex-1 text-center text-[22px]" : "min-w-9 text-center text-[16px]"}
       >
         {value.toLocaleString("en-US")}
       </Text>
