@@ -62,6 +62,9 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
       accessibilityRole="none"
       accessibilityLabel={null}
       topInset={insets.top + 8}
+      // Room for over-dragging hangs below the screen, where a browser would scroll to it.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       animationConfigs={{ duration: 200 }}
       backdropComponent={Dimmer}
