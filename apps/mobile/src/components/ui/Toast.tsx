@@ -9,6 +9,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 const SHOWN_MS = { info: 2500, error: 6000 };
+const READING_MS_PER_LETTER = 60;
 
 /** Shows what `notify` said, below the header where no keyboard covers it. It stands once, at the root. */
 export function Toast() {
@@ -17,7 +18,8 @@ export function Toast() {
   useEffect(() => {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.text);
-    const timer = setTimeout(() => notice$.set(null), SHOWN_MS[notice.tone]);
+    const shownMs = Math.max(SHOWN_MS[notice.tone], notice.text.length * READING_MS_PER_LETTER);
+    const timer = setTimeout(() => notice$.set(null), shownMs);
     return () => clearTimeout(timer);
   }, [notice]);
   if (!notice) return null;

@@ -1,9 +1,12 @@
 import { useState, type ComponentType } from "react";
+import { View } from "react-native";
 
 import { kindLooks } from "@/components/files/file-looks";
+import { editFile } from "@/components/files/open-file";
 import { useFileUri } from "@/components/files/use-file-uri";
 import { useText } from "@/components/files/use-text";
 import { ShareInstead } from "@/components/share/ShareInstead";
+import { Button } from "@/components/ui/Button";
 import { isEditable, type FileEntry, type FileKind } from "@/lib/files/entry";
 
 import { AudioPlayer } from "./AudioPlayer";
@@ -50,7 +53,23 @@ function MediaPreview({ entry, Media }: Props & { Media: ComponentType<MediaProp
 
 function TextPreview({ entry }: Props) {
   const { text, error } = useText(entry);
-  if (!error) return text === undefined ? null : <TextLines text={text} />;
+  if (text !== undefined) {
+    return (
+      <View className="min-h-0 flex-1">
+        <TextLines text={text} />
+        {isEditable(entry) && (
+          <Button
+            label="Edit"
+            icon="rename"
+            variant="primary"
+            className="absolute right-4 bottom-4 rounded-full"
+            onPress={() => editFile(entry)}
+          />
+        )}
+      </View>
+    );
+  }
+  if (!error) return null;
   return isEditable(entry) ? (
     <Failed entry={entry} reason={error} />
   ) : (

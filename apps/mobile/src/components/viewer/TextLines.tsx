@@ -18,7 +18,7 @@ export function TextLines({ text }: { text: string }) {
         )}
         estimatedItemSize={800}
         recycleItems
-        contentContainerStyle={{ padding: 16 }}
+        contentContainerStyle={{ padding: 16, paddingBottom: 76 }}
         style={{ flex: 1 }}
       />
     </Well>

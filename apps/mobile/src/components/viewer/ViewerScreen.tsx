@@ -1,12 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 
 import { MissingFile } from "@/components/files/MissingFile";
-import { editFile } from "@/components/files/open-file";
 import { showQr } from "@/components/share/show-qr";
 import { IconButton } from "@/components/ui/Button";
 import { BackButton, Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
-import { isEditable } from "@/lib/files/entry";
 import { formatSize } from "@/lib/format";
 import { showFileSheet } from "@/state/file-browsing";
 import { useFile } from "@/state/file-index";
@@ -24,9 +22,6 @@ export function ViewerScreen() {
         left={<BackButton />}
         right={
           <>
-            {isEditable(entry) && (
-              <IconButton label="Edit" icon="rename" onPress={() => editFile(entry)} />
-            )}
             <IconButton label="QR" icon="qr" onPress={() => showQr(entry)} />
             <IconButton
               label="Share"

@@ -11,3 +11,11 @@ export async function emptyFiles(): Promise<void> {
 }
 
 export const bytesOf = (text: string) => new TextEncoder().encode(text);
+
+// The library's mock always moves a folder into its destination. On both phones, a destination
+// that does not exist becomes the folder itself.
+Object.assign(Directory.prototype, {
+  resolveDestination(this: Directory, to: Directory): string {
+    return (to.exists ? new Directory(to, this.name) : to).uri.replace(/\/$/, "");
+  },
+});
