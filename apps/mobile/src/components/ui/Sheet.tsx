@@ -46,9 +46,12 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
   useAndroidBack(true, close);
   useEffect(() => {
     mounted.current = true;
-    sheet.current?.present();
+    const modal = sheet.current;
+    modal?.present();
     return () => {
       mounted.current = false;
+      // By itself, a modal that unmounts before it starts to slide in stays on screen for good.
+      modal?.dismiss();
     };
   }, []);
 
