@@ -57,6 +57,7 @@ test("extraction shows progress and can be cancelled", async ({ app, page }) => 
   await expect(page.getByRole("progressbar", { name: "Extracting" })).toBeVisible();
   await app.button("Cancel").click();
   await release.evaluate((resolve) => resolve());
+  await expect(app.text("Extraction cancelled")).toBeVisible();
 
   // The name is still free, so the cancelled one made no folder.
   await row(app, "slow.zip").click();

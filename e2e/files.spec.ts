@@ -140,3 +140,18 @@ test("a script with a BOM, CRLF and no final newline runs, and saves as it came"
   await page.goto("/files");
   expect(await bytesOf(app, "A.RB")).toEqual(Buffer.from(`${saved}*7`));
 });
+
+test("a sheet that is left before it has slid in does not stay behind", async ({ app, page }) => {
+  await importFiles(app, { "a.rb": "p 1" });
+  await app.button("Actions for a.rb").evaluate((button: HTMLElement) => {
+    new MutationObserver((_changes, observer) => {
+      const choices = [...document.querySelectorAll<HTMLElement>("[role=dialog] button")];
+      const qr = choices.find(({ textContent }) => textContent === "QR");
+      if (qr) observer.disconnect();
+      qr?.click();
+    }).observe(document.body, { childList: true, subtree: true });
+    button.click();
+  });
+  await expect(app.part("qr-code")).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});

@@ -26,7 +26,11 @@ export function ExtractSheet({ entry, onClose }: { entry: FileEntry; onClose: ()
     const { folder, fileCount, renamed } = await extractArchive(entry, {
       signal,
       onProgress: setProgress,
-    }).finally(() => setProgress(undefined));
+    }).catch((reason) => {
+      setProgress(undefined);
+      if (signal.aborted) notify("Extraction cancelled");
+      throw reason;
+    });
     if (!signal.aborted) onClose();
     const note = renamed.length > 0 ? `. Renamed to fit: ${listed(renamed)}` : "";
     notify(`Extracted ${counted(fileCount, "file")} into ${folder.name}${note}`);
