@@ -35,7 +35,11 @@ test("each share is imported once, and one that brought nothing says what to do"
 });
 
 test("a recording that has ended plays again from its start", async () => {
-  const player = { play: jest.fn(), seekTo: jest.fn() };
+  const player = {
+    play: jest.fn(),
+    seekTo: jest.fn(),
+    addListener: jest.fn(() => ({ remove() {} })),
+  };
   jest.mocked(useAudioPlayer).mockReturnValue(player as never);
   jest.mocked(useAudioPlayerStatus).mockReturnValue({ currentTime: 75, duration: 75 } as never);
   await render(<Preview entry={await createFile("", "talk #1.mp3", bytesOf("ID3"))} />);

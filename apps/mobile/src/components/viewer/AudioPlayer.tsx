@@ -1,5 +1,5 @@
+import { useEventListener } from "expo";
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
-import { useEffect } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/Button";
@@ -16,11 +16,10 @@ const clock = (seconds: number) =>
 
 export function AudioPlayer({ uri, name, onFail }: MediaProps) {
   const player = useAudioPlayer(uri, { updateInterval: 250 });
-  const { playing, currentTime, error, ...status } = useAudioPlayerStatus(player);
+  const { playing, currentTime, ...status } = useAudioPlayerStatus(player);
   const duration = Number.isFinite(status.duration) ? status.duration : 0;
-  useEffect(() => {
-    if (error) onFail();
-  }, [error, onFail]);
+  // An error stands in one update only, which the next may replace before a render.
+  useEventListener(player, "playbackStatusUpdate", ({ error }) => error && onFail());
 
   const skip = (by: number) => player.seekTo(Math.min(Math.max(currentTime + by, 0), duration));
   async function play() {
