@@ -29,9 +29,12 @@ async function test() {
   await installWebKit();
   await execute("oxlint", ["--deny-warnings"]);
   await execute("oxfmt", ["--check"]);
-  for (const project of globSync(["{apps,packages}/*/tsconfig.json", "scripts/tsconfig.json"], {
-    cwd: root,
-  })) {
+  for (const project of globSync(
+    ["{apps,packages}/*/tsconfig.json", "apps/mobile/pages/tsconfig.json", "scripts/tsconfig.json"],
+    {
+      cwd: root,
+    },
+  )) {
     await execute("tsc", ["-p", project]);
   }
   await execute("vitest", ["run"]);

@@ -30,7 +30,7 @@ async function takeLock(): Promise<void> {
   }
 }
 
-/** Installs the packages and builds Ruby's sandbox, where either is out of date. Keeps stdout clean. */
+/** Installs the packages and builds Ruby's sandbox and the lessons, where out of date. Keeps stdout clean. */
 export async function setUp(): Promise<void> {
   const wanted = createHash("sha256")
     .update(readFileSync(join(root, "pnpm-lock.yaml")))
@@ -46,4 +46,5 @@ export async function setUp(): Promise<void> {
     }
   }
   await execute("node", ["packages/ruby-runtime/build/index.ts"], { quiet: true });
+  await execute("node", ["apps/mobile/pages/build.mts"], { quiet: true });
 }

@@ -1,10 +1,11 @@
-import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
+
+import { Browser } from "./Browser";
 
 export function BrowserScreen() {
   return (
     <Screen inTabs>
-      <Header title="Browser" />
+      <Browser first={{ kind: "start" }} />
     </Screen>
   );
 }

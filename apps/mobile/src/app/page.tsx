@@ -1,0 +1,1 @@
+export { SavedPageScreen as default } from "@/components/browser/SavedPageScreen";

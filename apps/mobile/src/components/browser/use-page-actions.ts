@@ -1,0 +1,36 @@
+import { useEffect, useState, type RefObject } from "react";
+
+import type { PageAnswer, PageRequest } from "@/lib/pages/messages";
+import { PageReader } from "@/lib/pages/page-reader";
+import type { PageHandle } from "@/lib/pages/view";
+import { explain } from "@/lib/refusal";
+import { savePage } from "@/state/learning";
+import { notify } from "@/state/notices";
+import { startRun } from "@/state/run";
+
+/** What the user's own taps do with the page. `pageKey` changes when another page takes its place. */
+export function usePageActions(view: RefObject<PageHandle | null>, owner: string, pageKey: string) {
+  const [reader] = useState(() => new PageReader());
+  useEffect(() => () => reader.cancel(), [reader, pageKey]);
+
+  const withAnswer = (wants: PageRequest["wants"], act: (answer: PageAnswer) => Promise<unknown>) =>
+    void reader
+      .read(wants, (request) => view.current?.ask(request))
+      .then((answer) => answer && act(answer))
+      .catch((error) => notify(explain(error, "Could not save"), "error"));
+
+  const run = (code: string) => startRun({ owner, code, selectionLine: 1 });
+
+  return {
+    run,
+    onMessage: (message: unknown) => reader.receive(message),
+    runSelection: () =>
+      withAnswer("selection", async ({ text }) =>
+        text.trim() ? run(text) : notify("Select code first"),
+      ),
+    save: () =>
+      withAnswer("html", async ({ title, text }) =>
+        notify(`Saved as ${(await savePage(title, text)).path}`),
+      ),
+  };
+}

@@ -1,0 +1,74 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+
+import { useShownRun, WithConsole } from "@/components/console/WithConsole";
+import { ShareSheet } from "@/components/share/ShareSheet";
+import { showQr } from "@/components/share/show-qr";
+import { Button, IconButton } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { BackButton, Header } from "@/components/ui/Header";
+import { Screen } from "@/components/ui/Screen";
+import { useLandscape } from "@/components/ui/use-landscape";
+import { lessons } from "@/lib/lessons/course";
+import type { Lesson } from "@/lib/lessons/lesson";
+import { lastLessonId$ } from "@/state/learning";
+
+import { LessonPage } from "./LessonPage";
+
+export function LessonScreen() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const lesson = lessons.find((each) => each.id === id);
+  return (
+    <Screen>
+      {lesson ? (
+        <OpenLesson key={lesson.id} lesson={lesson} />
+      ) : (
+        <>
+          <Header title="Lesson" left={<BackButton />} />
+          <EmptyState
+            icon="learn"
+            title="There is no such lesson"
+            message="Go back and pick one in Learn."
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function OpenLesson({ lesson }: { lesson: Lesson }) {
+  const owner = `lesson:${lesson.id}`;
+  const index = lessons.indexOf(lesson);
+  const next: Lesson | undefined = lessons[index + 1];
+  const subject = { name: `${lesson.id}.md`, text: lesson.text };
+  const [sharing, setSharing] = useState(false);
+  const consoleOpen = useShownRun(owner) !== null;
+  const landscape = useLandscape();
+  useEffect(() => void lastLessonId$.set(lesson.id), [lesson.id]);
+
+  const goOn = () => router.setParams({ id: next?.id });
+  return (
+    <WithConsole owner={owner}>
+      <Header
+        title={`Lesson ${index + 1}`}
+        subtitle={lesson.chapterTitle}
+        left={<BackButton />}
+        right={
+          <>
+            <IconButton label="QR" icon="qr" onPress={() => showQr(subject)} />
+            <IconButton label="Share" icon="share" onPress={() => setSharing(true)} />
+            {next && landscape && <IconButton label="Next lesson" icon="forward" onPress={goOn} />}
+          </>
+        }
+      />
+      <LessonPage lesson={lesson} owner={owner} />
+      {next && !landscape && !consoleOpen && (
+        <View className="border-t border-line px-4 py-2">
+          <Button label={`Next lesson: ${next.title}`} onPress={goOn} />
+        </View>
+      )}
+      {sharing && <ShareSheet subject={subject} onClose={() => setSharing(false)} />}
+    </WithConsole>
+  );
+}

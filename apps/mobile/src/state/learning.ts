@@ -1,0 +1,47 @@
+import { z } from "zod";
+
+import { disk } from "@/lib/disk";
+import type { FileEntry } from "@/lib/files/entry";
+import { ROOT } from "@/lib/files/paths";
+import { byteLength, decodeText } from "@/lib/files/text";
+import { formatSize } from "@/lib/format";
+import { MAX_PAGE_BYTES } from "@/lib/pages/messages";
+import { Refusal } from "@/lib/refusal";
+
+import { contentsOf, createFolder, importFile } from "./file-actions";
+import { allFiles, fileAt } from "./file-index";
+import { stored } from "./stored";
+
+export const MATERIALS = "Materials";
+
+export const lastLessonId$ = stored("lastLesson", z.string().catch(""));
+
+/** Every file in the Materials folder, at any depth, newest first. Tracked inside a Legend selector. */
+export function savedMaterials(): FileEntry[] {
+  allFiles();
+  return contentsOf(fileAt(MATERIALS)?.path ?? MATERIALS)
+    .filter((entry) => entry.kind !== "folder")
+    .sort((a, b) => b.modifiedAt - a.modifiedAt);
+}
+
+function checkSize(bytes: number, verb: string): void {
+  if (bytes <= MAX_PAGE_BYTES) return;
+  throw new Refusal(`This page is over ${formatSize(MAX_PAGE_BYTES)}, too large to ${verb}.`);
+}
+
+/** Never replaces an earlier page of the same title. */
+export async function savePage(title: string, html: string): Promise<FileEntry> {
+  checkSize(byteLength(html), "save");
+  const folder = fileAt(MATERIALS) ?? (await createFolder(ROOT, MATERIALS));
+  if (folder.kind !== "folder") {
+    throw new Refusal(
+      `Could not save: rename the file ${folder.name}, as pages go in a folder of that name`,
+    );
+  }
+  return importFile(folder.path, { name: `${title.trim() || "Page"}.html`, text: html });
+}
+
+export async function readPage(entry: FileEntry): Promise<string> {
+  checkSize(entry.sizeBytes, "open");
+  return decodeText(await disk.read(entry.path)).text;
+}

@@ -1,0 +1,77 @@
+import { openSandbox, runScript, type Sandbox } from "@workbench/ruby-runtime/node";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
+
+import { lessons } from "@/lib/lessons/course";
+import { readTap } from "@/lib/lessons/lesson-page";
+
+import { compileLesson } from "../../pages/compile-lesson.mts";
+
+const TYPED = /«(.*?)»\n?/g;
+
+describe("on real Ruby", { timeout: 90_000 }, () => {
+  let sandbox: Sandbox;
+  beforeAll(async () => void (sandbox = await openSandbox()), 90_000);
+  afterAll(() => sandbox.close());
+
+  const examples = lessons.flatMap(({ id, examples }) =>
+    examples.map((example, index) => ({ name: `${id} ${index + 1}`, ...example })),
+  );
+
+  test.each(examples)("example $name gives what its lesson shows", async (example) => {
+    const input = [...example.result.matchAll(TYPED)].map(([, line]) => line);
+    const run = await runScript(sandbox.runner, `srand(1); ${example.code}`, { input });
+    if (example.fails) {
+      expect(run.state).toBe("error");
+      expect(run.stderr).toContain(example.result);
+    } else {
+      const stdout = `${example.result}\n`.replace(TYPED, "");
+      expect(run).toMatchObject({ state: "finished", stdout, stderr: "" });
+    }
+  });
+});
+
+test("each lesson has an id and a place of its own", () => {
+  expect(lessons.length).toBeGreaterThanOrEqual(24);
+  expect(new Set(lessons.map(({ id }) => id)).size).toBe(lessons.length);
+  expect(new Set(lessons.map(({ chapter, order }) => `${chapter}.${order}`)).size).toBe(
+    lessons.length,
+  );
+});
+
+test.each(lessons)("$id fits a phone and a QR code, and ends with something to try", (lesson) => {
+  const lines = lesson.examples.flatMap(({ code }) => code.split("\n"));
+  expect(lines.length).toBeGreaterThan(0);
+  expect(lines.filter((line) => line.length > 36)).toEqual([]);
+  expect(Buffer.byteLength(lesson.text)).toBeLessThanOrEqual(2000);
+  expect(lesson.text.match(/^## .*/gm)?.at(-1)).toBe("## Try it");
+});
+
+test("a tap can name only an example of its lesson", () => {
+  const tap = (message: object) => readTap(lessons[0], JSON.stringify(message));
+  expect(tap({ action: "run", example: 0, code: "other" })?.code).toBe('puts "Hello, world!"\n');
+  for (const example of [-1, 99, "length"]) expect(tap({ action: "run", example })).toBeUndefined();
+});
+
+describe("a lesson's source", () => {
+  const PATH = "2-next-steps/10-tags.md";
+  const SOURCE = '# A < B\n\n> Sum\n\n```ruby\nputs "<b>"\n```\n\n```output\n<b>\n```\n';
+
+  test("keeps markup in code as text", () => {
+    const lesson = compileLesson(PATH, SOURCE);
+    expect(lesson).toMatchObject({ id: "tags", chapter: 2, order: 10, chapterTitle: "Next steps" });
+    expect(lesson.bodyHtml).not.toContain("<b>");
+  });
+
+  test("may have a BOM and CRLF", () => {
+    const saved = `\uFEFF${SOURCE.replaceAll("\n", "\r\n")}`;
+    expect(compileLesson(PATH, saved)).toEqual(compileLesson(PATH, SOURCE));
+  });
+
+  test.each([
+    ["tags.md", SOURCE, "name it like"],
+    [PATH, "Just text", "start with"],
+    [PATH, SOURCE.replace("output", "text"), "follow each"],
+  ])("%s is refused by name when it breaks a rule", (path, source, rule) => {
+    expect(() => compileLesson(path, source)).toThrow(`lessons/${path}: ${rule}`);
+  });
+});
