@@ -16,7 +16,7 @@ const coloured = (code: string) =>
 
 function exampleHtml({ code, result, fails }: Example, index: number): string {
   const shown = escape(result).replace(TYPED, "<kbd>$1</kbd>");
-  const label = fails ? "Error" : shown.includes("<kbd>") ? "One run" : "Output";
+  const label = fails ? "Error" : shown.includes("<kbd>") ? "Sample run" : "Output";
   return `<figure data-example="${index}" aria-label="Example ${index + 1}">
 <pre class="source" tabindex="0">${coloured(code)}</pre>
 <div class="actions"><button data-action="copy">Copy to new file</button><button data-action="run">Run</button></div>

@@ -18,7 +18,6 @@ export function NavigationBar({ browser, onRun, onSave }: Props) {
       <View className="min-w-1 grow" />
       <Button
         label="Run as Ruby"
-        icon="play"
         variant="primary"
         className="rounded-full px-3.5"
         style={{ flexShrink: 1 }}

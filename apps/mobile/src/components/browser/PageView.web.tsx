@@ -58,6 +58,8 @@ export function PageView(props: PageViewProps) {
   if (html === undefined) return null;
   return (
     <iframe
+      // New HTML in the same frame would add to the tab's history, and Back would undo it.
+      key={srcDoc}
       ref={frame}
       title={title}
       sandbox={SANDBOX}
