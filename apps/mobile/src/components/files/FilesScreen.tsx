@@ -55,7 +55,7 @@ export function FilesScreen() {
           />
         }
       />
-      <View className="flex-row gap-2 px-4 pb-1">
+      <View className="flex-row flex-wrap gap-x-2 px-4 pb-1">
         <Chip label="New folder" icon="newFolder" onPress={() => setSheet("folder")} />
         <Chip label="Import" icon="importFile" onPress={() => setSheet("import")} />
         {children.length > 1 && (

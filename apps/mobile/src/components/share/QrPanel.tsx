@@ -48,7 +48,7 @@ export function QrPanel({ subject }: { subject: ShareSubject }) {
       </View>
       <View className={classes("justify-center gap-2", landscape && "w-64")}>
         <Text variant="note" className="pb-2 text-center">
-          Scan it with another phone’s camera to get the text.
+          Scan it with a camera to get the text.
         </Text>
         <Button label="Share" icon="share" variant="primary" onPress={() => shareImage(image())} />
         <Button label="Save image" icon="importFile" onPress={() => saveImage(image())} />

@@ -1,5 +1,4 @@
 import { useState, type ComponentType } from "react";
-import { View } from "react-native";
 
 import { kindLooks } from "@/components/files/file-looks";
 import { editFile } from "@/components/files/open-file";
@@ -7,6 +6,7 @@ import { useFileUri } from "@/components/files/use-file-uri";
 import { useText } from "@/components/files/use-text";
 import { ShareInstead } from "@/components/share/ShareInstead";
 import { Button } from "@/components/ui/Button";
+import { Well } from "@/components/ui/Well";
 import { isEditable, type FileEntry, type FileKind } from "@/lib/files/entry";
 
 import { AudioPlayer } from "./AudioPlayer";
@@ -55,7 +55,7 @@ function TextPreview({ entry }: Props) {
   const { text, error } = useText(entry);
   if (text !== undefined) {
     return (
-      <View className="min-h-0 flex-1">
+      <Well className="min-h-0 flex-1 border-t border-line">
         <TextLines text={text} />
         {isEditable(entry) && (
           <Button
@@ -66,7 +66,7 @@ function TextPreview({ entry }: Props) {
             onPress={() => editFile(entry)}
           />
         )}
-      </View>
+      </Well>
     );
   }
   if (!error) return null;

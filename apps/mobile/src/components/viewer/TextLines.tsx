@@ -1,14 +1,14 @@
 import { LegendList } from "@legendapp/list/react-native";
+import { View } from "react-native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
-import { Well } from "@/components/ui/Well";
 import { textBlocks } from "@/lib/files/text";
 
 export function TextLines({ text }: { text: string }) {
   if (text === "") return <EmptyState icon="text" title="This file is empty" />;
   return (
-    <Well testID="text-preview" className="min-h-0 flex-1 border-t border-line">
+    <View testID="text-preview" className="min-h-0 flex-1">
       <LegendList
         data={textBlocks(text)}
         keyExtractor={(_block, index) => String(index)}
@@ -21,6 +21,6 @@ export function TextLines({ text }: { text: string }) {
         contentContainerStyle={{ padding: 16, paddingBottom: 76 }}
         style={{ flex: 1 }}
       />
-    </Well>
+    </View>
   );
 }
