@@ -64,13 +64,13 @@ test("new output leaves the full blocks above it as they were", () => {
   expect(after.map((block, index) => block === before[index])).toEqual([true, true, false]);
 });
 
-test("what is drawn does not depend on how the output was cut into chunks", () => {
+test("what is drawn does not depend on how the output was cut into chunks", async () => {
   const piece = fc.constantFrom(
     ..."ab \n \r \b \x1b[31m \x1b[2J \x1b[H \x1b[J \x1b[K \x1b[1K \x1b[40A \x1b[3B".split(" "),
     "x\n".repeat(BLOCK_ROWS - 1),
     "long".repeat(150),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(piece, { maxLength: 30, size: "max" }), (pieces) => {
       expect(drawn(written(...pieces))).toEqual(drawn(written(pieces.join(""))));
     }),
