@@ -8,3 +8,5 @@ allowBuilds:
 overrides:
   "@react-native/jest-preset": 0.88.1
   "@react-native/metro-config": 0.88.1
+patchedDependencies:
+  react-native-webview: patches/react-native-webview.patch
