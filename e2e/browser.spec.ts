@@ -1,4 +1,5 @@
 import { LANDSCAPE, type App } from "./support/app.ts";
+import { importFiles } from "./support/files.ts";
 import { browseTo, expect, selectInPage, shownPage, test } from "./support/site.ts";
 
 const heading = (app: App) => shownPage(app).getByRole("heading");
@@ -226,4 +227,12 @@ test("the app asks for nothing by itself when the connection changes", async ({ 
   await app.page.context().setOffline(false);
   await expect(app.text("Ruby in Twenty Minutes")).toBeVisible();
   expect(requests).toEqual([]);
+});
+
+test("an imported HTML file runs its selection, under a policy of its own too", async ({ app }) => {
+  const policy = `<meta http-equiv="Content-Security-Policy" content="default-src 'none'">`;
+  await importFiles(app, { "Notes.HTM": `\uFEFF${policy}<pre>x = 1\r\nputs x+1</pre><!-- ` });
+  await app.text("Notes.HTM").click();
+  await runSelected(app, "pre");
+  await expect(app.part("console-output")).toHaveText("2");
 });

@@ -88,6 +88,7 @@ const config: ExpoConfig = {
       },
     ],
     "./plugins/with-torch-only",
+    "./plugins/with-http-pages",
     "@bacons/apple-targets",
     ["expo-splash-screen", { backgroundColor: PAGE, image: "./assets/mark.png", imageWidth: 200 }],
   ],

@@ -5,7 +5,11 @@
 }
 html {
   font:
-    17px system-ui,
+    17px -apple-system,
+    "Segoe UI",
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   /* On iOS this follows the system's text size. Android scales every page by itself. */
   font: -apple-system-body;
@@ -63,15 +67,18 @@ h2:last-of-type,
 h2:last-of-type ~ p {
   margin-bottom: 0;
   padding: 0 14px 12px;
-  border-left: 3px solid var(--amber);
   background: var(--card);
 }
 h2:last-of-type {
   padding: 12px 14px 4px;
+  border-radius: 10px 10px 0 0;
   color: var(--amber);
 }
 h2:last-of-type ~ p {
   margin-top: 0;
+}
+main > p:last-child {
+  border-radius: 0 0 10px 10px;
 }
 
 figure {
@@ -147,7 +154,7 @@ samp {
   white-space: pre-wrap;
 }
 kbd {
-  color: var(--well-green);
+  color: var(--well-blue);
   font-size: inherit;
   text-decoration: underline;
 }

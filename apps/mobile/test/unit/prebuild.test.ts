@@ -70,6 +70,13 @@ describe("iOS", () => {
     expect(info().UIBackgroundModes ?? []).toEqual([]);
   });
 
+  test("allows plain http in pages only", () => {
+    expect(info().NSAppTransportSecurity).toMatchObject({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsArbitraryLoadsInWebContent: true,
+    });
+  });
+
   test("takes no updates or notifications from a server", () => {
     const updates = parsePlist(read("ios/RubyScriptLearning/Supporting/Expo.plist"));
     expect(updates.EXUpdatesEnabled).toBe(false);
@@ -160,6 +167,21 @@ describe("Android", () => {
       "WRITE_EXTERNAL_STORAGE", // saving a QR code, up to Android 12
     ]);
   }, 60_000);
+
+  test("opens http pages, and gives no page the camera or a download", async () => {
+    expect((await ownManifest()).application[0].$["android:usesCleartextTraffic"]).toBe("true");
+    const webView = (file: string) =>
+      readFileSync(
+        require.resolve(
+          `react-native-webview/android/src/main/java/com/reactnativecommunity/webview/${file}`,
+        ),
+        "utf8",
+      );
+    expect(webView("RNCWebChromeClient.java")).toMatch(
+      /onPermissionRequest[^}]*request\.deny\(\);\s*}/,
+    );
+    expect(webView("RNCWebViewManagerImpl.kt")).not.toContain("downloadFile(");
+  });
 
   test("takes no updates from a server, and leaves out Google's scanners", async () => {
     expect((await ownManifest()).application[0]["meta-data"]).toContainEqual({

@@ -4,7 +4,7 @@ export const ONLY_WEB = "Only http and https addresses can open here";
 
 const SEARCH = "https://duckduckgo.com/?q=";
 const SCHEME =
-  /^(?:[a-z][a-z\d+.-]*:\/\/|(?:about|blob|data|file|intent|javascript|mailto|tel):\S)/i;
+  /^(?:[a-z][a-z\d+.-]*:\/\/|(?:about|blob|data|file|intent|javascript|mailto|tel):[^\s:])/i;
 const HOST_AND_REST = /^([^\s/?#:@[]+|\[[\da-f:]+\])(:\d+)?([/?#]\S*)?$/i;
 const LOCAL_HOST = /^(?:localhost|\d{1,3}(?:\.\d{1,3}){3}|\[.*\])$/i;
 const DOMAIN = /^[^.]+(?:\.[^.]+)*\.[a-z]{2,}$/i;

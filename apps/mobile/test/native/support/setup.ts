@@ -34,3 +34,10 @@ jest.mock("expo-audio", () => ({
 }));
 jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
 jest.mock("react-native-watch-connectivity", () => require("./watch-connectivity"));
+// Only netinfo's native side is replaced, so that a test can see whether its own code calls out.
+jest.mock("@react-native-community/netinfo/lib/commonjs/internal/nativeModule", () => ({
+  getCurrentState: async () => ({ type: "wifi", isConnected: true }),
+  configure: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+}));
