@@ -15,6 +15,7 @@ export const OP = {
   i32Const: 0x41,
   i64Const: 0x42,
   i32Eqz: 0x45,
+  i32Add: 0x6a,
   i32Sub: 0x6b,
 } as const;
 

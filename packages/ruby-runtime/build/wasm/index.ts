@@ -4,6 +4,7 @@ import { createRequire } from "node:module";
 import { addAsyncifyRoom } from "./asyncify-room.ts";
 import type { Patch } from "./binary.ts";
 import { addHeartbeat } from "./heartbeat.ts";
+import { addLocalTime } from "./local-time.ts";
 import { addMemoryMaximum } from "./memory-maximum.ts";
 
 export const STOCK_WASM = createRequire(import.meta.url).resolve(
@@ -11,7 +12,7 @@ export const STOCK_WASM = createRequire(import.meta.url).resolve(
 );
 const STOCK_SHA256 = "9fe3c749730a16da9b0d1a973bb77bec164f8d958efcb7f5b81e4275ea8c5439";
 
-export const PATCHES: Patch[] = [addMemoryMaximum, addAsyncifyRoom, addHeartbeat];
+export const PATCHES: Patch[] = [addMemoryMaximum, addAsyncifyRoom, addLocalTime, addHeartbeat];
 
 export function buildWasm(patches = PATCHES): Buffer {
   const stock = readFileSync(STOCK_WASM);
