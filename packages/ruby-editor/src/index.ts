@@ -9,7 +9,7 @@ export { colourRuns, highlight, tokenize, type ColourRun } from "./ruby/highligh
 export { indentationFor } from "./ruby/indentation.ts";
 export { matchingPair } from "./ruby/matching.ts";
 export type { Frame, FrameKind, LineState } from "./ruby/nesting.ts";
-export { repairPaste, type PasteProblem, type PasteRepair } from "./ruby/paste-repair.ts";
+export { repairPaste, type PasteProblem, type PasteRepair } from "./ruby/paste/repair.ts";
 export { Syntax, type Language } from "./ruby/syntax.ts";
 export { tokenKinds, type Token, type TokenKind, type TokenRole } from "./ruby/token.ts";
 export type { LineSyntax } from "./ruby/tokenize.ts";
@@ -29,7 +29,6 @@ export { offerRepair, type RepairOffer } from "./commands/repair.ts";
 export { pressReturn } from "./commands/return.ts";
 export {
   createEditorState,
-  fileText,
   select,
   selectedText,
   setOptions,

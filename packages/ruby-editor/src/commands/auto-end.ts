@@ -3,7 +3,7 @@ import { indentationFor } from "../ruby/indentation.ts";
 import type { Frame } from "../ruby/nesting.ts";
 import { caretLine } from "./caret-line.ts";
 import { applyEdit } from "./edit.ts";
-import { onlySpaceBefore, trackCloser } from "./pairs.ts";
+import { trackCloser } from "./pairs.ts";
 import { writtenText } from "./reindent.ts";
 import type { EditorState } from "./state.ts";
 
@@ -29,8 +29,9 @@ export function settleEnd(previous: EditorState, state: EditorState): EditorStat
   if (!state.options.autoEnd) return state;
   const text = writtenText(state, caretLine(state));
   const closer = state.closers[0];
-  if (text === "end" && closer?.text === "end" && onlySpaceBefore(state, closer)) {
-    const changes = [{ from: state.selection.head, to: closer.at + 3, insert: "" }];
+  const { head } = state.selection;
+  if (text === "end" && closer?.text === "end" && !state.document.slice(head, closer.at).trim()) {
+    const changes = [{ from: head, to: closer.at + closer.text.length, insert: "" }];
     return applyEdit(state, { changes, kind: "correction" });
   }
   const grew = /^end[\w?!:]$/.test(text) && writtenText(previous, caretLine(previous)) === "end";
@@ -41,9 +42,14 @@ export function settleEnd(previous: EditorState, state: EditorState): EditorStat
  * An `end` further down may belong to an outer construct, so the layout decides: the next line that
  * is no deeper than the opener must close or divide it. A file that balances never gets another.
  */
-function lacksEnd({ document, syntax }: EditorState, row: number, frame: Frame): boolean {
+export function lacksEnd(
+  { document, syntax }: EditorState,
+  row: number,
+  frame: Frame,
+  firstBelow = row,
+): boolean {
   const inside = syntax.lineStartState(row);
-  for (let below = row; below < document.lineCount; below++) {
+  for (let below = firstBelow; below < document.lineCount; below++) {
     const text = document.line(below);
     const code = text.slice(spaceEnd(text));
     const width = indentWidth(text);

@@ -29,6 +29,7 @@ export function applyEdit(state: EditorState, edit: Edit): EditorState {
     head: mapOffset(state.selection.head, changes, "after"),
   };
   const selection = { anchor: document.clamp(anchor), head: document.clamp(head) };
+  const cursor = { selection: state.selection, closers: state.closers };
   const changed = revert.insert !== change.insert;
   return {
     ...state,
@@ -37,7 +38,7 @@ export function applyEdit(state: EditorState, edit: Edit): EditorState {
     selection,
     closers: closersAround(mapClosers(state.closers, changes), selection),
     goalColumn: null,
-    history: changed ? remember(state.history, revert, state.selection, kind) : state.history,
+    history: changed ? remember(state.history, revert, cursor, kind) : state.history,
   };
 }
 
@@ -99,9 +100,9 @@ function mapClosers(
     changes.some(({ from, to }) => from < at + length && to > at);
   return closers
     .filter(({ text, at, opener }) => !touched(at, text.length) && !touched(opener, 1))
-    .map(({ text, at, opener }) => ({
-      text,
-      at: mapOffset(at, changes, "after"),
-      opener: mapOffset(opener, changes, "after"),
+    .map((closer) => ({
+      ...closer,
+      at: mapOffset(closer.at, changes, "after"),
+      opener: mapOffset(closer.opener, changes, "after"),
     }));
 }

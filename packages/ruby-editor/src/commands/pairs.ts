@@ -1,5 +1,5 @@
 import { isWordCode } from "../ruby/characters.ts";
-import type { Frame } from "../ruby/nesting.ts";
+import { depthOf, type Frame } from "../ruby/nesting.ts";
 import { boundariesOf, stateAfter } from "../ruby/tokenize.ts";
 import { caretAt } from "../text/selection.ts";
 import type { CaretLine } from "./caret-line.ts";
@@ -19,7 +19,7 @@ const PAIRS: ReadonlyMap<string, { name: PairName; closer: string }> = new Map([
 /** What may follow the caret for a closer to be added. Anything else is about to be enclosed. */
 const ROOM_FOR_CLOSER = /^(?:$|[\s)\]},;|])/;
 
-/** Typing a closer that the editor already wrote takes its place, even from a later line. */
+/** Typing a closer that the editor already wrote steps over it, or pulls it up from a later line. */
 export function stepOverCloser(
   state: EditorState,
   line: CaretLine,
@@ -27,32 +27,33 @@ export function stepOverCloser(
 ): EditorState | null {
   const { from, to } = line;
   const closer = state.closers[0];
-  if (from !== to || closer?.text !== key || !onlySpaceBefore(state, closer)) return null;
-  const boundary = boundaryTyped(line, key);
-  if (!boundary || boundary.opens) return null;
+  if (from !== to || closer?.text !== key) return null;
+  const gap = state.document.slice(from, closer.at);
+  const { open, next } = framesAround(line, key);
+  if (!open || (next?.depth ?? 0) >= open.depth) return null;
+  const pullsUp = gap.includes("\n");
+  // Spaces in a string are text, which no key may skip or remove.
+  const layout = !open.literal || (pullsUp && open.kind !== "string");
+  if (gap !== "" && (!layout || /\S/.test(gap))) return null;
+  const insert = pullsUp ? key : gap + key;
   return applyEdit(state, {
-    changes: [{ from, to: closer.at + 1, insert: key }],
-    selection: caretAt(from + 1),
+    changes: [{ from, to: closer.at + 1, insert }],
+    selection: caretAt(from + insert.length),
     kind: "separator",
   });
-}
-
-export function onlySpaceBefore(state: EditorState, closer: InsertedCloser): boolean {
-  return !/\S/.test(state.document.slice(state.selection.head, closer.at));
 }
 
 /** Types an opener with its closer, around the selection if there is one. */
 export function openPair(state: EditorState, line: CaretLine, key: string): EditorState | null {
   const pair = PAIRS.get(key);
-  if (!pair || !state.options.closePairs) return null;
+  const frame = pair && frameOpenedBy(state, line, key);
+  if (!pair || !frame) return null;
   const { from, to } = line;
   const wraps = from !== to;
-  const boundary = boundaryTyped(line, key);
-  const frame = boundary?.opens ? boundary.frame : null;
-  if (!state.options.pairs[frame?.kind === "interpolation" ? "interpolation" : pair.name]) {
-    return null;
-  }
-  if (wraps ? key === "|" && !frame : !frame || !wantsCloser(state, line, key, frame)) return null;
+  // A quote typed over a selected quote replaces it.
+  const swapsQuote =
+    to - from === 1 && frame.literal && /["']/.test(state.document.slice(from, to));
+  if (wraps ? swapsQuote : !wantsCloser(state, line, key, frame)) return null;
 
   const { anchor, head } = state.selection;
   const next = applyEdit(state, {
@@ -70,55 +71,55 @@ export function trackCloser(state: EditorState, closer: InsertedCloser): EditorS
   return { ...state, closers: [closer, ...state.closers] };
 }
 
-/** Backspace between an opener and the closer that came with it removes both. */
-export function deleteEmptyPair(state: EditorState): EditorState | null {
-  const { head } = state.selection;
-  const closer = state.closers[0];
-  if (closer?.at !== head || closer.opener !== head - 1 || closer.text.length > 1) return null;
+/** Backspace between an opener and its closer removes both. */
+export function deleteEmptyPair(state: EditorState, line: CaretLine): EditorState | null {
+  const { before, after, from } = line;
+  const key = before.slice(-1);
+  if (after === "" || PAIRS.get(key)?.closer !== after[0]) return null;
+  if (!frameOpenedBy(state, { ...line, before: before.slice(0, -1) }, key)) return null;
   return applyEdit(state, {
-    changes: [{ from: head - 1, to: head + 1, insert: "" }],
+    changes: [{ from: from - 1, to: from + 1, insert: "" }],
     kind: "deletion",
   });
 }
 
-/** The frame that `key` would open or close. None in a comment or string, or after a backslash. */
-function boundaryTyped({ before, start }: CaretLine, key: string) {
-  const text = before + key;
-  const was = stateAfter(before, start).frame;
-  const now = stateAfter(text, start).frame;
-  const change = (now?.depth ?? 0) - (was?.depth ?? 0);
-  if (change < 0 && was) return { opens: false, frame: was };
-  // A bracket nested in `%w[` deepens the stack too, but has no boundary.
-  const opens = change > 0 && (!was?.literal || now?.kind === "interpolation");
-  return opens && now ? { opens, frame: now } : null;
+/** The frames that are innermost at the caret, and would be after `key`. */
+function framesAround({ before, start }: CaretLine, key: string) {
+  return { open: stateAfter(before, start).frame, next: stateAfter(before + key, start).frame };
+}
+
+/** What `key` would open, if its pair is switched on. In a comment or a string that is nothing. */
+function frameOpenedBy({ options }: EditorState, line: CaretLine, key: string): Frame | null {
+  const pair = PAIRS.get(key);
+  if (!pair || !options.closePairs) return null;
+  const { open, next } = framesAround(line, key);
+  if (!next || next.depth <= (open?.depth ?? 0)) return null;
+  if (next.kind === "interpolation") return options.pairs.interpolation ? next : null;
+  return options.pairs[pair.name] && !open?.literal && !line.before.endsWith("\\") ? next : null;
 }
 
 function wantsCloser(state: EditorState, line: CaretLine, key: string, frame: Frame): boolean {
   const { before, after } = line;
-  const beforeWord = isWordCode(after.charCodeAt(0));
-  if (frame.kind === "interpolation") return !beforeWord && !closesLater(line, key, frame);
-  if (!ROOM_FOR_CLOSER.test(after) && state.closers[0]?.at !== line.to) return false;
-  if (before.endsWith("\\")) return false;
+  if (frame.kind === "interpolation") {
+    if (isWordCode(after.charCodeAt(0)) || after[0] === "@" || after[0] === "$") return false;
+  } else if (!ROOM_FOR_CLOSER.test(after) && state.closers[0]?.at !== line.to) return false;
   if (key === '"' || key === "'") {
     // The apostrophe of `don't` or of Pinyin, and the quote of a heredoc's name, `<<~'TEXT'`.
     if (isWordCode(before.charCodeAt(before.length - 1))) return false;
     if (/<<[~-]?$/.test(before.slice(-3))) return false;
   }
-  return !closesLater(line, key, frame);
+  return !restoresOpener(line, key, frame);
 }
 
-/** Whether the rest of the line holds a closer that lost its opener, which this key restores. */
-function closesLater({ before, after, start }: CaretLine, key: string, frame: Frame): boolean {
+/** Whether the rest of the line holds a closer that lost its opener, which this key puts back. */
+function restoresOpener({ before, after, start }: CaretLine, key: string, frame: Frame): boolean {
   if (!after.includes(frame.closer)) return false;
-  const alone = boundariesOf({ text: before + key + after, start });
-  const closed = alone.some(
+  const text = before + key + after;
+  const closed = boundariesOf({ text, start }).some(
     ({ opens, frame: { depth }, column }) =>
-      !opens && depth === frame.depth && column > before.length,
+      !opens && depth === frame.depth && column > before.length && text[column] === frame.closer,
   );
-  const depthAfter = (text: string) => stateAfter(text, start).frame?.depth ?? 0;
-  return (
-    closed &&
-    depthAfter(before + key + after) <= depthAfter(before + after) &&
-    frame.kind !== "pipes"
-  );
+  const deepens = depthOf(stateAfter(text, start)) - depthOf(stateAfter(before + after, start));
+  // A lone quote leaves a string open, where a lone bracket is merely stray.
+  return closed && (frame.closer === key && frame.literal ? deepens < 0 : deepens <= 0);
 }

@@ -1,4 +1,4 @@
-import { repairPaste, type PasteProblem } from "../ruby/paste-repair.ts";
+import { repairPaste, type PasteProblem } from "../ruby/paste/repair.ts";
 import type { Span } from "../text/change.ts";
 import { caretAt } from "../text/selection.ts";
 import type { Edit } from "./edit.ts";

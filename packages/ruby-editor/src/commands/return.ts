@@ -6,6 +6,7 @@ import { caretAt } from "../text/selection.ts";
 import { addMissingEnd } from "./auto-end.ts";
 import { caretLine, type CaretLine } from "./caret-line.ts";
 import { applyEdit, replaceSelection } from "./edit.ts";
+import { stepOverCloser } from "./pairs.ts";
 import type { EditorState } from "./state.ts";
 
 /** Breaks the line and indents the new one. In plain text it keeps the line's own indentation. */
@@ -17,6 +18,11 @@ export function pressReturn(state: EditorState): EditorState {
   }
   const above = tokenizeLine(before, start);
   const { end } = above;
+  // In `do |x‸|` the parameters are complete, so the line breaks after them.
+  const leavesPipes = after[0] === "|" && end.frame?.kind !== "pipes";
+  const stepped = leavesPipes ? stepOverCloser(state, line, "|") : null;
+  if (stepped) return pressReturn(stepped);
+
   const gap = indentsFreely(end) ? spaceEnd(after) : 0;
   const rest = after.slice(gap);
   const waiting = state.closers[0]?.at === line.to + gap;

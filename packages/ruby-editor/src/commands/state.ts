@@ -11,6 +11,8 @@ export interface InsertedCloser {
   readonly at: number;
   /** The offset of the opener's last character. */
   readonly opener: number;
+  /** Set where the keyboard sent `«` for the opening quote. */
+  readonly guillemet?: true;
 }
 
 /**
@@ -32,10 +34,8 @@ export interface EditorState {
     readonly selection: Selection;
     readonly restore: { readonly changes: readonly Change[]; readonly selection: Selection };
   } | null;
-  readonly history: History;
+  readonly history: History<Pick<EditorState, "selection" | "closers">>;
   readonly options: EditorOptions;
-  /** How the file ended its lines. The document itself always uses "\n". */
-  readonly lineBreak: "\n" | "\r\n";
 }
 
 /** Opens a file's text with the caret at its start. A byte order mark is dropped. */
@@ -51,13 +51,7 @@ export function createEditorState(text: string, options: Partial<EditorOptions> 
     uncommented: null,
     history: emptyHistory,
     options: all,
-    lineBreak: text[text.indexOf("\n") - 1] === "\r" ? "\r\n" : "\n",
   };
-}
-
-/** The text to save, with the line breaks that the file came with. */
-export function fileText({ document, lineBreak }: EditorState): string {
-  return document.lines().join(lineBreak);
 }
 
 export function selectedText({ document, selection }: EditorState): string {

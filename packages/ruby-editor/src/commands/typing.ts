@@ -1,13 +1,14 @@
 import { INDENT_WIDTH, indentWidth, isWordCode, spaceEnd } from "../ruby/characters.ts";
-import { stateAfter } from "../ruby/tokenize.ts";
+import { indentsFreely } from "../ruby/indentation.ts";
 import { previousCharacter } from "../text/graphemes.ts";
 import { settleEnd } from "./auto-end.ts";
 import { pressTab } from "./block.ts";
-import { caretLine, type CaretLine } from "./caret-line.ts";
+import { caretLine } from "./caret-line.ts";
 import { replaceRange, replaceSelection } from "./edit.ts";
 import { deleteEmptyPair, openPair, stepOverCloser } from "./pairs.ts";
 import { reindentAfterKey } from "./reindent.ts";
 import { pressReturn } from "./return.ts";
+import { noteQuoteKey, straightQuote } from "./smart-quotes.ts";
 import type { EditorState } from "./state.ts";
 
 /**
@@ -27,21 +28,12 @@ function typeKey(state: EditorState, typed: string): EditorState {
   if (state.options.language === "text") return replaceSelection(state, typed, kind);
 
   const line = caretLine(state);
-  const key = straighten(typed, line);
+  const key = straightQuote(state, line, typed);
+  const stepped = stepOverCloser(state, line, key);
+  const paired = stepped ? null : openPair(state, line, key);
   const next =
-    stepOverCloser(state, line, key) ??
-    openPair(state, line, key) ??
-    replaceSelection(state, key, kind);
+    stepped ?? (paired ? noteQuoteKey(paired, typed) : replaceSelection(state, key, kind));
   return reindentAfterKey(state, settleEnd(state, next));
-}
-
-function straighten(key: string, { before, start }: CaretLine): string {
-  if ("“”„«»".includes(key)) {
-    // Guillemets and low quotes inside a string are the user's own text, as in "«Привет»".
-    const prose = key !== "“" && key !== "”" && stateAfter(before, start).frame?.literal;
-    return prose ? key : '"';
-  }
-  return "‘’‚".includes(key) ? "'" : key;
 }
 
 /** Deletes the selection, an empty pair, one level of indentation or one whole character. */
@@ -56,9 +48,9 @@ export function pressBackspace(state: EditorState): EditorState {
 
   const character = lineStart + previousCharacter(before, before.length);
   if (state.options.language === "text") return deleteFrom(character);
-  if (spaceEnd(before) === before.length) {
+  if (spaceEnd(before) === before.length && indentsFreely(line.start)) {
     const level = indentWidth(before) % INDENT_WIDTH || INDENT_WIDTH;
     return deleteFrom(before.endsWith(" ".repeat(level)) ? from - level : character);
   }
-  return reindentAfterKey(state, deleteEmptyPair(state) ?? deleteFrom(character));
+  return reindentAfterKey(state, deleteEmptyPair(state, line) ?? deleteFrom(character));
 }

@@ -9,7 +9,7 @@ export const undo = (state: EditorState): EditorState => travel(state, "undo", "
 export const redo = (state: EditorState): EditorState => travel(state, "redo", "undo");
 
 function travel(state: EditorState, source: "undo" | "redo", target: "undo" | "redo"): EditorState {
-  const { history } = state;
+  const { history, selection, closers } = state;
   const step = history[source];
   if (!step) return state;
   let { document, syntax } = state;
@@ -23,13 +23,12 @@ function travel(state: EditorState, source: "undo" | "redo", target: "undo" | "r
     ...state,
     document,
     syntax,
-    selection: step.selection,
-    closers: [],
+    ...step.cursor,
     goalColumn: null,
     history: {
       ...history,
       [source]: step.next,
-      [target]: { changes: reverts, selection: state.selection, next: history[target] },
+      [target]: { changes: reverts, cursor: { selection, closers }, next: history[target] },
       last: "single",
     },
   };

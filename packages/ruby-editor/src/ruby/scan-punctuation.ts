@@ -117,9 +117,10 @@ const slash: Rule = (scanner) => {
   else operator(scanner);
 };
 
-/** `total /2` and `total /(a + b)`: an operand follows, and no slash that could end a regexp. */
+/** `total /2`, or `total /count` and `total /(a + b)` with no slash that could end a regexp. */
 function dividesLocal(text: string, at: number): boolean {
   const next = text.charCodeAt(at + 1);
+  if (isDigitCode(next)) return true;
   return (isWordCode(next) || next === 40 || next === 64) && !text.includes("/", at + 1);
 }
 
@@ -135,7 +136,9 @@ const question: Rule = (scanner) => {
   const { text, at } = scanner;
   const to = scanner.startsValue(true) ? matchEnd(CHARACTER, text, at) : -1;
   const startsName = isWordCode(text.charCodeAt(at + 1)) && isWordCode(text.charCodeAt(to));
-  if (to < 0 || startsName) operator(scanner);
+  // After what may be a local, `ok ?"y":"n"` is a ternary and only `push ?a, b` a character.
+  const ternary = scanner.expecting === "operatorOrArgument" && !/[\s,.)]|^$/.test(text.charAt(to));
+  if (to < 0 || startsName || ternary) operator(scanner);
   else scanner.emit("string", "simple", to, "operator");
 };
 

@@ -134,8 +134,9 @@ function finishLine(scanner: Scanner, start: LineState): LineState {
   const { frame, heredocs } = scanner;
   if (scanner.tokens.length === 0 && frame === start.frame) return start;
   // Parameters left open, as in `do |x`, would swallow the next `|` in the block.
-  if (frame?.kind === "pipes" && !/,\s*(?:#.*)?$/.test(scanner.text.slice(-200))) {
-    scanner.close(frame);
+  if (frame?.kind === "pipes") {
+    const last = scanner.tokens.findLast(({ kind }) => kind !== "comment");
+    if (last && scanner.text[last.from] !== ",") scanner.close(frame);
   }
   if (scanner.continuation === "none") {
     scanner.expecting = "value";

@@ -1,13 +1,11 @@
 import type { Change } from "./change.ts";
-import type { Selection } from "./selection.ts";
 
-/** One undo or redo. */
-export interface Step {
+/** One undo or redo. `Cursor` is whatever the editor restores along with the text. */
+export interface Step<Cursor> {
   /** Applied in order, each to the result of the one before. */
   readonly changes: readonly Change[];
-  /** The selection once they are applied. */
-  readonly selection: Selection;
-  readonly next: Step | null;
+  readonly cursor: Cursor;
+  readonly next: Step<Cursor> | null;
 }
 
 /**
@@ -16,42 +14,41 @@ export interface Step {
  */
 export type EditKind = "word" | "separator" | "deletion" | "correction" | "single";
 
-export interface History {
-  readonly undo: Step | null;
-  readonly redo: Step | null;
+export interface History<Cursor> {
+  readonly undo: Step<Cursor> | null;
+  readonly redo: Step<Cursor> | null;
   /** What the newest undo step ends with; "single" once nothing more may join it. */
   readonly last: EditKind;
 }
 
-export const emptyHistory: History = { undo: null, redo: null, last: "single" };
+export const emptyHistory: History<never> = { undo: null, redo: null, last: "single" };
 
 /** Bounds what one undo takes back when a key is held down. */
 const LONGEST_STEP = 200;
 
-/** Adds an edit, given the change that reverts it and the selection before it. */
-export function remember(
-  history: History,
+/** Adds an edit, given the change that reverts it and the cursor before it. */
+export function remember<Cursor>(
+  { undo, last }: History<Cursor>,
   revert: Change,
-  selection: Selection,
+  cursor: Cursor,
   kind: EditKind,
-): History {
-  const { undo, last } = history;
-  if (undo && joins(last, kind, undo)) {
+): History<Cursor> {
+  if (undo && joins(last, kind, undo.changes.length)) {
     return {
       undo: { ...undo, changes: [revert, ...undo.changes] },
       redo: null,
       last: kind === "correction" ? last : kind,
     };
   }
-  return { undo: { changes: [revert], selection, next: undo }, redo: null, last: kind };
+  return { undo: { changes: [revert], cursor, next: undo }, redo: null, last: kind };
 }
 
-export function closeStep(history: History): History {
+export function closeStep<Cursor>(history: History<Cursor>): History<Cursor> {
   return history.last === "single" ? history : { ...history, last: "single" };
 }
 
-function joins(last: EditKind, kind: EditKind, step: Step): boolean {
+function joins(last: EditKind, kind: EditKind, length: number): boolean {
   if (kind === "correction") return true;
-  if (kind === "single" || step.changes.length >= LONGEST_STEP) return false;
+  if (kind === "single" || length >= LONGEST_STEP) return false;
   return kind === last || (kind === "separator" && last === "word");
 }
