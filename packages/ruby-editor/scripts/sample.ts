@@ -1,0 +1,10 @@
+/** Numbers in [0, 1) that depend only on `seed`. */
+export function seededRandom(seed: number): () => number {
+  return () => (seed = (Math.imul(seed, 1664525) + 1013904223) >>> 0) / 2 ** 32;
+}
+
+/** A seeded sample of at most `size` items, in their original order. */
+export function sample<Item>(items: readonly Item[], size: number, seed: number): Item[] {
+  const random = seededRandom(seed);
+  return items.filter((_, index) => random() * (items.length - index) < size && size--);
+}

@@ -1,0 +1,47 @@
+import { lacksEnd } from "../../commands/auto-end.ts";
+import { clauses } from "../../ruby/keywords.ts";
+import { innermost, isClassBody, isGate } from "../outline/uses.ts";
+import type { Site } from "../site.ts";
+
+const VALUES = ["true", "false", "nil", "self"];
+const FOLLOWERS = ["do", "if", "unless", "and", "or", "while", "until", "then", "in"];
+const OPENERS = ["if", "unless", "while", "until", "case", "for", "begin"];
+
+/** Whether the caret's line could be the `end` that the construct around it still needs. */
+export function needsEnd({ slot, before: { frame }, state, row, place, outline }: Site): boolean {
+  if (slot !== "statement" || frame?.closer !== "end") return false;
+  return outline.piece(place - 1).text === ";" || lacksEnd(state, row, frame, row + 1);
+}
+
+/** The keywords that Ruby allows at the caret. */
+export function keywordsAt({ slot, before: { frame, expecting }, previous }: Site): string[] {
+  const closing = frame?.closer === "end" ? ["end"] : [];
+  if (slot === "follower") return [...FOLLOWERS, ...closing];
+  if (slot === "definition") return previous.role === "dot" ? [] : ["self"];
+  if (slot !== "statement" && slot !== "value") return [];
+
+  const gate = innermost(frame, isGate);
+  const inMethod = gate?.kind === "def";
+  const inLoop = innermost(frame, ({ kind }) => /^(while|until|for|do|block)$/.test(kind));
+  const words = [...VALUES, ...(inMethod ? ["yield", "super"] : [])];
+  const jumps = [
+    ...(gate && isClassBody(gate) ? [] : ["return"]),
+    ...(inLoop ? ["break", "next"] : []),
+  ];
+  if (slot === "value") {
+    const more = expecting === "value" ? ["if", "case", "not", "defined?", ...jumps] : FOLLOWERS;
+    return [...words, ...more];
+  }
+  const dividers = [...clauses].filter(([, kinds]) => frame && kinds.includes(frame.kind));
+  const definitions = inMethod ? ["def"] : ["def", "class", "module", "alias"];
+  const retry = frame?.kind === "begin" || inMethod ? ["retry"] : [];
+  return [
+    ...closing,
+    ...dividers.map(([word]) => word),
+    ...definitions,
+    ...OPENERS,
+    ...jumps,
+    ...words,
+    ...retry,
+  ];
+}

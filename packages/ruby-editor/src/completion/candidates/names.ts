@@ -1,0 +1,100 @@
+import { keywordRules } from "../../ruby/keywords.ts";
+import { CLASS_BODY, coreConstants, FUNCTIONS, libraryOf } from "../core/core-table.ts";
+import { belongsTo, classAround, lineageOf } from "../outline/classes.ts";
+import { declaresMethod } from "../outline/page.ts";
+import { declaresLocal, Scope } from "../outline/scope.ts";
+import { innermost, isClassBody, isGate } from "../outline/uses.ts";
+import { initialOf, type Site } from "../site.ts";
+import type { Candidate, Source } from "./candidate.ts";
+import { coreCandidates, loadedLibraries } from "./core.ts";
+import { keywordsAt } from "./keywords.ts";
+import { isConstantName } from "./members.ts";
+import type { Sighting } from "./sightings.ts";
+
+const GLOBALS = ["$stdin", "$stdout", "$stderr"];
+
+/** What can be written without a receiver. */
+export function nameCandidates(site: Site, seen: Map<string, Sighting>): Candidate[] {
+  const keywords = keywordsAt(site).map((label): Candidate => ({
+    label,
+    kind: "keyword",
+    source: "keyword",
+  }));
+  if (site.slot === "follower") return keywords;
+  const names = site.slot === "parameter" || site.slot === "definition";
+  return [
+    ...keywords,
+    ...(names ? newNames(site, seen) : [...fileNames(site, seen), ...coreNames(site)]),
+  ];
+}
+
+/** A new parameter or method is often named like something that the file has already. */
+function newNames({ slot }: Site, seen: Map<string, Sighting>): Candidate[] {
+  const kind = slot === "parameter" ? "local" : "method";
+  return [...seen].flatMap(([spelling, { declarations }]) => {
+    const label = spelling.replace(/^[.@:]+|:$/g, "");
+    const fits =
+      /^[a-z_]/.test(label) && !isKeyword(label) && (kind === "method" || !/[?!]$/.test(label));
+    return fits ? [{ label, kind, source: declarations.length > 0 ? "declared" : "seen" }] : [];
+  });
+}
+
+function fileNames(site: Site, seen: Map<string, Sighting>): Candidate[] {
+  const { outline, place, before, typed } = site;
+  const scope = new Scope(outline, place, before.frame);
+  const owner = classAround(outline, place, before.frame);
+  const lineage = owner ? lineageOf(outline, owner) : undefined;
+  const found: Candidate[] = [];
+  for (const [label, { declarations }] of seen) {
+    if (label[0] === "." || isKeyword(label)) continue;
+    const isOwn = (at: number) => (lineage ? belongsTo(lineage, at) : true);
+    const declared = (test = (_: (typeof declarations)[0]) => true): Source => {
+      const fitting = declarations.filter(test);
+      if (fitting.length === 0) return "seen";
+      return fitting.some((found) => isOwn(found.place)) ? "own" : "declared";
+    };
+    if (label[0] === ":" || label.endsWith(":")) {
+      if (site.slot === "value" || label[0] === typed[0])
+        found.push({ label, kind: "symbol", source: "seen" });
+    } else if (label[0] === "@" || label[0] === "$")
+      found.push({ label, kind: "variable", source: declared() });
+    else if (isConstantName(label)) found.push({ label, kind: "constant", source: declared() });
+    else if (declarations.some((each) => declaresLocal(each.use) && scope.sees(each))) {
+      found.push({ label, kind: "local", source: "local" });
+    } else if (declarations.length === 0 || declarations.some(({ use }) => declaresMethod(use))) {
+      if (label !== "initialize")
+        found.push({ label, kind: "method", source: declared(({ use }) => declaresMethod(use)) });
+    } else if (site.slot === "statement" && typed) {
+      // A local of another scope cannot be read here, but its name may be assigned again.
+      found.push({ label, kind: "local", source: "seen" });
+    }
+  }
+  // `attr_reader :name` and `@name = name` repeat a name under another mark.
+  const mark = /^[@:]/.exec(typed)?.[0];
+  for (const [spelling, { declarations }] of mark ? seen : []) {
+    if (declarations.length === 0 || !/^@?[a-z]/.test(spelling)) continue;
+    const label = mark + spelling.replace("@", "");
+    const assigns =
+      site.slot === "statement" || declarations.some(({ use }) => use.role === "attribute");
+    if (mark === ":" || assigns)
+      found.push({ label, kind: mark === "@" ? "variable" : "symbol", source: "usual" });
+  }
+  return found;
+}
+
+function coreNames({ outline, before, typed }: Site): Candidate[] {
+  if (typed[0] === "$")
+    return GLOBALS.map((label) => ({ label, kind: "variable", source: "core" }));
+  const libraries = loadedLibraries(outline);
+  const gate = innermost(before.frame, isGate);
+  const types = gate && isClassBody(gate) ? [CLASS_BODY, FUNCTIONS] : [FUNCTIONS];
+  const methods = types.flatMap((type) => coreCandidates(type, initialOf(typed)));
+  const found: Candidate[] = methods.filter(({ library }) => libraries.has(library));
+  for (const [label, type] of isConstantName(typed) ? coreConstants("Object.") : []) {
+    if (libraries.has(libraryOf(type) ?? ""))
+      found.unshift({ label, kind: "constant", source: "core" });
+  }
+  return found;
+}
+
+const isKeyword = (word: string) => keywordRules.has(word);

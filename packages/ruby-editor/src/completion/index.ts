@@ -1,0 +1,4 @@
+export { acceptSuggestion } from "./accept.ts";
+export { hintFor } from "./hint.ts";
+export { suggestionsFor } from "./suggest.ts";
+export type { Suggestion, SuggestionKind } from "./suggestion.ts";

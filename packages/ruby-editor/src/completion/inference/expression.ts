@@ -1,0 +1,151 @@
+import { commonType, isNumber, rubyType } from "../core/ruby-type.ts";
+import { NOWHERE, type Outline, type Place } from "../outline/outline.ts";
+import { isBlock, type Piece } from "../outline/pieces.ts";
+import { isAssignment } from "../outline/uses.ts";
+import { appliesTo, chainStart, itemStarts, stepOver } from "../outline/walk.ts";
+import { resultOf } from "./calls.ts";
+import { literalType } from "./literals.ts";
+import type { Call, Chain, MaybeType, Reader } from "./reader.ts";
+import { constantType, localDeclarations, localType, selfType, variableType } from "./variables.ts";
+
+/** Chains read for one question, and how deep one may lead into another. Both end any cycle. */
+const BUDGET = 120;
+const DEEPEST = 12;
+
+const COMPARISON = /^(?:[=!<>]=|===|[<>]|!~)$/;
+const UNKNOWN: Chain = { type: undefined, next: NOWHERE };
+
+export function createReader(outline: Outline): Reader {
+  let budget = BUDGET;
+  let depth = 0;
+  const reader: Reader = {
+    outline,
+    expression,
+    chainEndingAt: (last) => chain(chainStart(outline, last), last),
+  };
+
+  function expression(start: Place): MaybeType {
+    let { type, next } = chain(start);
+    for (let piece = outline.piece(next); piece.kind === "operator"; piece = outline.piece(next)) {
+      if (piece.closes || piece.text === ":" || piece.text === "=>") break;
+      const right = chain(outline.next(next));
+      if (piece.text === "?") return right.type?.name === "NilClass" ? undefined : right.type;
+      type = combine(type, piece, right.type);
+      next = right.next;
+    }
+    return type;
+  }
+
+  function chain(start: Place, last: Place = Infinity): Chain {
+    if (start === NOWHERE || depth >= DEEPEST || budget-- <= 0) return UNKNOWN;
+    depth++;
+    let read = head(start, last);
+    while (read.next !== NOWHERE && read.next <= last) {
+      const piece = outline.piece(read.next);
+      if (piece.role === "dot") read = member(read.type, outline.next(read.next), last);
+      else if (piece.opens?.kind === "brackets" && !piece.spaced) read = index(read);
+      else break;
+    }
+    depth--;
+    return read;
+  }
+
+  function head(start: Place, last: Place): Chain {
+    const piece = outline.piece(start);
+    const { kind, role, text } = piece;
+    if (role === "break" || piece.closes) return { type: undefined, next: start };
+    if (text === "-" || text === "+" || text === "return") return chain(outline.next(start), last);
+    if (text === "!") return { ...chain(outline.next(start), last), type: rubyType("Boolean") };
+    const isCalled = outline.piece(start + 1).text === "(" && !outline.piece(start + 1).spaced;
+    if (isCalled && (role === "name" || kind === "constant")) return call(null, start, last);
+    const next = stepOver(outline, start);
+    if (role === "name") {
+      const declarations = localDeclarations(outline, text, start);
+      const isLocal = declarations.length > 0 || text === "it" || text === "_1";
+      if (!isLocal) return call(null, start, last);
+      return { type: localType(reader, declarations, start), next };
+    }
+    if (kind === "variable") return { type: variableType(reader, text, start), next };
+    if (kind === "constant") return { type: constantType(reader, "Object.", text), next };
+    if (text === "self") return { type: selfType(outline, start, piece.frame), next };
+    return { type: literalType(reader, start), next };
+  }
+
+  function member(receiver: MaybeType, name: Place, last: Place): Chain {
+    const { kind, role, text } = outline.piece(name);
+    if (role === "call") return call(receiver, name, last);
+    if (kind !== "constant") return UNKNOWN;
+    return {
+      type: constantType(reader, receiver?.name ?? "", text),
+      next: stepOver(outline, name),
+    };
+  }
+
+  function call(receiver: Call["receiver"], place: Place, last: Place): Chain {
+    const named = outline.piece(place);
+    let next = stepOver(outline, place);
+    let argument: Place | undefined;
+    let block: Place | undefined;
+    const after = outline.piece(next);
+    if (next <= last && after.opens?.kind === "parentheses" && appliesTo(after, named)) {
+      if (!outline.piece(outline.next(next)).closes) argument = outline.next(next);
+      next = stepOver(outline, next);
+    } else if (next <= last && startsArgument(after)) argument = next;
+    if (next <= last && isBlock(outline.piece(next).opens)) {
+      block = next;
+      next = stepOver(outline, next);
+    }
+    const made: Call = { receiver, name: named.text, place, argument, block };
+    return { type: resultOf(reader, made), next, call: made };
+  }
+
+  function index({ type, next: opener }: Chain): Chain {
+    const next = stepOver(outline, opener);
+    const items = itemStarts(outline, outline.next(opener));
+    if (type?.name === "Array" || type?.name === "Tuple") {
+      if (items.length > 1 || holdsRange(outline, items[0])) return { type, next };
+      const nth = type.name === "Tuple" && /^\d$/.exec(outline.piece(items[0]).text);
+      if (nth) return { type: type.parts[Number(nth[0])], next };
+    }
+    const indexing = { receiver: type, name: "[]", place: opener, argument: items[0] };
+    return { type: resultOf(reader, indexing), next };
+  }
+
+  return reader;
+}
+
+/** The argument of a call without parentheses, as in `line.split ","`. */
+function startsArgument({ kind, role, spaced, opens }: Piece): boolean {
+  if (!spaced || isBlock(opens) || kind === "keyword" || kind === "operator") return false;
+  return role === "open" || role === "name" || role === "simple";
+}
+
+function holdsRange(outline: Outline, start: Place = NOWHERE): boolean {
+  for (let at = start, left = 16; left > 0; at = stepOver(outline, at), left--) {
+    const { text, closes, role } = outline.piece(at);
+    if (closes || role === "break") return false;
+    if (text === ".." || text === "...") return true;
+  }
+  return false;
+}
+
+/** Operators are read left to right, which is close enough: a comparison or range stays one. */
+function combine(left: MaybeType, operator: Piece, right: MaybeType): MaybeType {
+  const { text } = operator;
+  if (text === ".." || text === "...") return rubyType("Range", left ?? right);
+  if (COMPARISON.test(text)) return rubyType("Boolean");
+  if (text === "=" || text === "&&") return right;
+  if (text === "||" || isAssignment(operator))
+    return left?.name === "NilClass" ? right : (left ?? right);
+  if (text === "<=>" || text === "=~") return rubyType("Integer");
+  if (isNumber(left)) {
+    if (left?.name === "Float" || right?.name === "Float") return rubyType("Float");
+    return commonType([left, right ?? rubyType("Numeric")]);
+  }
+  if (text === "-" && (left?.name === "Time" || left?.name === "Date")) {
+    return isNumber(right) ? left : rubyType("Numeric");
+  }
+  if (left) return left.name.endsWith(".") ? undefined : left;
+  if (text === "<<" || text === "*" || text === "%") return undefined;
+  return isNumber(right) ? commonType([right, rubyType("Float")]) : right;
+}

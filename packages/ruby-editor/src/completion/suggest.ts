@@ -1,0 +1,65 @@
+import type { EditorState } from "../commands/state.ts";
+import { needsEnd } from "./candidates/keywords.ts";
+import { librarySuggestions } from "./candidates/libraries.ts";
+import { fieldAt } from "./ranking/field.ts";
+import { habitReader } from "./ranking/habits.ts";
+import { PREFIX } from "./ranking/match.ts";
+import { HABITS, WEIGHTS } from "./ranking/model.generated.ts";
+import { siteAt, type Site } from "./site.ts";
+import { snippetFor } from "./snippets.ts";
+import type { Suggestion } from "./suggestion.ts";
+
+const MOST_SUGGESTIONS = 8;
+/** About this many chips show without scrolling. */
+const IN_VIEW = 3;
+/** A tap that adds one letter saves nothing, so such a word gives way to a likely longer one. */
+const NO_SAVING = 1.5;
+
+const habitIn = habitReader(HABITS);
+
+/** Straight after a value, as in `puts(1)‸`, nothing is being started. */
+function invitesWord({ typed, slot, span, state, previous }: Site): boolean {
+  const touches =
+    previous.role !== "break" && !/\s/.test(state.document.slice(span.from - 1, span.from));
+  return typed !== "" || slot !== "follower" || !touches;
+}
+
+/** What could go at the caret, best first. `files` are the paths beside the script. */
+export function suggestionsFor(
+  state: EditorState,
+  { files = [] }: { files?: readonly string[] } = {},
+): Suggestion[] {
+  const libraries = librarySuggestions(state, files);
+  if (libraries) return libraries.slice(0, MOST_SUGGESTIONS);
+  const site = siteAt(state);
+  if (!site || !invitesWord(site)) return [];
+
+  const { typed, span } = site;
+  const { entries, receiver, situation, readTraits } = fieldAt(site, habitIn);
+  const weights = WEIGHTS[situation];
+  const isWhole = entries.some(({ candidate }) => candidate.label === typed);
+  const endFirst = "end".startsWith(typed) && needsEnd(site);
+  let score = 0;
+  const add = (trait: number, value: number) => void (score += weights[trait] * value);
+  const words = entries
+    .filter(
+      ({ candidate, quality }) => candidate.label !== typed && (quality === PREFIX || !isWhole),
+    )
+    .map(({ candidate, quality }) => {
+      score = candidate.label.length - typed.length < 2 ? -NO_SAVING : 0;
+      readTraits(candidate, add);
+      return { candidate, quality, score: endFirst && candidate.label === "end" ? 1e6 : score };
+    })
+    .sort((a, b) => b.quality - a.quality || b.score - a.score)
+    .slice(0, MOST_SUGGESTIONS)
+    .map(({ candidate: { label, kind } }): Suggestion => ({ label, kind, span }));
+
+  // A snippet leads once its word is typed out, and otherwise follows the likeliest words.
+  const own = isWhole ? snippetFor(typed, site, receiver?.type) : undefined;
+  const near = words.slice(0, IN_VIEW);
+  const snippets = near.flatMap(({ label }) => snippetFor(label, site, receiver?.type) ?? []);
+  return [...(own ? [own] : []), ...near, ...snippets.slice(0, 1), ...words.slice(IN_VIEW)].slice(
+    0,
+    MOST_SUGGESTIONS,
+  );
+}
