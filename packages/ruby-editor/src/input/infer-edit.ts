@@ -1,0 +1,73 @@
+import type { Change } from "../text/change.ts";
+import type { Snapshot } from "./snapshot.ts";
+
+/**
+ * The smallest single change that turns `before` into `after`, on code-point boundaries.
+ * `maxHead` and `maxTail` cap how much may count as unchanged at either side.
+ */
+export function difference(
+  before: string,
+  after: string,
+  maxHead = Infinity,
+  maxTail = Infinity,
+): Change {
+  const shorter = Math.min(before.length, after.length);
+  const tailLimit = Math.min(shorter, maxTail);
+  let tail = 0;
+  while (tail < tailLimit && before[before.length - tail - 1] === after[after.length - tail - 1]) {
+    tail++;
+  }
+  if (tail > 0 && isLowSurrogate(before, before.length - tail)) tail--;
+
+  const headLimit = Math.min(shorter - tail, maxHead);
+  let from = 0;
+  while (from < headLimit && before[from] === after[from]) from++;
+  if (from > 0 && isLowSurrogate(before, from)) from--;
+
+  return { from, to: before.length - tail, insert: after.slice(from, after.length - tail) };
+}
+
+/** One account of a change event: the input held `base`, and then `change` was made to it. */
+export interface Reading<Base extends Snapshot> {
+  readonly base: Base;
+  readonly change: Change;
+  /** Whether the change ends at the base's selection and covers it, as a keyboard's does. */
+  readonly atCaret: boolean;
+}
+
+/** The likeliest account of `after`. The bases are oldest first, and the newest wins a tie. */
+export function readChange<Base extends Snapshot>(
+  bases: readonly Base[],
+  after: Snapshot,
+  backspacePressed: boolean,
+): Reading<Base> {
+  return bases
+    .map((base) => read(base, after))
+    .reduce((best, next) =>
+      surprise(next, backspacePressed) <= surprise(best, backspacePressed) ? next : best,
+    );
+}
+
+/** A keyboard leaves the caret after what it wrote, which settles repeated characters. */
+function read<Base extends Snapshot>(base: Base, after: Snapshot): Reading<Base> {
+  const tail = after.text.slice(after.selection.to);
+  if (!base.text.endsWith(tail)) {
+    return { base, change: difference(base.text, after.text), atCaret: false };
+  }
+  const atCaret = base.text.length - tail.length === base.selection.to;
+  const maxHead = atCaret ? base.selection.from : Infinity;
+  return { base, change: difference(base.text, after.text, maxHead, tail.length), atCaret };
+}
+
+/** One key scores 1. Longer edits, edits elsewhere and edits that change nothing score more. */
+function surprise({ base, change, atCaret }: Reading<Snapshot>, backspacePressed: boolean): number {
+  const { from, to, insert } = change;
+  if (from === to && insert === "") return 2.25;
+  if (!atCaret) return 1.5 + to - from + insert.length;
+  const size = Math.max(1, base.selection.from - from + insert.length);
+  return size + (backspacePressed === (insert === "") ? 0 : 0.5);
+}
+
+function isLowSurrogate(text: string, index: number): boolean {
+  return (text.charCodeAt(index) & 0xfc00) === 0xdc00;
+}
