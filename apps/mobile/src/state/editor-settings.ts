@@ -7,6 +7,7 @@ import { colour, eachOrDefault } from "./setting-shapes";
 export const FONT_SIZES = { min: 10, max: 32 };
 
 const on = z.boolean().catch(true);
+const off = z.boolean().catch(false);
 
 const theme = Object.fromEntries(
   Object.entries(defaultCodeColours).map(([kind, hex]) => [kind, colour(hex)]),
@@ -27,5 +28,7 @@ export const editorSettingsShape = {
     pipes: on,
     interpolation: on,
   }),
-  autoEndOn: z.boolean().catch(false),
+  autoEndOn: off,
+  plainEditorOn: off,
+  codeKeyboardOn: off,
 };

@@ -1,0 +1,1 @@
+export const keepFocus = { onMouseDown: (event: MouseEvent) => event.preventDefault() };

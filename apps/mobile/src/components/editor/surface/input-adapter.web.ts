@@ -1,0 +1,63 @@
+import { redo, undo } from "@workbench/ruby-editor";
+import { spanBetween, WEB_TAB_COLUMNS } from "@workbench/ruby-editor/input";
+import type { TextStyle, ViewStyle } from "react-native";
+
+import type { InputAdapter } from "./adapter-contract";
+
+const textarea = (input: unknown) => input as HTMLTextAreaElement;
+
+const selectionOf = (area: HTMLTextAreaElement) =>
+  spanBetween(area.selectionStart, area.selectionEnd);
+
+/** Whether the text came all at once, and not from a key or an IME. */
+function isPaste({ inputType = "", data }: InputEvent): boolean {
+  if (inputType === "insertText") return data === null ? false : [...data].length > 1;
+  return !/^(?:delete|insert(?:LineBreak|Paragraph|CompositionText))/.test(inputType);
+}
+
+const HISTORY = { historyUndo: undo, historyRedo: redo } as const;
+
+export const adapter: InputAdapter = {
+  textStyle: { tabSize: WEB_TAB_COLUMNS, direction: "ltr" } as TextStyle,
+  // Unlike hidden overflow, this cannot be scrolled by the browser's own search for the caret.
+  clipStyle: { overflow: "clip" } as unknown as ViewStyle,
+  inputStyle: (caretColor, plain) =>
+    ({
+      caretColor,
+      outlineStyle: "none",
+      ...(!plain && { whiteSpace: "pre", overflow: "hidden" }),
+    }) as unknown as TextStyle,
+  props: (session) => ({
+    onKeyPress: ({ nativeEvent }) => session.keyPressed(nativeEvent.key),
+    onChange: ({ target, nativeEvent }) => {
+      const area = textarea(target);
+      const after = { text: area.value, selection: selectionOf(area) };
+      session.changed(after, isPaste(nativeEvent as unknown as InputEvent));
+    },
+  }),
+  listen(input, session) {
+    const area = textarea(input);
+    const listeners = new AbortController();
+    const { signal } = listeners;
+    // `selectionchange` comes late, so a key must look for itself.
+    for (const type of ["selectionchange", "select", "beforeinput", "blur"]) {
+      area.addEventListener(type, () => session.selected(selectionOf(area), area.value), {
+        signal,
+      });
+    }
+    const useOurHistory = (event: InputEvent) => {
+      if (!(event.inputType in HISTORY)) return;
+      event.preventDefault();
+      session.run(HISTORY[event.inputType as keyof typeof HISTORY]);
+    };
+    area.addEventListener("beforeinput", useOurHistory, { signal });
+    return () => listeners.abort();
+  },
+  // With `value`, React would put unchanged text back after our caret, which then jumps to the end.
+  write(input, { text, selection }) {
+    const area = textarea(input);
+    if (area.value !== text) area.value = text;
+    area.setSelectionRange(selection.from, selection.to);
+  },
+  focus: (input) => textarea(input).focus({ preventScroll: true }),
+};

@@ -1,0 +1,63 @@
+import {
+  applyEdit,
+  select,
+  selectionSpan,
+  type EditorState,
+  type TextDocument,
+} from "@workbench/ruby-editor";
+
+export type Command = (state: EditorState) => EditorState;
+
+export const caretRow = ({ document, selection }: EditorState) =>
+  document.positionAt(selection.head).row;
+
+/** Puts the caret before the first word of a row. */
+export function goToRow(state: EditorState, row: number): EditorState {
+  const start = state.document.offsetAt({ row, column: 0 });
+  const line = state.document.line(state.document.positionAt(start).row);
+  return select(state, start + line.length - line.trimStart().length);
+}
+
+/** Selects a row. A selection that lies elsewhere grows to take it in. */
+export function selectRow(state: EditorState, row: number): EditorState {
+  const { document } = state;
+  const { from, to } = selectionSpan(state.selection);
+  const start = document.lineStart(row);
+  const end = document.lineEnd(row);
+  if (from === to || (start <= to && end >= from)) return select(state, start, end);
+  const rowAt = (offset: number) => document.positionAt(offset).row;
+  return start > to
+    ? select(state, document.lineStart(rowAt(from)), end)
+    : select(state, document.lineEnd(rowAt(to)), start);
+}
+
+/** Writes both halves of a pair around the selection, whatever the switches say. */
+export function insertPair(state: EditorState, [opener, closer]: string): EditorState {
+  const { from, to } = selectionSpan(state.selection);
+  const next = applyEdit(state, {
+    changes: [
+      { from, to: from, insert: opener },
+      { from: to, to, insert: closer },
+    ],
+    selection: { anchor: from + 1, head: to + 1 },
+  });
+  return { ...next, closers: [{ text: closer, at: to + 1, opener: from }, ...next.closers] };
+}
+
+export function sameText(a: TextDocument, b: TextDocument): boolean {
+  return a === b || (a.length === b.length && a.toString() === b.toString());
+}
+
+/** Past this, one line would make the coloured layer wider than a phone can draw. */
+const LONGEST_COLOURED_LINE = 1000;
+
+const longLineIn = new WeakMap<object, boolean>();
+
+export function hasLongLine({ chunks }: TextDocument): boolean {
+  return chunks.some((chunk) => {
+    const found =
+      longLineIn.get(chunk) ?? chunk.lines.some((line) => line.length > LONGEST_COLOURED_LINE);
+    longLineIn.set(chunk, found);
+    return found;
+  });
+}

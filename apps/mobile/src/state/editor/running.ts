@@ -1,0 +1,53 @@
+import { applyEdit, offerRepair, selectedText, selectionSpan } from "@workbench/ruby-editor";
+
+import { goToRow } from "@/lib/editor/commands";
+
+import { notify } from "../notices";
+import { startRun } from "../run";
+import { run$, type RunRequest } from "../run-session";
+import type { EditorSession } from "./session";
+
+/** Runs the text on screen, saved or not, and marks the line on which it fails. */
+async function start(session: EditorSession, what: Pick<RunRequest, "code" | "selectionLine">) {
+  const { owner, fileId } = session;
+  const { document } = session.view.state;
+  const request = { ...what, owner, sourceFileId: fileId };
+  session.keyboard?.hide();
+  if (!(await startRun(request))) return;
+  session.set({ error: null });
+
+  const stopWatching = run$.onChange(({ value: run }) => {
+    if (run?.request === request && run.endedAt === null) return;
+    stopWatching();
+    const { state } = session.view;
+    if (run?.request !== request || !run.failure || state.document !== document) return;
+    const { places, message } = run.failure;
+    const line = places.find(({ path }) => path === run.fileName)?.line;
+    session.set({
+      error: line ? { row: Math.min(line, document.lineCount) - 1, message } : null,
+      repair: offerRepair(state, { from: 0, to: document.length }),
+    });
+  });
+}
+
+export function runFile(session: EditorSession): void {
+  void start(session, { code: session.view.state.document.toString() });
+}
+
+export function runSelection(session: EditorSession): void {
+  const { state } = session.view;
+  const code = selectedText(state);
+  if (code.trim() === "") return notify("Select code first");
+  const { row } = state.document.positionAt(selectionSpan(state.selection).from);
+  void start(session, { code, selectionLine: row + 1 });
+}
+
+/** Lines count from 1. */
+export function jumpToLine(session: EditorSession, line: number): void {
+  session.press((state) => goToRow(state, line - 1));
+}
+
+export function acceptRepair(session: EditorSession): void {
+  const { repair } = session.view;
+  if (repair) session.run((state) => applyEdit(state, repair.edit));
+}
