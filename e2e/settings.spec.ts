@@ -1,5 +1,7 @@
 import { expect, test, type App } from "./support/app.ts";
+import { importFiles } from "./support/files.ts";
 import { heading } from "./support/settings.ts";
+import { shownPage } from "./support/site.ts";
 
 const expectTabs = (app: App, names: string[]) =>
   expect(app.page.getByRole("tab")).toHaveText(names);
@@ -56,6 +58,21 @@ test("Settings and one other tab cannot be hidden", async ({ app }) => {
   await app.toggle("Learn").click();
   await expect(app.toggle("Browser")).toBeDisabled();
   await expectTabs(app, ["Browser", "Settings"]);
+});
+
+test("an HTML file opens while Browser is hidden", async ({ app }) => {
+  await app.toggle("Browser").click();
+  await app.tab("Files").click();
+  await importFiles(app, { "notes.html": "<h1>My notes</h1>" });
+  await app.text("notes.html").click();
+  await expect(shownPage(app).getByText("My notes")).toBeVisible();
+});
+
+test("font size 24 enlarges the editor's text", async ({ app }) => {
+  for (let size = 14; size < 24; size++) await app.button("Increase font size").click();
+  await app.tab("Files").click();
+  await app.newFile("a.rb", "puts 1");
+  await expect(app.part("editor-input")).toHaveCSS("font-size", "24px");
 });
 
 test("the execution voice speaks only while it is on", async ({ app, page }) => {

@@ -1,6 +1,7 @@
 import { useSelector } from "@legendapp/state/react";
 import { ScrollView, View } from "react-native";
 
+import { EditorSettings } from "@/components/editor/EditorSettings";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
@@ -22,6 +23,7 @@ export function SettingsScreen() {
       <ScrollView>
         <View className="w-full max-w-[640px] gap-6 self-center px-4 pt-4 pb-8">
           <AppearanceSettings />
+          <EditorSettings />
           <TabSettings />
           <Group label="Running">
             <SwitchRow
