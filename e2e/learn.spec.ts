@@ -1,5 +1,5 @@
 import type { App } from "./support/app.ts";
-import { expect, shownPage, test } from "./support/site.ts";
+import { expect, shownPage, tapInPage, test } from "./support/site.ts";
 
 async function openLesson(app: App, title: string) {
   await app.tab("Learn").click();
@@ -8,7 +8,7 @@ async function openLesson(app: App, title: string) {
 }
 
 const tap = (app: App, name: string, example = 0) =>
-  shownPage(app).getByRole("button", { name, exact: true }).nth(example).click();
+  tapInPage(shownPage(app).getByRole("button", { name, exact: true }).nth(example));
 
 test("an example runs and reads input", async ({ app }) => {
   await openLesson(app, "Asking questions");
@@ -32,9 +32,15 @@ test("Copy to new file opens the code in the Editor, and never replaces a file",
 });
 
 test("a lesson opens offline, in the code colours and the bundled font", async ({ app }) => {
-  await expect(app.tab("Learn")).toBeVisible();
+  // The browser build needs its server until Ruby has loaded.
+  await app.newFile("a.rb", undefined, "Hello world");
+  await app.button("Run").click();
+  await app.expectState("Finished");
+  await app.button("Back").click();
   await app.page.context().setOffline(true);
   await openLesson(app, "Hello, Ruby");
+  await tap(app, "Run");
+  await expect(app.part("console-output")).toHaveText("Hello, world!");
   const string = shownPage(app).locator(".string").first();
   await expect(string).toHaveCSS("color", "rgb(147, 225, 182)");
   const fonts = await string.evaluate(async () =>

@@ -2,6 +2,8 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 
+import type { Locator } from "@playwright/test";
+
 import { expect, test as base, type App } from "./app.ts";
 
 type Reply = string | { body?: string | Buffer; status?: number; headers?: Record<string, string> };
@@ -56,5 +58,14 @@ export async function browseTo(app: App, address: string): Promise<void> {
 /** Selects all the text of an element of the page on screen. */
 export const selectInPage = (app: App, selector: string) =>
   shownPage(app).locator(selector).selectText();
+
+/** Chromium sends no input to a frame of another origin until that frame has been drawn. */
+export async function tapInPage(target: Locator): Promise<void> {
+  await expect(async () => {
+    await target.hover();
+    expect(await target.evaluate((element) => element.matches(":hover"))).toBe(true);
+  }).toPass();
+  await target.click();
+}
 
 export { expect };

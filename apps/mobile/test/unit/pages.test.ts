@@ -43,9 +43,9 @@ describe("the address bar", () => {
 describe("a request to a page", () => {
   afterEach(() => void vi.useRealTimers());
 
-  function asked(reader: PageReader) {
+  function asked(reader: PageReader, wants: "selection" | "html" = "selection") {
     let id = "";
-    const result = reader.read("selection", (request) => (id = request.id));
+    const result = reader.read(wants, (request) => (id = request.id));
     return {
       result,
       answer: (text: unknown) => reader.receive(JSON.stringify({ id, text, title: "" })),
@@ -61,6 +61,15 @@ describe("a request to a page", () => {
     second.answer("new");
     expect(await first.result).toBeNull();
     expect(await second.result).toMatchObject({ text: "new" });
+  });
+
+  test("to save is not lost to a run, and says so if the page goes first", async () => {
+    const reader = new PageReader();
+    const [save, run] = [asked(reader, "html"), asked(reader)];
+    save.answer("<p>");
+    reader.cancel();
+    await expect(run.result).rejects.toThrow("The page changed");
+    expect(await save.result).toMatchObject({ text: "<p>" });
   });
 
   test("cannot be kept open and answered later", async () => {

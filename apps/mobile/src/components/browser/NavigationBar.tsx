@@ -19,7 +19,7 @@ export function NavigationBar({ browser, onRun, onSave }: Props) {
       <Button
         label="Run as Ruby"
         variant="primary"
-        className="rounded-full px-3.5"
+        className="rounded-full px-3"
         style={{ flexShrink: 1 }}
         disabled={!onRun}
         onPress={onRun}

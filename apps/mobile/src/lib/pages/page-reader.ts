@@ -5,37 +5,45 @@ import { answerSchema, readMessage, type PageAnswer, type PageRequest } from "./
 
 export const ANSWER_LIMIT_MS = 5000;
 
+type Outcome = PageAnswer | Refusal | null;
+
 /**
- * The only way that a page's text reaches the app. A message counts only as the first answer to the
+ * The only way that a page's text reaches the app. A message counts only as the first answer to a
  * request that is open, and only the user's tap opens one.
  */
 export class PageReader {
-  private open?: { id: string; settle: (answer: PageAnswer | null) => void };
+  private open = new Map<PageRequest["wants"], { id: string; settle(outcome: Outcome): void }>();
 
-  /** Resolves to null if it is cancelled or another request replaces it. */
+  /** Resolves to null if a later request for the same thing replaces it. */
   read(wants: PageRequest["wants"], send: (request: PageRequest) => void) {
-    this.cancel();
+    this.open.get(wants)?.settle(null);
     return new Promise<PageAnswer | null>((resolve, reject) => {
-      const timer = setTimeout(() => {
-        this.open = undefined;
-        reject(new Refusal("This page did not answer. Reload it and try again."));
-      }, ANSWER_LIMIT_MS);
-      const settle = (answer: PageAnswer | null) => {
+      const settle = (outcome: Outcome) => {
         clearTimeout(timer);
-        this.open = undefined;
-        resolve(answer);
+        this.open.delete(wants);
+        if (outcome instanceof Refusal) reject(outcome);
+        else resolve(outcome);
       };
-      this.open = { id: newId(), settle };
-      send({ id: this.open.id, wants });
+      const timer = setTimeout(
+        () => settle(new Refusal("This page did not answer. Reload it and try again.")),
+        ANSWER_LIMIT_MS,
+      );
+      const id = newId();
+      this.open.set(wants, { id, settle });
+      send({ id, wants });
     });
   }
 
   receive(message: unknown): void {
-    const answer = this.open && readMessage(answerSchema, message);
-    if (answer && answer.id === this.open?.id) this.open.settle(answer);
+    if (this.open.size === 0) return;
+    const answer = readMessage(answerSchema, message);
+    for (const { id, settle } of this.open.values()) if (id === answer?.id) settle(answer);
   }
 
+  /** The page has gone, and the next one may not answer for it. */
   cancel(): void {
-    this.open?.settle(null);
+    for (const { settle } of this.open.values()) {
+      settle(new Refusal("The page changed before it could be read. Try again."));
+    }
   }
 }
