@@ -68,7 +68,10 @@ for (const [animation, shape, count] of [
   ["Bubbles", "bubble", 10],
   ["Waves", "wave", 4],
 ] as const) {
-  test(`${animation} move on the screen in view, and on no other`, async ({ app, page }) => {
+  test(`${animation} move only on the screen in view, and not while typing`, async ({
+    app,
+    page,
+  }) => {
     await choose(app, "Background animation", animation);
     const place = () => app.part(shape).last().boundingBox();
     await expect.poll(place).not.toEqual(await place());
@@ -77,6 +80,9 @@ for (const [animation, shape, count] of [
     await expect.poll(() => moving(page)).toBe(count);
     await app.newFile("a.rb");
     await expect(page.getByTestId(shape)).toHaveCount(3 * count);
+    await app.part("editor-input").focus();
+    await expect.poll(() => moving(page)).toBe(0);
+    await app.part("editor-input").blur();
     await expect.poll(() => moving(page)).toBe(count);
 
     await page.evaluate(() => {

@@ -1,17 +1,17 @@
 import { useWindowDimensions } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { useInView } from "@/components/ui/use-in-view";
 
 import { Bubbles } from "./Bubbles";
+import { useTyping } from "./use-typing";
 import { Waves } from "./Waves";
 
 /** Stands still wherever nobody sees it, and while the keyboard is up, so typing has every frame. */
 export function Motion({ animation }: { animation: "bubbles" | "waves" }) {
   const { width, height } = useWindowDimensions();
   const inView = useInView();
-  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  const typing = useTyping();
   const reduced = useReducedMotion();
   const Shapes = animation === "bubbles" ? Bubbles : Waves;
   return <Shapes width={width} height={height} moving={inView && !typing && !reduced} />;
