@@ -1,4 +1,4 @@
-/* The app sets the colours and --code-size. */
+/* The app sets the colours, --shadow and --code-size. Its background shows through. */
 * {
   box-sizing: border-box;
   -webkit-tap-highlight-color: transparent;
@@ -14,7 +14,7 @@ html {
   /* On iOS this follows the system's text size. Android scales every page by itself. */
   font: -apple-system-body;
   -webkit-text-size-adjust: 100%;
-  background: var(--page);
+  text-shadow: var(--shadow);
   color: var(--ink);
   scrollbar-color: var(--muted) transparent;
 }
@@ -82,6 +82,7 @@ main > p:last-child {
 }
 
 figure {
+  text-shadow: none;
   margin: 16px 0;
   scroll-margin: 8px;
   overflow: hidden;

@@ -43,7 +43,7 @@ export function LessonPage({ lesson, owner }: { lesson: Lesson; owner: string })
       <PageView
         title={lesson.title}
         source={{ html: lessonPage(lesson, look) }}
-        background={look.colours.page}
+        background="transparent"
         onMessage={onMessage}
         onStatus={(change) => change.failure && setFailure(change.failure)}
       />

@@ -12,20 +12,25 @@ export type LessonLook = {
   /** CSS colours by kind of token. */
   theme: Record<string, string>;
   fontSize: number;
+  /** A value for `text-shadow`. */
+  shadow: string;
 };
 
 const POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; script-src 'unsafe-inline'; font-src data:";
 
 /** A whole page that loads nothing from anywhere. */
-export function lessonPage(lesson: Lesson, { colours, theme, fontSize }: LessonLook): string {
+export function lessonPage(
+  lesson: Lesson,
+  { colours, theme, fontSize, shadow }: LessonLook,
+): string {
   const variables = Object.entries(colours).map(([name, colour]) => `--${name}:${colour};`);
   const tokens = Object.entries(theme).map(([kind, colour]) => `.${kind}{color:${colour}}`);
   return `<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <title>Lesson</title>
-<style>${style}:root{--code-size:${fontSize}px;${variables.join("")}}${tokens.join("")}</style>
+<style>${style}:root{--shadow:${shadow};--code-size:${fontSize}px;${variables.join("")}}${tokens.join("")}</style>
 <script>(${scripts.watchExamples})()</script>
 </head><body><main>${lesson.bodyHtml}</main></body></html>`;
 }
