@@ -11,7 +11,10 @@ export const row = (app: App, name: string) =>
 export const listedNames = (app: App) =>
   app.part("file-row").evaluateAll((rows) =>
     rows
-      .map((row) => ({ top: row.getBoundingClientRect().top, text: (row as HTMLElement).innerText }))
+      .map((row) => ({
+        top: row.getBoundingClientRect().top,
+        text: (row as HTMLElement).innerText,
+      }))
       .filter(({ top }) => top > 0)
       .sort((a, b) => a.top - b.top)
       .map(({ text }) => text.split("\n")[0]),
@@ -25,8 +28,14 @@ export async function importFiles(app: App, files: Record<string, string | Uint8
   await app.button("Import").click();
   const chooser = app.page.waitForEvent("filechooser");
   await app.button("Choose files").click();
-  await (await chooser).setFiles(
-    Object.entries(files).map(([name, bytes]) => ({ name, mimeType: "", buffer: Buffer.from(bytes) })),
+  await (
+    await chooser
+  ).setFiles(
+    Object.entries(files).map(([name, bytes]) => ({
+      name,
+      mimeType: "",
+      buffer: Buffer.from(bytes),
+    })),
   );
   await expect(app.text(/^Imported /)).toBeVisible();
 }

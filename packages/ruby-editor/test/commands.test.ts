@@ -82,7 +82,7 @@ test("a replacement lands the caret where it is told", () => {
   expect(show(next)).toBe("x def ‸\nend");
 });
 
-test("a file with a byte order mark and CRLF edits like a clean one and keeps its line breaks", () => {
+test("a file with a byte order mark and CRLF edits like a clean one", () => {
   const state = press(createEditorState("\ufeffif a\r\nend\r\n"), "→→→→\nb");
   expect(state.document.toString()).toBe("if a\n  b\nend\n");
 });

@@ -122,10 +122,10 @@ test("tokens are in order and cover all but white space", async () => {
         let at = 0;
         for (const { from, to } of line.tokens) {
           expect(at <= from && from < to && to <= line.text.length).toBe(true);
-          expect([...line.text.slice(at, from)].every((gap) => gap <= " ")).toBe(true);
+          expect(line.text.slice(at, from)).not.toMatch(/[!-\uffff]/);
           at = to;
         }
-        expect([...line.text.slice(at)].every((gap) => gap <= " ")).toBe(true);
+        expect(line.text.slice(at)).not.toMatch(/[!-\uffff]/);
       }
       const spelled = highlight(text).map((runs) => runs.map((run) => run.text).join(""));
       expect(spelled.join("\n")).toBe(text);

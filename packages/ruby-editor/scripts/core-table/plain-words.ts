@@ -100,6 +100,7 @@ export const PLAIN_CALLS: Record<string, string> = {
   upcase: "",
   with_index: "([start]) { |element, index| }",
   tap: "{ |object| }",
+  // oxlint-disable-next-line unicorn/no-thenable -- Ruby's `then`.
   then: "{ |object| }",
   "upcase!": "",
   downcase: "",

@@ -39,7 +39,9 @@ lambda do |catalogue|
   names = catalogue["core"] + errors.sort_by { [_1.ancestors.size, _1.name] }.map(&:name).grep_v(/Thread|Queue|Signal|Interrupt/)
   names.each { describe.(_1, before.fetch(Object.const_get(_1)), nil) }
   record.("main", functions, nil)
-  record.("Module#body", listed.(Module, %i[private protected public module_function refine using]), nil)
+  body = %i[attr_reader attr_writer attr_accessor include prepend alias_method define_method private_constant
+            private_class_method private protected public module_function refine using]
+  record.("Module#body", listed.(Module, body), nil)
   catalogue["libraries"].each do |library, classes|
     require library
     (names += classes).each do |name|

@@ -26,7 +26,7 @@ export function addMissingEnd(state: EditorState): EditorState {
 
 /** Typing `end` above one that the editor added takes its place; `ending` brings it back. */
 export function settleEnd(previous: EditorState, state: EditorState): EditorState {
-  if (!state.options.autoEnd) return state;
+  if (!state.options.autoEnd && state.closers[0]?.text !== "end") return state;
   const text = writtenText(state, caretLine(state));
   const closer = state.closers[0];
   const { head } = state.selection;

@@ -1,5 +1,4 @@
 import type { EditorState } from "../commands/state.ts";
-import { needsEnd } from "./candidates/keywords.ts";
 import { librarySuggestions } from "./candidates/libraries.ts";
 import { fieldAt } from "./ranking/field.ts";
 import { habitReader } from "./ranking/habits.ts";
@@ -12,8 +11,10 @@ import type { Suggestion } from "./suggestion.ts";
 const MOST_SUGGESTIONS = 8;
 /** About this many chips show without scrolling. */
 const IN_VIEW = 3;
-/** A tap that adds one letter saves nothing, so such a word gives way to a likely longer one. */
-const NO_SAVING = 1.5;
+/** A name that the file does not have yet gives way to every word that works already. */
+const UNDEFINED = -100;
+/** `end` is a candidate only while a block lacks one. */
+const FIRST = 1000;
 
 const habitIn = habitReader(HABITS);
 
@@ -38,7 +39,6 @@ export function suggestionsFor(
   const { entries, receiver, situation, readTraits } = fieldAt(site, habitIn);
   const weights = WEIGHTS[situation];
   const isWhole = entries.some(({ candidate }) => candidate.label === typed);
-  const endFirst = "end".startsWith(typed) && needsEnd(site);
   let score = 0;
   const add = (trait: number, value: number) => void (score += weights[trait] * value);
   const words = entries
@@ -46,9 +46,12 @@ export function suggestionsFor(
       ({ candidate, quality }) => candidate.label !== typed && (quality === PREFIX || !isWhole),
     )
     .map(({ candidate, quality }) => {
-      score = candidate.label.length - typed.length < 2 ? -NO_SAVING : 0;
+      const isNew =
+        site.slot === "statement" && candidate.kind === "local" && candidate.source === "usual";
+      score =
+        candidate.kind === "keyword" && candidate.label === "end" ? FIRST : isNew ? UNDEFINED : 0;
       readTraits(candidate, add);
-      return { candidate, quality, score: endFirst && candidate.label === "end" ? 1e6 : score };
+      return { candidate, quality, score };
     })
     .sort((a, b) => b.quality - a.quality || b.score - a.score)
     .slice(0, MOST_SUGGESTIONS)

@@ -8,15 +8,17 @@ const FOLLOWERS = ["do", "if", "unless", "and", "or", "while", "until", "then", 
 const OPENERS = ["if", "unless", "while", "until", "case", "for", "begin"];
 
 /** Whether the caret's line could be the `end` that the construct around it still needs. */
-export function needsEnd({ slot, before: { frame }, state, row, place, outline }: Site): boolean {
+function needsEnd({ slot, before: { frame }, state, row, place, outline }: Site): boolean {
   if (slot !== "statement" || frame?.closer !== "end") return false;
   return outline.piece(place - 1).text === ";" || lacksEnd(state, row, frame, row + 1);
 }
 
 /** The keywords that Ruby allows at the caret. */
-export function keywordsAt({ slot, before: { frame, expecting }, previous }: Site): string[] {
-  const closing = frame?.closer === "end" ? ["end"] : [];
-  if (slot === "follower") return [...FOLLOWERS, ...closing];
+export function keywordsAt(site: Site): string[] {
+  const { slot, previous, typed } = site;
+  const { frame, expecting } = site.before;
+  const closing = "end".startsWith(typed) && needsEnd(site) ? ["end"] : [];
+  if (slot === "follower") return FOLLOWERS;
   if (slot === "definition") return previous.role === "dot" ? [] : ["self"];
   if (slot !== "statement" && slot !== "value") return [];
 
@@ -29,6 +31,7 @@ export function keywordsAt({ slot, before: { frame, expecting }, previous }: Sit
     ...(inLoop ? ["break", "next"] : []),
   ];
   if (slot === "value") {
+    if (!typed) return previous.role === "call" || previous.text === "loop" ? ["do"] : [];
     const more = expecting === "value" ? ["if", "case", "not", "defined?", ...jumps] : FOLLOWERS;
     return [...words, ...more];
   }

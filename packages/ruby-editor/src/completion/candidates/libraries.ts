@@ -14,7 +14,7 @@ export function librarySuggestions(
   const { before, after, from, to, start } = caretLine(state);
   const [, relative, typed] = (from === to && !start.frame?.literal && REQUIRE.exec(before)) || [];
   if (typed === undefined || state.options.language === "text") return null;
-  const scripts = files.filter((path) => /\.rb$/.test(path)).map((path) => path.slice(0, -3));
+  const scripts = files.filter((path) => path.endsWith(".rb")).map((path) => path.slice(0, -3));
   const span = { from: from - typed.length, to: from + after.search(/["')]|$/) };
   // A name that holds a quote or `#{` would end the string or run as code.
   return (relative ? scripts.filter((name) => !/["'\\]|#[{@$]/.test(name)) : LIBRARIES)

@@ -1,3 +1,4 @@
+import { keywordRules } from "../../ruby/keywords.ts";
 import { coreConstants } from "../core/core-table.ts";
 import { className, coreTypesOf } from "../inference/calls.ts";
 import { belongsTo, isClassMethod, isPrivate, lineageOf } from "../outline/classes.ts";
@@ -30,26 +31,38 @@ export function memberCandidates(
     (isClassMethod(outline, declaration) === onClass || (onClass && lineage.callsItself)) &&
     (site.after === "self" || !isPrivate(outline, lineage, declaration));
 
-  for (const [spelling, { declarations }] of seen) {
-    const label = spelling.replace(/^\./, "");
-    if (label === "initialize" || isConstantName(label) !== scoped) continue;
-    const kind = scoped ? "constant" : "method";
-    const declared = scoped ? declarations : declarations.filter(({ use }) => declaresMethod(use));
-    const own = scoped
-      ? declared.some(({ place }) => belongsTo(lineage, place))
-      : declared.some(isOwn);
-    if (own) found.push({ label, kind, source: "own" });
-    else if (owners) continue;
+  // A class that is still being written may call methods that it does not have yet.
+  const unfinished = belongsTo(lineage, site.place);
+  for (const [spelling, { declarations, alike }] of seen) {
+    const isCall = spelling[0] === ".";
+    const label = spelling.replace(/^[.@:]+|:$/g, "");
+    if (label === "initialize" || label[0] === "$") continue;
+    if (isConstantName(label)) {
+      if (scoped && declarations.some(({ place }) => belongsTo(lineage, place))) {
+        found.push({ label, kind: "constant", source: "own" });
+      } else if (scoped && isCall && !owners)
+        found.push({ label, kind: "constant", source: "seen" });
+      continue;
+    }
+    const declared = declarations.filter(({ use }) => declaresMethod(use));
+    const kind = "method";
+    if (declared.some(isOwn)) found.push({ label, kind, source: "own" });
+    else if (isCall && (!owners || (lineage && (unfinished || alike > 0)))) {
+      found.push({ label, kind, source: "seen" });
+    } else if (owners) continue;
     else if (declared.length > 0) found.push({ label, kind, source: "declared" });
-    else if (label !== spelling) found.push({ label, kind, source: "seen" });
+    // An object from elsewhere often has a method named like one of the file's own names.
+    else if (site.typed && !keywordRules.has(label)) found.push({ label, kind, source: "usual" });
   }
   if (scoped) {
     for (const label of coreConstants(type?.name ?? "").keys())
       found.push({ label, kind: "constant", source: "core" });
-    if (!/^[a-z]/.test(site.typed)) return found;
+    if (!/^[a-z]/.test(site.typed)) return found.filter(({ kind }) => kind === "constant");
   }
   if (!owners && isConstantName(site.after))
     found.push({ label: "new", kind: "method", source: "core" });
+  const isClass = lineage && outline.piece(lineage.bodies[0].from - 1).text !== "module";
+  if (onClass && isClass) found.push({ label: "new", kind: "method", source: "own" });
   const libraries = loadedLibraries(outline);
   for (const owner of owners ?? [undefined]) {
     for (const method of coreCandidates(owner, initialOf(site.typed))) {

@@ -1,6 +1,7 @@
 import { keywordRules } from "../../ruby/keywords.ts";
 import { CLASS_BODY, coreConstants, FUNCTIONS, libraryOf } from "../core/core-table.ts";
 import { belongsTo, classAround, lineageOf } from "../outline/classes.ts";
+import type { Found } from "../outline/outline.ts";
 import { declaresMethod } from "../outline/page.ts";
 import { declaresLocal, Scope } from "../outline/scope.ts";
 import { innermost, isClassBody, isGate } from "../outline/uses.ts";
@@ -44,45 +45,54 @@ function fileNames(site: Site, seen: Map<string, Sighting>): Candidate[] {
   const scope = new Scope(outline, place, before.frame);
   const owner = classAround(outline, place, before.frame);
   const lineage = owner ? lineageOf(outline, owner) : undefined;
+  const sourceOf = (declarations: Found[]): Source => {
+    if (declarations.length === 0) return "seen";
+    return !lineage || declarations.some((each) => belongsTo(lineage, each.place))
+      ? "own"
+      : "declared";
+  };
   const found: Candidate[] = [];
   for (const [label, { declarations }] of seen) {
     if (label[0] === "." || isKeyword(label)) continue;
-    const isOwn = (at: number) => (lineage ? belongsTo(lineage, at) : true);
-    const declared = (test = (_: (typeof declarations)[0]) => true): Source => {
-      const fitting = declarations.filter(test);
-      if (fitting.length === 0) return "seen";
-      return fitting.some((found) => isOwn(found.place)) ? "own" : "declared";
-    };
+    const methods = declarations.filter(({ use }) => declaresMethod(use));
     if (label[0] === ":" || label.endsWith(":")) {
       if (site.slot === "value" || label[0] === typed[0])
         found.push({ label, kind: "symbol", source: "seen" });
     } else if (label[0] === "@" || label[0] === "$")
-      found.push({ label, kind: "variable", source: declared() });
-    else if (isConstantName(label)) found.push({ label, kind: "constant", source: declared() });
+      found.push({ label, kind: "variable", source: sourceOf(declarations) });
+    else if (isConstantName(label))
+      found.push({ label, kind: "constant", source: sourceOf(declarations) });
     else if (declarations.some((each) => declaresLocal(each.use) && scope.sees(each))) {
       found.push({ label, kind: "local", source: "local" });
-    } else if (declarations.length === 0 || declarations.some(({ use }) => declaresMethod(use))) {
-      if (label !== "initialize")
-        found.push({ label, kind: "method", source: declared(({ use }) => declaresMethod(use)) });
+    } else if (declarations.length === 0 || methods.length > 0) {
+      if (label !== "initialize") found.push({ label, kind: "method", source: sourceOf(methods) });
     } else if (site.slot === "statement" && typed) {
       // A local of another scope cannot be read here, but its name may be assigned again.
       found.push({ label, kind: "local", source: "seen" });
     }
   }
-  // `attr_reader :name` and `@name = name` repeat a name under another mark.
-  const mark = /^[@:]/.exec(typed)?.[0];
-  for (const [spelling, { declarations }] of mark ? seen : []) {
-    if (declarations.length === 0 || !/^@?[a-z]/.test(spelling)) continue;
-    const label = mark + spelling.replace("@", "");
-    const assigns =
-      site.slot === "statement" || declarations.some(({ use }) => use.role === "attribute");
-    if (mark === ":" || assigns)
-      found.push({ label, kind: mark === "@" ? "variable" : "symbol", source: "usual" });
-  }
-  return found;
+  return [...found, ...markedNames(site, seen)];
 }
 
-function coreNames({ outline, before, typed }: Site): Candidate[] {
+/** `@name = name` and `attr_reader :name` repeat a name under another mark. */
+function markedNames({ typed, slot }: Site, seen: Map<string, Sighting>): Candidate[] {
+  const mark = /^[@:]/.exec(typed)?.[0];
+  if (!mark) return [];
+  const repeats = ({ use }: Found) =>
+    use.role === "attribute" ||
+    (mark === "@"
+      ? slot === "statement" && declaresLocal(use)
+      : use.spelling[0] === "@" || use.role === "method");
+  const kind = mark === "@" ? "variable" : "symbol";
+  return [...seen]
+    .filter(
+      ([spelling, { declarations }]) => spelling !== "initialize" && declarations.some(repeats),
+    )
+    .map(([spelling]) => ({ label: mark + spelling.replace(/^@+/, ""), kind, source: "usual" }));
+}
+
+function coreNames({ outline, before, typed, slot }: Site): Candidate[] {
+  if (slot === "value" && !typed) return [];
   if (typed[0] === "$")
     return GLOBALS.map((label) => ({ label, kind: "variable", source: "core" }));
   const libraries = loadedLibraries(outline);

@@ -13,12 +13,14 @@ export interface Receiver {
   readonly possible: readonly string[];
 }
 
+/** A value that starts as nil becomes something else, and `x.class` can be any class. */
+const UNTELLING = new Set(["NilClass", "Class"]);
 const MOST_CALLS = 24;
 
 export function receiverAt({ outline, place }: Site): Receiver {
   const last = receiverEnd(outline, outline.previous(place));
   const found = createReader(outline).chainEndingAt(last).type;
-  const type = found && found.name !== "NilClass" ? asReceiver(found) : undefined;
+  const type = found && !UNTELLING.has(found.name) ? asReceiver(found) : undefined;
   const { text, closes } = outline.piece(last);
   if (type || closes) return { type, possible: [] };
 

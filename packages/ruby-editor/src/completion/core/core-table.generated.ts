@@ -2138,8 +2138,17 @@ sprintf	template, *values			String
 srand	number = Random.new_seed		Integer	Integer
 throw	tag, [obj]			?
 warn	*msgs, uplevel: nil, category: nil		NilClass	NilClass` },
-"Module#body": { methods: `module_function	method_name, method_name, ...		NilClass	Symbol
+"Module#body": { methods: `alias_method	new_name, old_name			Symbol
+attr_accessor	symbol, ...		Array[Symbol]	Array[Symbol]
+attr_reader	symbol, ...		Array[Symbol]	Array[Symbol]
+attr_writer	symbol, ...		Array[Symbol]	Array[Symbol]
+define_method	symbol, method			Symbol	Symbol
+include	module, ...			self
+module_function	method_name, method_name, ...		NilClass	Symbol
+prepend	module, ...			self
 private	method_name, method_name, ...		NilClass	Symbol
+private_class_method	symbol, ...		self	self
+private_constant	symbol, ...		self	self
 protected	method_name, method_name, ...		NilClass	Symbol
 public	method_name, method_name, ...		NilClass	Symbol
 refine	mod	 			Refinement

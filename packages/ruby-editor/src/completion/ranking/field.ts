@@ -1,21 +1,32 @@
-import type { Candidate } from "../candidates/candidate.ts";
+import type { Candidate, Source } from "../candidates/candidate.ts";
 import { memberCandidates } from "../candidates/members.ts";
 import { nameCandidates } from "../candidates/names.ts";
 import { receiverAt } from "../candidates/receiver.ts";
 import { sightingsAt } from "../candidates/sightings.ts";
+import { singularAt } from "../candidates/singular.ts";
 import { keywordRules } from "../../ruby/keywords.ts";
 import type { Site } from "../site.ts";
 import { contextsOf, type Habit } from "./habits.ts";
 import { matchQuality } from "./match.ts";
 import { traitReader } from "./traits.ts";
 
+/** A word that comes from several sources counts as from the surest. */
+const CERTAINTY: Record<Source, number> = {
+  usual: 0,
+  seen: 1,
+  core: 2,
+  declared: 3,
+  own: 4,
+  local: 5,
+  keyword: 6,
+};
+
 /** Where a new name is chosen, the names that programs often give: `initialize`, `result`, `index`. */
-function usualNames({ slot, typed }: Site, habit: Habit | undefined): Candidate[] {
-  const chooses =
-    slot === "parameter" || slot === "definition" || (slot === "statement" && typed !== "");
-  const names = chooses && habit ? [...habit.keys()] : [];
+function usualNames(site: Site, habit: Habit | undefined): Candidate[] {
+  const { slot, typed } = site;
+  if (slot === "statement" && typed.length < 2) return [];
   const kind = slot === "definition" ? "method" : "local";
-  return names
+  return [singularAt(site) ?? "", ...(habit?.keys() ?? [])]
     .filter((name) => name.startsWith(typed) && /^[a-z]/.test(name) && !keywordRules.has(name))
     .map((label) => ({ label, kind, source: "usual" }));
 }
@@ -36,7 +47,7 @@ export function fieldAt(site: Site, habitIn: (context: string) => Habit | undefi
     // Hundreds of methods could follow a dot. Before a letter, only those in use are weighed.
     if (!site.typed && source === "core" && !receiver?.type && !habits[0]?.has(label)) continue;
     const earlier = entries.get(label);
-    if (earlier && !(earlier.candidate.source === "seen" && source !== "usual")) continue;
+    if (earlier && CERTAINTY[earlier.candidate.source] >= CERTAINTY[source]) continue;
     const quality = matchQuality(label, site.typed);
     if (quality > 0) entries.set(label, { candidate, quality });
   }

@@ -28,7 +28,7 @@ export function contextsOf(site: Site, receiver: Receiver | undefined): string[]
   const above = outline.line(site.row - 1).pieces[0]?.text ?? "";
   const opening = slot === "statement" ? `below ${above}` : "";
   return [
-    slot,
+    "name",
     `${slot} in ${gate}`,
     `${slot} in ${before.frame?.kind}`,
     `${slot} ${after}`,

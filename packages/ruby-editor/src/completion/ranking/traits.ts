@@ -1,9 +1,9 @@
 import type { Candidate, Source } from "../candidates/candidate.ts";
 import type { Receiver } from "../candidates/receiver.ts";
 import type { Sighting } from "../candidates/sightings.ts";
+import { singularAt } from "../candidates/singular.ts";
 import { coreMethods } from "../core/core-table.ts";
 import { methodAround } from "../inference/parameters.ts";
-import { indexOf } from "../outline/outline.ts";
 import type { Site } from "../site.ts";
 import type { Habit } from "./habits.ts";
 
@@ -14,7 +14,7 @@ const CONTEXTS = 5;
 const HABIT = SOURCES.length;
 const IN_FILE = HABIT + CONTEXTS;
 const OTHER = IN_FILE + 9;
-export const TRAIT_COUNT = OTHER + 8;
+export const TRAIT_COUNT = OTHER + 9;
 
 const MARKS = ["", ".", "@", ":"];
 
@@ -30,11 +30,9 @@ export function traitReader(
   const method = methodAround(site.outline, site.place, site.before.frame)?.use.stem;
   const possible = receiver?.possible.map(coreMethods) ?? [];
   // In `words.each { |word|` and `@name = name` the new word echoes one just before it.
-  const echoes = site.outline
-    .line(site.row)
-    .uses.filter(({ index }) => index < indexOf(site.place))
-    .map(({ stem }) => stem);
-  const assigned = site.after === "=" ? echoes.at(-1) : undefined;
+  const singular = singularAt(site);
+  const target = site.after === "=" ? site.outline.piece(site.place - 2).text : "";
+  const assigned = target.replace(/^@+/, "");
 
   return ({ label, kind, source }: Candidate, add: (trait: number, value: number) => void) => {
     add(SOURCES.indexOf(source), 1);
@@ -42,6 +40,7 @@ export function traitReader(
       const habit = habits[context]?.get(label);
       if (habit) add(HABIT + context, habit);
     }
+    if (source === "core" && !habits[0]?.has(label)) add(OTHER + 8, 1);
     const sighting = seen.get(mark + label);
     if (sighting) {
       add(IN_FILE, 1);
@@ -61,11 +60,11 @@ export function traitReader(
       if (nearest < Infinity) add(OTHER, 1 / Math.log2(nearest + 2));
       if (label === method) add(OTHER + 1, 1);
       if (label === assigned) add(OTHER + 2, 1);
-      if (echoes.includes(`${label}s`)) add(OTHER + 3, 1);
+      if (label === singular) add(OTHER + 3, 1);
       if (kind === "symbol") add(OTHER + 4, 1);
       if (kind === "constant" || kind === "variable") add(OTHER + 5, 1);
     }
-    if (possible.length > 0 && possible.some((methods) => methods.has(label))) add(OTHER + 6, 1);
+    if (possible.some((methods) => methods.has(label))) add(OTHER + 6, 1);
     if (label === site.after.replace(/\)$/, "")) add(OTHER + 7, 1);
   };
 }
