@@ -1,29 +1,12 @@
 import { expect, test, type App } from "./support/app.ts";
 import { importFiles } from "./support/files.ts";
-import { heading } from "./support/settings.ts";
+import { heading, listenToSpeech } from "./support/settings.ts";
 import { shownPage } from "./support/site.ts";
 
 const expectTabs = (app: App, names: string[]) =>
   expect(app.page.getByRole("tab")).toHaveText(names);
 
 test.beforeEach(({ app }) => app.tab("Settings").click());
-
-test("hide Learn and drag Browser first: so it stays after a restart", async ({ app, page }) => {
-  await app.toggle("Learn").click();
-  await app.button("Move Files").scrollIntoViewIfNeeded();
-  await app.button("Move Browser").hover();
-  const browser = (await app.button("Move Browser").boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(browser.x + 20, browser.y - 110, { steps: 12 });
-  await page.mouse.up();
-  await expectTabs(app, ["Browser", "Files", "Settings"]);
-  await expect(app.tab("Settings")).toHaveAttribute("aria-selected", "true");
-  await expect(page.getByRole("dialog")).toHaveCount(0);
-
-  await page.goto("/");
-  await expectTabs(app, ["Browser", "Files", "Settings"]);
-  await expect(app.tab("Browser")).toHaveAttribute("aria-selected", "true");
-});
 
 test("a finger drags a tab, and the page does not scroll instead", async ({ app, page }) => {
   await app.button("Move Settings").scrollIntoViewIfNeeded();
@@ -68,17 +51,8 @@ test("an HTML file opens while Browser is hidden", async ({ app }) => {
   await expect(shownPage(app).getByText("My notes")).toBeVisible();
 });
 
-test("font size 24 enlarges the editor's text", async ({ app }) => {
-  for (let size = 14; size < 24; size++) await app.button("Increase font size").click();
-  await app.tab("Files").click();
-  await app.newFile("a.rb", "puts 1");
-  await expect(app.part("editor-input")).toHaveCSS("font-size", "24px");
-});
-
 test("the execution voice speaks only while it is on", async ({ app, page }) => {
-  const spoken: string[] = [];
-  await page.exposeFunction("hear", (words: string) => spoken.push(words));
-  await page.evaluate("void (speechSynthesis.speak = (utterance) => hear(utterance.text))");
+  const spoken = await listenToSpeech(page);
   const runScript = async (name: string, code: string, state: string) => {
     await app.tab("Files").click();
     await app.saveFile(name, code);

@@ -53,7 +53,7 @@ async function build() {
 async function bench(args: string[]) {
   await installChromium();
   await installWebKit();
-  await buildWeb();
+  await build();
   const editor = join(root, "packages/ruby-editor/bench/index.ts");
   for (const path of globSync(["packages/*/bench/index.ts", "e2e/bench/*.ts"], {
     cwd: root,

@@ -88,3 +88,11 @@ export async function unreadableText(page: Page): Promise<string[]> {
     return checked > 0 ? faint : ["no text was found"];
   }, png.toString("base64"));
 }
+
+/** What the page speaks from now on. A headless browser has no voice. */
+export async function listenToSpeech(page: Page): Promise<string[]> {
+  const spoken: string[] = [];
+  await page.exposeFunction("hear", (words: string) => spoken.push(words));
+  await page.evaluate("void (speechSynthesis.speak = (utterance) => hear(utterance.text))");
+  return spoken;
+}
