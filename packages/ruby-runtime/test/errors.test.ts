@@ -1,0 +1,59 @@
+import { expect, test } from "vitest";
+import { filesOf, useSandbox } from "./sandbox.ts";
+
+const sandbox = useSandbox();
+
+test.each([
+  ["name = gets.chomp", "gets returned nil"],
+  ['puts "Age: " + 3', "cannot be joined with +"],
+  ['3 + "4"', "convert it first"],
+  ["def a\n  if true\n    1\nend", "An end is missing"],
+  ["if 1\nelse if 2\nend", "write elsif"],
+  ["puts “hello there”", "curly quotes"],
+  ['puts "a', "never closed"],
+  ['require "rails"', "Gems cannot be installed"],
+])("%j gets help", async (code, help) => {
+  expect((await sandbox.run(code)).failure?.help).toContain(help);
+});
+
+test.each([
+  ['system("ls")', "cannot start other programs"],
+  ["`ls`", "cannot start other programs"],
+  ['require "open3"; Open3.capture2("ls")', "other programs"],
+  ["Ractor.new { 1 }", "Ractors are not available"],
+])("%j is refused in one sentence", async (code, sentence) => {
+  expect((await sandbox.run(code)).failure?.message).toContain(sentence);
+});
+
+test("clearing the screen is the one command that works", async () => {
+  const { stdout } = await sandbox.run('p system("clear") && system("cls")');
+  expect(stdout).toBe(`${"\x1b[H\x1b[2J\x1b[3J".repeat(2)}true\n`);
+});
+
+test("a syntax error's report starts with the file", async () => {
+  const { stderr } = await sandbox.run('def a\n  puts "a" 😀 日本語\nend\n', { fileName: "é.rb" });
+  expect(stderr).toMatch(/^é\.rb: /);
+  expect(stderr).not.toContain("<internal:");
+});
+
+test("places name a sibling file, and a selection's lines in its file", async () => {
+  const files = filesOf({ "lib/tools.rb": "\ndef divide = 1 / 0" });
+  const code = 'require_relative "lib/tools"\ndivide';
+  expect((await sandbox.run(code, { files, firstLine: 10 })).failure?.places).toEqual([
+    { path: "lib/tools.rb", line: 2 },
+    { path: "main.rb", line: 11 },
+  ]);
+});
+
+test("a selection shows its value only when it prints nothing", async () => {
+  expect((await sandbox.run('"a" * 2', { showValue: true })).stdout).toBe('=> "aa"\n');
+  expect((await sandbox.run("puts 1", { showValue: true })).stdout).toBe("1\n");
+});
+
+test.each([
+  ["exit 3", 3],
+  ["exit!(4)", 4],
+  ["at_exit { exit 5 }", 5],
+])("%j is an error with its status", async (code, status) => {
+  expect((await sandbox.run(code)).failure).toMatchObject({ cause: "exit", status });
+});
