@@ -1,25 +1,32 @@
+import { useSelector } from "@legendapp/state/react";
+import { hintFor } from "@workbench/ruby-editor/completion";
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 
-import { classes } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/Text";
 import { caretRow } from "@/lib/editor/commands";
 import { useEditor, type EditorSession } from "@/state/editor/session";
+import { settings$ } from "@/state/settings";
 
+const FLOATING = "absolute inset-x-0 bottom-0 border-t border-line bg-well px-3 py-1.5";
+
+/** The signature of the call being typed, or the last run's error while the caret is on its line. */
 export function Hint({ session, floating }: { session: EditorSession; floating?: boolean }) {
-  const error = useEditor(session, ({ error, state, focused }) =>
-    focused && error?.row === caretRow(state) ? error.message : null,
-  );
-  if (!error) return null;
+  const { state, error, focused } = useDeferredValue(useEditor(session, (view) => view));
+  const completionOn = useSelector(settings$.completionOn);
+  const failure = error?.row === caretRow(state) && error.message;
+  const text = focused && (failure || (completionOn && hintFor(state)));
+  if (!text) return null;
   return (
-    <View
-      testID="editor-hint"
-      className={classes(
-        floating && "absolute inset-x-0 bottom-0 border-t border-line bg-well px-3 py-1.5",
-      )}
-      style={{ pointerEvents: "none" }}
-    >
-      <Text variant="meta" numberOfLines={1} className="text-red">
-        {error}
+    <View className={floating ? FLOATING : undefined} style={{ pointerEvents: "none" }}>
+      <Text
+        testID="editor-hint"
+        variant="meta"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className={failure ? "text-red" : undefined}
+      >
+        {text}
       </Text>
     </View>
   );

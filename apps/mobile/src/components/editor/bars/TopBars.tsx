@@ -91,7 +91,7 @@ export function TopBars({ session, file, compact }: Props) {
         {searching && <SearchBar session={session} restored={restored} />}
         {!searching && !compact && <Place session={session} />}
         {!searching && compact && (
-          <View className="min-w-0 flex-1 px-4">
+          <View className="ml-2 min-w-0 flex-1">
             <Hint session={session} />
           </View>
         )}
