@@ -99,3 +99,12 @@ test("a computer has no light and no watch, and says so", async ({ app }) => {
   await expect(app.toggle("Light")).not.toBeChecked();
   await expect(app.text("No watch connected")).toBeVisible();
 });
+
+test("focus in a tab that is still sliding in does not leave it off centre", async ({
+  app,
+  page,
+}) => {
+  await app.tab("Files").click();
+  await page.getByRole("tablist").evaluate((bar) => bar.previousElementSibling!.scrollTo(50, 0));
+  await expect.poll(async () => (await app.button("New folder").boundingBox())?.x).toBe(16);
+});
