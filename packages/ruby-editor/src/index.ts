@@ -24,7 +24,6 @@ export {
   type EditorOptions,
   type PairName,
 } from "./commands/options.ts";
-export { reindentLine } from "./commands/reindent.ts";
 export { offerRepair, type RepairOffer } from "./commands/repair.ts";
 export { pressReturn } from "./commands/return.ts";
 export {

@@ -5,16 +5,6 @@ import { applyEdit } from "./edit.ts";
 import type { EditorState } from "./state.ts";
 
 /**
- * Gives the caret's line the indentation that its first word asks for, as part of the edit just
- * made. For after text that was not typed key by key, such as a completed `end`.
- */
-export function reindentLine(state: EditorState): EditorState {
-  if (state.options.language === "text") return state;
-  const line = caretLine(state);
-  return setIndentation(state, line, wantedIndentation(state, line));
-}
-
-/**
  * Moves the line if the key changed what it asks for: `en` to `end`, `end` to `endi`. Any other key
  * leaves the indentation that the user chose.
  */

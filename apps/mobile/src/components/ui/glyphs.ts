@@ -34,7 +34,6 @@ export { default as mail } from "lucide-react-native/icons/mail";
 export { default as minus } from "lucide-react-native/icons/minus";
 export { default as more } from "lucide-react-native/icons/ellipsis";
 export { default as move } from "lucide-react-native/icons/folder-input";
-export { default as newFile } from "lucide-react-native/icons/file-plus";
 export { default as newFolder } from "lucide-react-native/icons/folder-plus";
 export { default as offline } from "lucide-react-native/icons/wifi-off";
 export { default as pairs } from "lucide-react-native/icons/parentheses";
