@@ -3,10 +3,12 @@ import { HOST_CALL } from "../../sandbox/host-calls.ts";
 export const SECTION = { memory: 5, global: 6, export: 7, code: 10 } as const;
 
 export const OP = {
+  block: 0x02,
   loop: 0x03,
   if: 0x04,
   end: 0x0b,
   call: 0x10,
+  callIndirect: 0x11,
   localGet: 0x20,
   globalGet: 0x23,
   globalSet: 0x24,
@@ -14,7 +16,7 @@ export const OP = {
   i64Store: 0x37,
   i32Const: 0x41,
   i64Const: 0x42,
-  i32Eqz: 0x45,
+  i32LessThan: 0x48,
   i32Add: 0x6a,
   i32Sub: 0x6b,
 } as const;
