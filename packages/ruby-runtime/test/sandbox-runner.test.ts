@@ -124,3 +124,10 @@ test("the page cannot report a file outside the script's folder", () => {
   runner.stop();
   expect(events.at(-1)).toMatchObject({ changes: { written: [{ path: "in.txt" }] } });
 });
+
+test("a selection does not replace the file that it is part of", () => {
+  runner.run("code", { fileName: "a.rb", firstLine: 3 });
+  pageSays("folder", { removed: [], folders: [], files: [{ path: "a.rb", base64: "" }] });
+  runner.stop();
+  expect(events).toMatchObject([{ type: "err" }, { changes: { written: [] } }]);
+});

@@ -18,6 +18,8 @@ type Run = {
   clock: Countdown;
   output: OutputCap;
   folder: FolderLedger;
+  /** For a selection: its file, of which the script's copy holds only the selected part. */
+  partialFile?: string;
 };
 
 /** Runs scripts in the sandbox page. The limits and the run's state live here, out of Ruby's reach. */
@@ -46,6 +48,7 @@ export class SandboxRunner implements RubyRunner {
       clock: new Countdown(LOAD_LIMIT_MS, () => this.frameLost()),
       output: new OutputCap(),
       folder: new FolderLedger(files, folders),
+      partialFile: options.firstLine === undefined ? undefined : fileName,
     };
     this.active = run;
     const size = files.reduce((sum, file) => sum + file.bytes.length, 0);
@@ -159,6 +162,11 @@ export class SandboxRunner implements RubyRunner {
     if (this.page === "stuck") this.reload();
     this.syncClocks();
     const changes = run.folder.changes();
+    const partial = changes.written.findIndex(({ path }) => path === run.partialFile);
+    if (partial >= 0) {
+      changes.written.splice(partial, 1);
+      this.emit({ type: "err", text: "[A selection cannot change its own file]\n" });
+    }
     if (typeof outcome === "object") this.emit({ type: "error", failure: outcome, changes });
     else this.emit({ type: "done", stopped: outcome === "stopped", changes });
   }
