@@ -16,7 +16,7 @@ export interface Slice extends Snapshot {
 /** A phone copies an input's whole text several times per key, so larger files are sliced. */
 const WHOLE_FILE = { rows: 500, length: 25_000 };
 /** How far a slice reaches past the selection. Long lines shorten it to `fewestRows`. */
-const MARGIN = { rows: 70, fewestRows: 20, length: 5_000 };
+const MARGIN = { rows: 50, fewestRows: 20, length: 5_000 };
 /** A selection this close to the edge of its slice gets a new one. */
 const EDGE_ROWS = 10;
 

@@ -19,7 +19,7 @@ export function reveal({ offset, size }: Axis, target: Span, margin: number): nu
 }
 
 /** Rows are mounted this many at a time, so most scroll events change nothing. */
-const ROW_STEP = 12;
+const ROW_STEP = 8;
 
 /** The lines to draw, end excluded: those on screen, and enough around them to cover a fling. */
 export function rowsToDraw({ offset, size }: Axis, pitch: number): Span {

@@ -1,17 +1,18 @@
 import { useSelector } from "@legendapp/state/react";
 import type { TokenKind } from "@workbench/ruby-editor";
 import type { SuggestionKind } from "@workbench/ruby-editor/completion";
-import { useDeferredValue, useEffect, useRef, type ComponentRef } from "react";
+import { useEffect, useRef, type ComponentRef } from "react";
 import { ScrollView } from "react-native";
 
 import { insertPair } from "@/lib/editor/commands";
-import { useEditor, type EditorSession } from "@/state/editor/session";
+import type { EditorSession } from "@/state/editor/session";
 import { accept, suggest } from "@/state/editor/suggestions";
 import { settings$ } from "@/state/settings";
 
 import { useCodeTheme } from "../surface/use-code-theme";
 import { CodeChip } from "./CodeChip";
 import { KindMark } from "./KindMark";
+import { usePaintedView } from "./use-painted-view";
 
 const PAIRS = ["()", "[]", "{}", '""', "''"];
 
@@ -29,7 +30,7 @@ const COLOURS: Record<SuggestionKind, TokenKind> = {
 
 /** Suggestions, best first, then the matching symbols. Ranking waits until the key is painted. */
 export function CompletionBar({ session }: { session: EditorSession }) {
-  const state = useDeferredValue(useEditor(session, (view) => view.state));
+  const { state } = usePaintedView(session);
   const on = useSelector(settings$.completionOn);
   const theme = useCodeTheme();
   const suggestions = on ? suggest(session.fileId, state) : [];

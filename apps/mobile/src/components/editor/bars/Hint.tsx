@@ -1,18 +1,19 @@
 import { useSelector } from "@legendapp/state/react";
 import { hintFor } from "@workbench/ruby-editor/completion";
-import { useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { caretRow } from "@/lib/editor/commands";
-import { useEditor, type EditorSession } from "@/state/editor/session";
+import type { EditorSession } from "@/state/editor/session";
 import { settings$ } from "@/state/settings";
+
+import { usePaintedView } from "./use-painted-view";
 
 const FLOATING = "absolute inset-x-0 bottom-0 border-t border-line bg-well px-3 py-1.5";
 
 /** The signature of the call being typed, or the last run's error while the caret is on its line. */
 export function Hint({ session, floating }: { session: EditorSession; floating?: boolean }) {
-  const { state, error, focused } = useDeferredValue(useEditor(session, (view) => view));
+  const { state, error, focused } = usePaintedView(session);
   const completionOn = useSelector(settings$.completionOn);
   const failure = error?.row === caretRow(state) && error.message;
   const text = focused && (failure || (completionOn && hintFor(state)));

@@ -15,6 +15,7 @@ import { Hint } from "./Hint";
 import { keepFocus } from "./keep-focus";
 import { SearchBar } from "./SearchBar";
 import { Tools } from "./Tools";
+import { usePaintedView } from "./use-painted-view";
 
 function placeOf({ state: { document, selection } }: EditorView): string {
   const { from, to } = selectionSpan(selection);
@@ -26,7 +27,7 @@ function placeOf({ state: { document, selection } }: EditorView): string {
 function Place({ session }: { session: EditorSession }) {
   return (
     <Text testID="editor-place" variant="meta" numberOfLines={1} className="min-w-0 flex-1 pl-1">
-      {useEditor(session, placeOf)}
+      {placeOf(usePaintedView(session))}
     </Text>
   );
 }
@@ -91,7 +92,7 @@ export function TopBars({ session, file, compact }: Props) {
         {searching && <SearchBar session={session} restored={restored} />}
         {!searching && !compact && <Place session={session} />}
         {!searching && compact && (
-          <View className="ml-2 min-w-0 flex-1">
+          <View className="ml-4 min-w-0 flex-1">
             <Hint session={session} />
           </View>
         )}

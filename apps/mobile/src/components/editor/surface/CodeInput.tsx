@@ -1,10 +1,9 @@
 import { useSelector } from "@legendapp/state/react";
-import type { Slice } from "@workbench/ruby-editor/input";
 import { useEffect, useLayoutEffect, useRef } from "react";
 import { Platform, TextInput, type TextInputProps, type TextStyle } from "react-native";
 
 import { useColour } from "@/components/ui/use-colour";
-import type { EditorSession } from "@/state/editor/session";
+import { useEditor, type EditorSession } from "@/state/editor/session";
 import { settings$ } from "@/state/settings";
 
 import type { Input } from "./adapter-contract";
@@ -33,10 +32,11 @@ const CODE_KEYBOARD = Platform.select({
   android: "visible-password",
 } as const);
 
-type Props = { session: EditorSession; slice: Slice; style: TextStyle; plain?: boolean };
+type Props = { session: EditorSession; style: TextStyle; plain?: boolean };
 
 /** The source of keys, caret and selection handles. It has no children and no `selection` prop. */
-export function CodeInput({ session, slice, style, plain = false }: Props) {
+export function CodeInput({ session, style, plain = false }: Props) {
+  const slice = useEditor(session, (view) => view.slice);
   const ref = useRef<Input>(null);
   const caretColour = useColour("blue");
   const codeKeyboard = useSelector(settings$.codeKeyboardOn);

@@ -4,10 +4,11 @@ import { useMemo } from "react";
 import { View } from "react-native";
 
 import { marksByRow, type Mark } from "@/lib/editor/row-marks";
-import type { EditorView } from "@/state/editor/session";
+import { useEditor, type EditorSession, type EditorView } from "@/state/editor/session";
 
 import { codeStyle, INSET, TINTS } from "./code-style";
 import { CodeRow } from "./CodeRow";
+import { adapter } from "./input-adapter";
 import { useCodeTheme } from "./use-code-theme";
 
 function marksIn({ state, matches, focused }: EditorView, rows: Span): Mark[] {
@@ -38,10 +39,11 @@ function keysFor(lines: string[]): string[] {
   });
 }
 
-type Props = { view: EditorView; rows: Span; metrics: Metrics; width: number };
+type Props = { session: EditorSession; rows: Span; metrics: Metrics; width: number };
 
 /** The coloured text under the input. Screen readers get the input's text instead. */
-export function CodeRows({ view, rows, metrics, width }: Props) {
+export function CodeRows({ session, rows, metrics, width }: Props) {
+  const view = useEditor(session, (all) => all);
   const { document, syntax } = view.state;
   const { fontSize, lineHeight, pitch } = metrics;
   const theme = useCodeTheme();
@@ -54,7 +56,14 @@ export function CodeRows({ view, rows, metrics, width }: Props) {
   return (
     <View
       aria-hidden
-      style={{ position: "absolute", top, left: INSET.left, width, pointerEvents: "none" }}
+      style={{
+        position: "absolute",
+        top,
+        left: INSET.left,
+        width,
+        pointerEvents: "none",
+        ...adapter.layerStyle,
+      }}
     >
       {keysFor(document.lines(rows.from, rows.to)).map((key, index) => {
         const row = rows.from + index;

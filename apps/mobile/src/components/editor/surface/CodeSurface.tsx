@@ -7,7 +7,8 @@ import { caretRow } from "@/lib/editor/commands";
 import { useEditor, type EditorSession } from "@/state/editor/session";
 import { settings$ } from "@/state/settings";
 
-import { codeStyle, INSET, TINTS } from "./code-style";
+import { CaretLines } from "./CaretLines";
+import { codeStyle, INSET } from "./code-style";
 import { CodeInput } from "./CodeInput";
 import { CodeRows } from "./CodeRows";
 import { FontRuler, useMetrics } from "./FontRuler";
@@ -26,33 +27,38 @@ function widestLine(document: TextDocument, rows: Span, metrics: Metrics): numbe
 
 const roundUp = (value: number, step: number) => Math.ceil(value / step) * step;
 
-function Band({ row, pitch, colour }: { row: number; pitch: number; colour: string }) {
-  const box = { left: 0, right: 0, top: INSET.top + row * pitch, height: pitch };
-  return <View style={{ position: "absolute", backgroundColor: colour, ...box }} />;
-}
-
 /** A transparent input over coloured rows. Both scroll in the same views, so they cannot drift. */
 export function CodeSurface({ session }: { session: EditorSession }) {
-  const view = useEditor(session, (all) => all);
-  const { state, slice, error } = view;
-  const { document } = state;
+  // Only numbers are read here, so that most keys render the rows and the input and nothing else.
+  const lineCount = useEditor(session, ({ state }) => state.document.lineCount);
+  const firstHeld = useEditor(session, ({ slice }) => slice.rows.from);
+  const endHeld = useEditor(session, ({ slice }) => slice.rows.to);
+  const currentRow = useEditor(session, ({ state }) => caretRow(state));
+  const errorRow = useEditor(session, ({ error }) => error?.row);
   const fontSize = useSelector(settings$.fontSize);
   const [metrics, onMeasure] = useMetrics(fontSize);
   const { pitch, advance } = metrics;
-  const { rows, size, vertical, horizontal } = useViewport(session, slice, metrics);
+  const { rows, size, vertical, horizontal, revealCaret } = useViewport(
+    session,
+    lineCount,
+    metrics,
+  );
 
   const topOf = (row: number) => INSET.top + row * pitch;
-  const height = Math.max(size.height, topOf(document.lineCount) + BOTTOM_ROOM);
-  const widest = Math.max(...[slice.rows, rows].map((span) => widestLine(document, span, metrics)));
-  const width = Math.max(size.width, roundUp(widest + 5 * advance, 4 * advance));
+  const height = Math.max(size.height, topOf(lineCount) + BOTTOM_ROOM);
+  const widest = useEditor(session, ({ slice }) => {
+    const widths = [slice.rows, rows].map((span) => widestLine(slice.document, span, metrics));
+    return roundUp(Math.max(...widths) + 5 * advance, 8 * advance);
+  });
+  const width = Math.max(size.width, widest);
   const textWidth = roundUp(width + SPARE.columns * advance, SPARE.columns * advance);
-  const sliceTop = topOf(slice.rows.from);
-  const sliceBottom = topOf(slice.rows.to);
-  const holdsEnd = slice.rows.to === document.lineCount;
+  const sliceTop = topOf(firstHeld);
+  const sliceBottom = topOf(endHeld);
+  const holdsEnd = endHeld === lineCount;
 
   const placeCaret = (x: number, y: number) => {
-    const row = Math.max(0, Math.min(Math.floor((y - INSET.top) / pitch), document.lineCount - 1));
-    const column = columnAt(document.line(row), x - INSET.left, metrics);
+    const row = Math.max(0, Math.min(Math.floor((y - INSET.top) / pitch), lineCount - 1));
+    const column = columnAt(session.view.state.document.line(row), x - INSET.left, metrics);
     session.press((now) => select(now, now.document.offsetAt({ row, column })));
   };
 
@@ -61,15 +67,19 @@ export function CodeSurface({ session }: { session: EditorSession }) {
       <FontRuler fontSize={fontSize} onMeasure={onMeasure} />
       <ScrollView testID="editor-scroll" indicatorStyle="white" {...vertical}>
         <View style={{ height, flexDirection: "row" }}>
-          <Band row={caretRow(state)} pitch={pitch} colour={TINTS.caretLine} />
-          {error && <Band row={error.row} pitch={pitch} colour={TINTS.errorLine} />}
+          <CaretLines
+            session={session}
+            metrics={metrics}
+            laidOut={size.height > 0}
+            onCaretMoved={revealCaret}
+          />
           <Gutter
             session={session}
-            width={gutterWidth(document.lineCount, metrics)}
+            width={gutterWidth(lineCount, metrics)}
             from={rows.from}
             to={rows.to}
-            caretRow={caretRow(state)}
-            errorRow={error?.row}
+            caretRow={currentRow}
+            errorRow={errorRow}
             metrics={metrics}
           />
           <ScrollView
@@ -81,10 +91,9 @@ export function CodeSurface({ session }: { session: EditorSession }) {
             {...horizontal}
           >
             <View style={[{ width, height }, adapter.clipStyle]}>
-              <CodeRows view={view} rows={rows} metrics={metrics} width={textWidth} />
+              <CodeRows session={session} rows={rows} metrics={metrics} width={textWidth} />
               <CodeInput
                 session={session}
-                slice={slice}
                 style={{
                   ...codeStyle(fontSize, metrics.lineHeight),
                   color: "transparent",
@@ -95,7 +104,7 @@ export function CodeSurface({ session }: { session: EditorSession }) {
                   height: (holdsEnd ? height : sliceBottom) - sliceTop + SPARE.rows * pitch,
                 }}
               />
-              {slice.rows.from > 0 && (
+              {firstHeld > 0 && (
                 <TapArea
                   style={{ position: "absolute", top: 0, width, height: sliceTop }}
                   onTap={placeCaret}

@@ -1,6 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
 
-import { useEditor, type EditorSession } from "@/state/editor/session";
+import type { EditorSession } from "@/state/editor/session";
 import { settings$ } from "@/state/settings";
 
 import { codeStyle } from "./code-style";
@@ -8,9 +8,8 @@ import { CodeInput } from "./CodeInput";
 
 /** The input alone, which shows, wraps and scrolls its own text. Typing is as smart as ever. */
 export function PlainSurface({ session }: { session: EditorSession }) {
-  const slice = useEditor(session, (view) => view.slice);
   const fontSize = useSelector(settings$.fontSize);
   const color = useSelector(settings$.theme.plain);
   const style = { ...codeStyle(fontSize), color, flex: 1, padding: 12 };
-  return <CodeInput plain session={session} slice={slice} style={style} />;
+  return <CodeInput plain session={session} style={style} />;
 }

@@ -11,6 +11,8 @@ export type InputAdapter = {
   textStyle: TextStyle;
   /** For the view that hides the input's spare width. */
   clipStyle: ViewStyle;
+  /** For a view whose changes need not lay out or paint its neighbours again. */
+  layerStyle: ViewStyle;
   inputStyle(caretColour: string, plain: boolean): TextStyle;
   /** The props that give the input its text and caret colour, and pass its events to the session. */
   props(session: EditorSession, text: string, caretColour: string): TextInputProps;

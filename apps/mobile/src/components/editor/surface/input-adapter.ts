@@ -15,6 +15,7 @@ function caretAfter({ text, selection }: TextInputChangeEvent["nativeEvent"], be
 export const adapter: InputAdapter = {
   textStyle: {},
   clipStyle: { overflow: "hidden" },
+  layerStyle: {},
   inputStyle: () => ({}),
   props: (session, text, caretColour) => ({
     value: text,

@@ -21,6 +21,7 @@ export const adapter: InputAdapter = {
   textStyle: { tabSize: WEB_TAB_COLUMNS, direction: "ltr" } as TextStyle,
   // Unlike hidden overflow, this cannot be scrolled by the browser's own search for the caret.
   clipStyle: { overflow: "clip" } as unknown as ViewStyle,
+  layerStyle: { contain: "content" } as ViewStyle,
   inputStyle: (caretColor, plain) =>
     ({
       caretColor,
@@ -45,12 +46,14 @@ export const adapter: InputAdapter = {
         signal,
       });
     }
-    const useOurHistory = (event: InputEvent) => {
+    // React Native for Web ends any press on `select`, which would stop a held arrow key at once.
+    area.addEventListener("select", (event) => event.stopPropagation(), { signal });
+    const travelOurHistory = (event: InputEvent) => {
       if (!(event.inputType in HISTORY)) return;
       event.preventDefault();
       session.run(HISTORY[event.inputType as keyof typeof HISTORY]);
     };
-    area.addEventListener("beforeinput", useOurHistory, { signal });
+    area.addEventListener("beforeinput", travelOurHistory, { signal });
     return () => listeners.abort();
   },
   // With `value`, React would put unchanged text back after our caret, which then jumps to the end.

@@ -1,6 +1,6 @@
 import type { EditorState } from "@workbench/ruby-editor";
-import { rowsToDraw, textWidth, type Metrics, type Slice } from "@workbench/ruby-editor/input";
-import { useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import { rowsToDraw, textWidth, type Metrics } from "@workbench/ruby-editor/input";
+import { useState } from "react";
 import { useWindowDimensions, type ScrollViewProps } from "react-native";
 
 import type { EditorSession } from "@/state/editor/session";
@@ -30,12 +30,13 @@ const BOTH = {
 } satisfies ScrollViewProps;
 
 /** The rows worth drawing, and the props of the two scroll views that keep the caret in view. */
-export function useViewport(session: EditorSession, slice: Slice, metrics: Metrics) {
+export function useViewport(session: EditorSession, lineCount: number, metrics: Metrics) {
   const window = useWindowDimensions();
   const [down] = useState(() => new Scroller("y", session.scrollY));
   const [across] = useState(() => new Scroller("x"));
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const rowsAt = (offset: number) => rowsToDraw({ offset, size: window.height }, metrics.pitch);
+  const rowsAt = (offset: number) =>
+    rowsToDraw({ offset, size: size.height || window.height }, metrics.pitch);
   const [drawnAt, setDrawnAt] = useState(session.scrollY);
 
   const follow = () => {
@@ -59,16 +60,6 @@ export function useViewport(session: EditorSession, slice: Slice, metrics: Metri
     if (caretShown) revealCaret();
   };
 
-  // A file opens where it was left, so only a later slice or font size moves to the caret.
-  const revealed = useRef({ slice, fontSize: metrics.fontSize });
-  const onCaretMoved = useEffectEvent(revealCaret);
-  useLayoutEffect(() => {
-    const last = revealed.current;
-    if (size.height === 0 || (last.slice === slice && last.fontSize === metrics.fontSize)) return;
-    revealed.current = { slice, fontSize: metrics.fontSize };
-    onCaretMoved();
-  }, [slice, metrics.fontSize, size.height]);
-
   const propsOf = (scroller: Scroller) => ({
     ...BOTH,
     ref: scroller.attach,
@@ -91,8 +82,7 @@ export function useViewport(session: EditorSession, slice: Slice, metrics: Metri
     onScroll: ({ nativeEvent }) => across.scrolled(nativeEvent.contentOffset.x),
   };
 
-  const { lineCount } = slice.document;
   const drawn = rowsAt(drawnAt);
   const rows = { from: Math.min(drawn.from, lineCount - 1), to: Math.min(drawn.to, lineCount) };
-  return { rows, size, vertical, horizontal };
+  return { rows, size, vertical, horizontal, revealCaret };
 }
