@@ -3,6 +3,7 @@ import type { Metrics } from "@workbench/ruby-editor/input";
 import { useMemo } from "react";
 import { View } from "react-native";
 
+import { caretRow } from "@/lib/editor/commands";
 import { marksByRow, type Mark } from "@/lib/editor/row-marks";
 import { useEditor, type EditorSession, type EditorView } from "@/state/editor/session";
 
@@ -29,10 +30,14 @@ function marksIn({ state, matches, focused }: EditorView, rows: Span): Mark[] {
   return [...marks, ...pair.map((span) => ({ ...span, background: TINTS.pair }))];
 }
 
-/** Keys that follow a line's text, so that lines pushed down by Return do not render again. */
-function keysFor(lines: string[]): string[] {
+/**
+ * Keys that follow a line's text, so that lines pushed down by Return do not render again. The
+ * caret's line keeps one key while it is typed on, and so leaves those of its equals alone.
+ */
+function keysFor(lines: string[], typedOn: number): string[] {
   const seen = new Map<string, number>();
-  return lines.map((line) => {
+  return lines.map((line, index) => {
+    if (index === typedOn) return "caret";
     const count = (seen.get(line) ?? 0) + 1;
     seen.set(line, count);
     return `${count} ${line}`;
@@ -52,6 +57,7 @@ export function CodeRows({ session, rows, metrics, width }: Props) {
     [fontSize, lineHeight, pitch],
   );
   const marks = marksByRow(document, rows, marksIn(view, rows));
+  const keys = keysFor(document.lines(rows.from, rows.to), caretRow(view.state) - rows.from);
   const top = INSET.top + rows.from * pitch;
   return (
     <View
@@ -65,7 +71,7 @@ export function CodeRows({ session, rows, metrics, width }: Props) {
         ...adapter.layerStyle,
       }}
     >
-      {keysFor(document.lines(rows.from, rows.to)).map((key, index) => {
+      {keys.map((key, index) => {
         const row = rows.from + index;
         const { text, tokens } = syntax.line(row);
         return (
