@@ -54,14 +54,16 @@ async function bench(args: string[]) {
   await installChromium();
   await installWebKit();
   await build();
-  const editor = join(root, "packages/ruby-editor/bench/index.ts");
-  for (const path of globSync(["packages/*/bench/index.ts", "e2e/bench/*.ts"], {
-    cwd: root,
-  }).sort()) {
+  const paths = globSync(["packages/*/bench/index.ts", "e2e/bench/*.ts"], { cwd: root }).sort();
+  const failed: string[] = [];
+  for (const path of paths) {
     console.log(`\n# ${path}`);
-    const script = join(root, path);
-    await execute("node", [script, ...(script === editor ? args : [])], { cwd: userFolder });
+    const options = path.startsWith("packages/ruby-editor") ? args : [];
+    await execute("node", [join(root, path), ...options], { cwd: userFolder }).catch(() =>
+      failed.push(path),
+    );
   }
+  if (failed.length > 0) throw new Error(`These benchmarks failed: ${failed.join(", ")}`);
 }
 
 async function ruby(args: string[]) {
