@@ -44,6 +44,20 @@ describe.each(["ios", "android"] as const)("%s", (platform) => {
     expect(typing.command(undo).result()).toBe("teh x‸");
   });
 
+  test.each([true, false])("the caret follows each rewrite (value first: %s)", (mountsFirst) => {
+    const typing = new FakePhone(platform, "a = 1\n‸\nb = 2", { mountsFirst });
+    expect(
+      [..."p(1)\n"].map((key) => typing.type(key).result().split("\n").slice(1, -1).join("⏎")),
+    ).toEqual(["p‸", "p(‸)", "p(1‸)", "p(1)‸", "p(1)⏎‸"]);
+  });
+
+  test("the system's own undo is taken as an edit, which our undo takes back", () => {
+    const typing = phone().type("puts(1");
+    typing.field.edit({ from: 2, to: 7 }, "");
+    expect(typing.result()).toBe("pu‸");
+    expect(typing.command(undo).result()).toBe("puts(1‸)");
+  });
+
   test("Select All in a slice takes the whole file", () => {
     const typing = phone(`${"x = 1\n".repeat(20_000)}‸`);
     expect(typing.field.text.length).toBeLessThan(1000);

@@ -1,0 +1,75 @@
+import { expect, test } from "./support/app.ts";
+import { bytesOf, importFiles, row } from "./support/files.ts";
+
+test("a failed save says so, and the text stays unsaved until one works", async ({ app, page }) => {
+  await app.newFile("a.rb", "puts 1");
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException("The disk is full", "QuotaExceededError");
+    };
+  });
+  await app.button("Save").click();
+  await expect(app.text("Could not save")).toBeVisible();
+  await expect(app.text(/· unsaved$/)).toBeVisible();
+  await app.button("Back").click();
+  await app.answer("Save");
+  expect(String(await bytesOf(app, "a.rb"))).toBe("puts 1");
+});
+
+test("a file over 2 MB is refused with the reason", async ({ app }) => {
+  await importFiles(app, { "big.rb": "puts 1\n".repeat(300_000) });
+  await row(app, "big.rb").click();
+  await expect(app.text(/over 2 MB/)).toBeVisible();
+  await expect(app.part("editor-input")).toHaveCount(0);
+});
+
+test("the scroll position comes back after a restart", async ({ app, page }) => {
+  await importFiles(app, { "a.rb": "puts 1\n".repeat(300) });
+  await row(app, "a.rb").click();
+  const scroller = app.part("editor-scroll");
+  const top = () => scroller.evaluate((box) => Math.round(box.scrollTop));
+  await scroller.hover();
+  await page.mouse.wheel(0, 2000);
+  await expect.poll(top).toBe(2000);
+  await page.waitForTimeout(500);
+  await page.reload();
+  await expect.poll(top).toBe(2000);
+});
+
+test("a selection runs alone, shows its value, and its error names the file's own line", async ({
+  app,
+}) => {
+  await app.newFile("a.rb", 'puts "not this"\n6 * 7\n1 / 0\n');
+  const tapLineNumber = (line: number) =>
+    app.part("editor-scroll").tap({ position: { x: 10, y: line * 18 } });
+  await app.button("Run selection").click();
+  await expect(app.text("Select code first")).toBeVisible();
+  await tapLineNumber(2);
+  await app.button("Run selection").click();
+  await expect(app.part("console-output")).toHaveText("=> 42");
+  await tapLineNumber(3);
+  await app.button("Run selection").click();
+  await app.button("Line 3").click();
+  await expect(app.part("editor-place")).toHaveText("Ln 3, Col 1");
+});
+
+test("curly quotes that break a run are mended from the console", async ({ app }) => {
+  await importFiles(app, { "a.rb": "puts “Hi there”" });
+  await row(app, "a.rb").click();
+  await app.button("Run").click();
+  await app.button("Fix pasted code").click();
+  await app.button("Run again").click();
+  await expect(app.part("console-output")).toHaveText("Hi there");
+});
+
+test("a script's write to an open file never replaces unsaved text", async ({ app }) => {
+  const code = 'File.write(__FILE__, "# replaced")';
+  await app.run("a.rb", code);
+  await app.expectState("Finished");
+  await expect(app.part("editor-input")).toHaveValue(code);
+  await app.button("Back").click();
+  await app.answer("Discard");
+  expect(String(await bytesOf(app, "a.rb"))).toBe("# replaced");
+});
