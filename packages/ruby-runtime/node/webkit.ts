@@ -67,6 +67,16 @@ export async function launchWebKit({
     }
   }
 
+  /** A script sent while the blank page is still being replaced fails, or goes to that page. */
+  async function untilLoaded(): Promise<void> {
+    const script = 'return location.protocol === "file:" && document.readyState === "complete"';
+    const limit = Date.now() + START_LIMIT_MS;
+    while (!(await command(`${session}/execute/sync`, { script, args: [] }).catch(() => false))) {
+      if (Date.now() > limit) throw new Error("WebKit did not load the page");
+      await delay(50);
+    }
+  }
+
   async function disconnect(): Promise<void> {
     connected = false;
     await exchanging;
@@ -77,8 +87,12 @@ export async function launchWebKit({
     async open(url) {
       await disconnect();
       await command(`${session}/url`, { url });
+      await untilLoaded();
       connected = true;
-      exchanging = exchange().catch(onLost);
+      exchanging = exchange().catch((error: Error) => {
+        console.error(error.message);
+        onLost();
+      });
       // WebDriver cannot add the bridge before the page's script runs, so its greeting was missed.
       onMessage(JSON.stringify({ type: "loaded" }));
     },
