@@ -33,7 +33,10 @@ test("the scroll position comes back after a restart", async ({ app, page }) => 
   await scroller.hover();
   await page.mouse.wheel(0, 2000);
   await expect.poll(top).toBe(2000);
-  await page.waitForTimeout(500);
+  // The page's own clock, so that a busy page has handled its last scroll event first.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 300))),
+  );
   await page.reload();
   await expect.poll(top).toBe(2000);
 });

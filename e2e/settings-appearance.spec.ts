@@ -101,28 +101,45 @@ test("under Reduce Motion the bubbles show but stand still", async ({ app, page 
   expect(await moving(page)).toBe(0);
 });
 
-/** What happens to the screen with this title, frame by frame, while `action` brings it up. */
+/**
+ * What happens to the screen with this title in its first frames, when `action` brings it up.
+ * Script animations get a clock that moves a fixed step per frame, and CSS ones are looked at
+ * halfway, so that a busy machine cannot skip either.
+ */
 async function entranceOf(app: App, title: string, action: () => Promise<void>) {
-  const seen = await app.page.evaluateHandle((name) => {
+  const watching = await app.page.evaluateHandle((name) => {
     const effects = { slid: false, faded: false };
-    const look = () => {
-      const titles = [...document.querySelectorAll("[role=heading]")];
-      let element =
-        titles.find((each) => each.textContent === name && !each.closest("[inert]")) ?? null;
-      for (; element; element = element.parentElement) {
-        const { opacity, transform } = getComputedStyle(element);
-        effects.faded ||= Number(opacity) > 0 && Number(opacity) < 1;
-        effects.slid ||= new DOMMatrix(transform).e !== 0;
+    const look = (element: Element) => {
+      for (const animation of element.getAnimations()) {
+        animation.currentTime = Number(animation.effect!.getTiming().duration) / 2;
+        animation.pause();
       }
-      requestAnimationFrame(look);
+      const { opacity, transform } = getComputedStyle(element);
+      effects.faded ||= Number(opacity) > 0 && Number(opacity) < 1;
+      effects.slid ||= new DOMMatrix(transform).e !== 0;
+      for (const animation of element.getAnimations()) animation.finish();
+      if (element.parentElement) look(element.parentElement);
     };
-    look();
-    return effects;
+    async function watch() {
+      const realNow = Date.now;
+      let now = realNow();
+      Date.now = () => now;
+      for (let frames = 0; frames < 15; now += 40) {
+        await new Promise(requestAnimationFrame);
+        const shown = [...document.querySelectorAll("[role=heading]")].find(
+          (each) => each.textContent === name && !each.closest("[inert]") && each.checkVisibility(),
+        );
+        if (!shown) continue;
+        look(shown);
+        frames++;
+      }
+      Date.now = realNow;
+      return effects;
+    }
+    return { effects: watch() };
   }, title);
   await action();
-  await heading(app, title).hover();
-  await app.page.waitForTimeout(400);
-  const { slid, faded } = await seen.jsonValue();
+  const { slid, faded } = await watching.evaluate(({ effects }) => effects);
   return slid ? "Slide" : faded ? "Fade" : "None";
 }
 

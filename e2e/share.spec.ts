@@ -29,8 +29,11 @@ test("one byte more is never encoded, and goes as a file", async ({ app, page })
   const text = `${"é".repeat(1000)}!`;
   await importFiles(app, { "long.rb": text, "empty.rb": "" });
   await act(app, "long.rb", "QR");
+  const tooLong = app.text("Too long for a QR code — share as file");
+  await expect(tooLong).toBeVisible();
+  await expect(page).toHaveURL(/\/qr\?/);
   await page.reload();
-  await expect(app.text("Too long for a QR code — share as file")).toBeVisible();
+  await expect(tooLong).toBeVisible();
   await expect(app.part("qr-code")).toHaveCount(0);
   expect(await downloadFrom(app, "Share file")).toEqual({
     name: "long.rb",
