@@ -1,16 +1,18 @@
 import { createHash } from "node:crypto";
-import { cpSync, existsSync, globSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { existsSync, globSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { basename, join } from "node:path";
 
 import { app, execute, root } from "./shell.ts";
+import { makeMovable, STAND_IN_PATH } from "./web-folder.ts";
 
 export const webFolder = join(app, "dist/web");
 const stamp = join(app, "dist/web.stamp");
 
 const INPUTS = [
   "pnpm-lock.yaml",
+  "scripts/web-*.ts",
   "apps/mobile/*.{js,ts,json}",
-  "apps/mobile/{src,assets,public}/**/*",
+  "apps/mobile/{src,assets}/**/*",
   "packages/*/src/**/*",
   "packages/ruby-runtime/dist/version.json",
 ];
@@ -28,12 +30,14 @@ function hashOfInputs(): string {
 export async function buildWeb(): Promise<void> {
   const inputs = hashOfInputs();
   if (existsSync(webFolder) && existsSync(stamp) && readFileSync(stamp, "utf8") === inputs) return;
-  await execute("expo", ["export", "--platform", "web", "--output-dir", webFolder], { cwd: app });
-  // A copy of the page at each route lets a reload work on a server with no single-page fallback.
-  for (const route of globSync("**/[a-z]*.tsx", { cwd: join(app, "src/app") })) {
-    const name = basename(route, ".tsx");
-    if (name !== "index")
-      cpSync(join(webFolder, "index.html"), join(webFolder, name, "index.html"));
-  }
+  rmSync(stamp, { force: true });
+  await execute("expo", ["export", "--platform", "web", "--output-dir", webFolder], {
+    cwd: app,
+    env: { WEB_BASE_PATH: STAND_IN_PATH },
+  });
+  const routes = globSync("**/[a-z]*.tsx", { cwd: join(app, "src/app") })
+    .map((path) => basename(path, ".tsx"))
+    .filter((name) => name !== "index");
+  makeMovable(webFolder, routes);
   writeFileSync(stamp, inputs);
 }

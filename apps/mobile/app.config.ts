@@ -92,7 +92,7 @@ const config: ExpoConfig = {
     "@bacons/apple-targets",
     ["expo-splash-screen", { backgroundColor: PAGE, image: "./assets/mark.png", imageWidth: 200 }],
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: process.env.WEB_BASE_PATH },
 };
 
 export default config;

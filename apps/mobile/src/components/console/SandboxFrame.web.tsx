@@ -5,7 +5,7 @@ import { useEffect, useImperativeHandle, useRef } from "react";
 
 import type { FrameProps } from "@/lib/sandbox/frame";
 
-const urlOf = (asset: number) => new URL(Asset.fromModule(asset).uri, location.href).href;
+const urlOf = (asset: number) => new URL(Asset.fromModule(asset).uri, document.baseURI).href;
 
 export function SandboxFrame({ ref, onMessage }: FrameProps) {
   const frame = useRef<HTMLIFrameElement>(null);
