@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { chromiumPath } from "./scripts/browsers.ts";
+import { chromiumOptions } from "./scripts/browsers.ts";
 
 export default defineConfig({
   testDir: "e2e",
@@ -15,6 +15,8 @@ export default defineConfig({
     baseURL: process.env.APP_URL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    launchOptions: { executablePath: chromiumPath() },
+    actionTimeout: 30_000,
+    // Each test boots Ruby afresh, and would be over before optimising it paid.
+    launchOptions: chromiumOptions("--js-flags=--liftoff-only"),
   },
 });

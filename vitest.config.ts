@@ -1,3 +1,4 @@
 import { defineConfig } from "vitest/config";
 
-export default defineConfig({ test: { projects: ["packages/*", "apps/*"] } });
+// Tests spend much of their time waiting for a browser, so two at once pay even on two cores.
+export default defineConfig({ test: { maxWorkers: 2, projects: ["packages/*", "apps/*"] } });

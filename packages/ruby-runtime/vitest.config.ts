@@ -1,5 +1,5 @@
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
-  test: { testTimeout: 90_000, hookTimeout: 90_000, fileParallelism: false },
+  test: { testTimeout: 90_000, hookTimeout: 90_000 },
 });

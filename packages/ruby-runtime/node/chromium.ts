@@ -1,5 +1,5 @@
 import { chromium } from "playwright-core";
-import { chromiumPath } from "../../../scripts/browsers.ts";
+import { chromiumOptions } from "../../../scripts/browsers.ts";
 import { type Engine, type EngineOptions, environmentWith } from "./engine.ts";
 
 /** Chromium, with the bridge of an Android WebView. */
@@ -9,8 +9,7 @@ export async function launchChromium({
   timeZone,
 }: EngineOptions): Promise<Engine> {
   const browser = await chromium.launch({
-    executablePath: chromiumPath(),
-    args: ["--allow-file-access-from-files"],
+    ...chromiumOptions("--allow-file-access-from-files"),
     handleSIGINT: false,
     handleSIGTERM: false,
     env: environmentWith(timeZone),

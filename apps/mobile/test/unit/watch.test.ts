@@ -30,7 +30,6 @@ vi.mock("@/lib/disk", () => {
   const read = async (path: string) => files.get(path);
   return { disk: { write, read, async move() {}, async remove() {} } };
 });
-vi.setConfig({ testTimeout: 60_000 });
 
 let watch: LocalWatch;
 let appIsOpen: boolean;
