@@ -24,6 +24,7 @@ export {
   type EditorOptions,
   type PairName,
 } from "./commands/options.ts";
+export { enclose } from "./commands/pairs.ts";
 export { offerRepair, type RepairOffer } from "./commands/repair.ts";
 export { pressReturn } from "./commands/return.ts";
 export {

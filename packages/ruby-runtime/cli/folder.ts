@@ -8,12 +8,7 @@ import {
   writeFileSync,
 } from "node:fs";
 import { join } from "node:path";
-import {
-  FOLDER_LIMIT_BYTES,
-  FOLDER_LIMIT_FILES,
-  type FolderChanges,
-  type ScriptFile,
-} from "../src/index.ts";
+import { FolderRoom, type FolderChanges, type ScriptFile } from "../src/index.ts";
 
 const SKIPPED = new Set([".git", "node_modules"]);
 
@@ -28,16 +23,15 @@ export type FolderCopy = {
 /** Copies a folder up to the limits, nearest files first. Links are left out. */
 export function readFolder(root: string): FolderCopy {
   const copy: FolderCopy = { files: [], folders: [], omitted: [], isFull: false };
-  let room = FOLDER_LIMIT_BYTES;
+  const room = new FolderRoom();
   const prefixes = [""];
   for (const prefix of prefixes) {
     for (const entry of readdirSync(join(root, prefix), { withFileTypes: true })) {
       const path = prefix + entry.name;
       const size = entry.isFile() ? statSync(join(root, path)).size : 0;
-      const fits = size <= room && copy.files.length + copy.folders.length < FOLDER_LIMIT_FILES;
+      const fits = room.take(size);
       copy.isFull ||= !fits;
       if (fits && entry.isFile()) {
-        room -= size;
         copy.files.push({ path, bytes: readFileSync(join(root, path)) });
       } else if (fits && entry.isDirectory() && !SKIPPED.has(entry.name)) {
         copy.folders.push(path);

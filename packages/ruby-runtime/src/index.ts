@@ -1,4 +1,5 @@
 export type * from "./contract.ts";
+export { FolderRoom } from "./folder-room.ts";
 export {
   FOLDER_LIMIT_BYTES,
   FOLDER_LIMIT_FILES,

@@ -1,13 +1,13 @@
 import { disk } from "@/lib/disk";
 import type { FileEntry } from "@/lib/files/entry";
 import { fitName, numberedName } from "@/lib/files/names";
-import { isInside, joinPath, parentOf } from "@/lib/files/paths";
+import { isInside, joinPath, movedPath, parentOf } from "@/lib/files/paths";
 import { decodeText, MAX_TEXT_BYTES } from "@/lib/files/text";
 import { formatSize } from "@/lib/format";
 import type { Incoming } from "@/lib/incoming/types";
 import { Refusal } from "@/lib/refusal";
 
-import { allFiles, entryFor, fileAt, fileById, updateIndex } from "./file-index";
+import { contentsOf, entryFor, fileAt, fileById, updateIndex } from "./file-index";
 import { claimPath, inTurn } from "./file-turns";
 import { settings$ } from "./settings";
 
@@ -50,10 +50,6 @@ export const saveFile = (id: string, bytes: Uint8Array) =>
     return record(entryFor(written, fileById(id)));
   });
 
-/** Everything below a folder, at any depth. */
-export const contentsOf = (folder: string) =>
-  allFiles().filter((entry) => isInside(entry.path, folder));
-
 export function markFile(id: string, marks: Partial<Pick<FileEntry, "isTemplate" | "onWatch">>) {
   const entry = fileById(id);
   if (entry) record({ ...entry, ...marks });
@@ -63,7 +59,7 @@ export function markFile(id: string, marks: Partial<Pick<FileEntry, "isTemplate"
 function redirectBackground(from: string, to: string | null): void {
   const path = settings$.backgroundImagePath.peek();
   if (path === null || (path !== from && !isInside(path, from))) return;
-  settings$.backgroundImagePath.set(to && to + path.slice(from.length));
+  settings$.backgroundImagePath.set(to && movedPath(path, from, to));
 }
 
 /** Entries keep their ids, and with them their marks and drafts. */
@@ -77,7 +73,7 @@ const relocate = (id: string, place: { folder?: string; name?: string }) =>
     if (isInside(to, from)) throw new Refusal("A folder cannot move into itself");
     await disk.move(from, to);
     const moved = [fileById(id) ?? entry, ...contentsOf(from)].map((old) => {
-      const path = to + old.path.slice(from.length);
+      const path = movedPath(old.path, from, to);
       return entryFor({ ...old, path, isFolder: old.kind === "folder" }, old);
     });
     updateIndex(moved);

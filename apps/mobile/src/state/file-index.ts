@@ -4,7 +4,7 @@ import { useSelector } from "@legendapp/state/react";
 import { disk } from "@/lib/disk";
 import type { DiskItem } from "@/lib/disk/types";
 import { fileEntrySchema, kindOf, type FileEntry } from "@/lib/files/entry";
-import { comparable, nameOf, parentOf } from "@/lib/files/paths";
+import { comparable, isInside, nameOf, parentOf } from "@/lib/files/paths";
 import { newId } from "@/lib/ids";
 import { recordTable } from "@/lib/records";
 
@@ -43,6 +43,10 @@ export function childrenOf(folder: string): readonly FileEntry[] {
   }
   return folders.get(folder) ?? NOTHING;
 }
+
+/** Everything below a folder, at any depth. */
+export const contentsOf = (folder: string) =>
+  allFiles().filter((entry) => isInside(entry.path, folder));
 
 export const useFiles = () => useSelector(allFiles);
 

@@ -8,8 +8,8 @@ import { formatSize } from "@/lib/format";
 import { MAX_PAGE_BYTES } from "@/lib/pages/messages";
 import { Refusal } from "@/lib/refusal";
 
-import { contentsOf, createFolder, importFile } from "./file-actions";
-import { allFiles, fileAt } from "./file-index";
+import { createFolder, importFile } from "./file-actions";
+import { allFiles, contentsOf, fileAt } from "./file-index";
 import { stored } from "./stored";
 
 export const MATERIALS = "Materials";

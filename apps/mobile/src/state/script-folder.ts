@@ -1,25 +1,19 @@
 import {
   FOLDER_LIMIT_BYTES,
   FOLDER_LIMIT_FILES,
+  FolderRoom,
   type FolderChanges,
   type ScriptFile,
 } from "@workbench/ruby-runtime";
 
 import { disk } from "@/lib/disk";
 import type { FileEntry } from "@/lib/files/entry";
-import { joinPath, nameOf, parentOf } from "@/lib/files/paths";
+import { joinPath, nameOf, parentOf, pathFrom } from "@/lib/files/paths";
 import { counted, formatSize, listed } from "@/lib/format";
 import { explain } from "@/lib/refusal";
 
-import {
-  contentsOf,
-  createFile,
-  createFolder,
-  deleteFile,
-  freeName,
-  saveFile,
-} from "./file-actions";
-import { fileAt, fileById } from "./file-index";
+import { createFile, createFolder, deleteFile, freeName, saveFile } from "./file-actions";
+import { contentsOf, fileAt, fileById } from "./file-index";
 import { ask } from "./questions";
 
 /** The copy of its folder that a saved script runs on. */
@@ -45,16 +39,13 @@ export async function copyFolder(script: FileEntry, code: string): Promise<Folde
   const entries = MAY_USE_FILES.test(code) ? contentsOf(folder) : [];
   const copied = new Map<string, FileEntry>();
   const leftOut: string[] = [];
-  let room = FOLDER_LIMIT_BYTES;
+  const room = new FolderRoom();
   for (const entry of entries.sort(
     (a, b) => depthOf(a) - depthOf(b) || a.sizeBytes - b.sizeBytes,
   )) {
-    const path = entry.path.slice(folder ? folder.length + 1 : 0);
-    if (entry.sizeBytes > room || copied.size >= FOLDER_LIMIT_FILES) leftOut.push(path);
-    else {
-      copied.set(path, entry);
-      room -= entry.sizeBytes;
-    }
+    const path = pathFrom(folder, entry.path);
+    if (room.take(entry.sizeBytes)) copied.set(path, entry);
+    else leftOut.push(path);
   }
   const isFolder = (path: string) => copied.get(path)?.kind === "folder";
   const paths = [...copied.keys()];

@@ -1,7 +1,8 @@
 import { isWordCode } from "../ruby/characters.ts";
 import { depthOf, type Frame } from "../ruby/nesting.ts";
 import { boundariesOf, stateAfter } from "../ruby/tokenize.ts";
-import { caretAt } from "../text/selection.ts";
+import type { EditKind } from "../text/history.ts";
+import { caretAt, selectionSpan } from "../text/selection.ts";
 import type { CaretLine } from "./caret-line.ts";
 import { applyEdit } from "./edit.ts";
 import type { PairName } from "./options.ts";
@@ -55,16 +56,27 @@ export function openPair(state: EditorState, line: CaretLine, key: string): Edit
     to - from === 1 && frame.literal && /["']/.test(state.document.slice(from, to));
   if (wraps ? swapsQuote : !wantsCloser(state, line, key, frame)) return null;
 
+  return enclose(state, key, pair.closer, wraps ? "single" : "separator");
+}
+
+/** Writes both halves of a pair around the selection, whatever the switches say. */
+export function enclose(
+  state: EditorState,
+  opener: string,
+  closer: string,
+  kind: EditKind = "single",
+): EditorState {
+  const { from, to } = selectionSpan(state.selection);
   const { anchor, head } = state.selection;
   const next = applyEdit(state, {
     changes: [
-      { from, to: from, insert: key },
-      { from: to, to, insert: pair.closer },
+      { from, to: from, insert: opener },
+      { from: to, to, insert: closer },
     ],
     selection: { anchor: anchor + 1, head: head + 1 },
-    kind: wraps ? "single" : "separator",
+    kind,
   });
-  return trackCloser(next, { text: pair.closer, at: to + 1, opener: from });
+  return trackCloser(next, { text: closer, at: to + 1, opener: from });
 }
 
 export function trackCloser(state: EditorState, closer: InsertedCloser): EditorState {

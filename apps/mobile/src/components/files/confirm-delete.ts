@@ -1,6 +1,7 @@
 import type { FileEntry } from "@/lib/files/entry";
 import { counted } from "@/lib/format";
-import { contentsOf, deleteFile } from "@/state/file-actions";
+import { deleteFile } from "@/state/file-actions";
+import { contentsOf } from "@/state/file-index";
 import { notify } from "@/state/notices";
 import { ask } from "@/state/questions";
 

@@ -1,6 +1,6 @@
 import { openDB, type DBSchema } from "idb";
 
-import { extensionOf, joinPath } from "@/lib/files/paths";
+import { extensionOf, joinPath, movedPath } from "@/lib/files/paths";
 
 import type { Disk, DiskItem } from "./types";
 
@@ -99,7 +99,7 @@ export const disk: Disk = {
     const items = transaction.objectStore("items");
     const contents = transaction.objectStore("contents");
     const moveOne = async (item: DiskItem) => {
-      const path = to + item.path.slice(from.length);
+      const path = movedPath(item.path, from, to);
       const blob = await contents.get(item.path);
       await Promise.all([items.delete(item.path), contents.delete(item.path)]);
       await Promise.all([items.add({ ...item, path }), blob && contents.add(blob, path)]);

@@ -1,10 +1,4 @@
-import {
-  applyEdit,
-  select,
-  selectionSpan,
-  type EditorState,
-  type TextDocument,
-} from "@workbench/ruby-editor";
+import { select, selectionSpan, type EditorState, type TextDocument } from "@workbench/ruby-editor";
 
 export type Command = (state: EditorState) => EditorState;
 
@@ -29,19 +23,6 @@ export function selectRow(state: EditorState, row: number): EditorState {
   return start > to
     ? select(state, document.lineStart(rowAt(from)), end)
     : select(state, document.lineEnd(rowAt(to)), start);
-}
-
-/** Writes both halves of a pair around the selection, whatever the switches say. */
-export function insertPair(state: EditorState, [opener, closer]: string): EditorState {
-  const { from, to } = selectionSpan(state.selection);
-  const next = applyEdit(state, {
-    changes: [
-      { from, to: from, insert: opener },
-      { from: to, to, insert: closer },
-    ],
-    selection: { anchor: from + 1, head: to + 1 },
-  });
-  return { ...next, closers: [{ text: closer, at: to + 1, opener: from }, ...next.closers] };
 }
 
 export function sameText(a: TextDocument, b: TextDocument): boolean {

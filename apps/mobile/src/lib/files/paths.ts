@@ -11,6 +11,12 @@ export const joinPath = (folder: string, name: string) => (folder ? `${folder}/$
 export const isInside = (path: string, folder: string) =>
   folder === ROOT || path.startsWith(`${folder}/`);
 
+/** The way from `folder` to a path that lies below it. */
+export const pathFrom = (folder: string, path: string) => path.slice(joinPath(folder, "").length);
+
+/** Where a path that is `from`, or lies below it, ends up when that moves to `to`. */
+export const movedPath = (path: string, from: string, to: string) => to + path.slice(from.length);
+
 /** Equal for two names or paths that differ only in letter case or Unicode form. */
 export const comparable = (path: string) => path.normalize("NFC").toLowerCase();
 

@@ -6,17 +6,17 @@ import {
 } from "@workbench/ruby-editor/completion";
 
 import { caretRow } from "@/lib/editor/commands";
-import { isInside, parentOf } from "@/lib/files/paths";
+import { parentOf, pathFrom } from "@/lib/files/paths";
 
-import { allFiles, fileById } from "../file-index";
+import { contentsOf, fileById } from "../file-index";
 import type { EditorSession } from "./session";
 
 /** The other scripts in and below this one's folder, as paths from that folder. */
 function scriptsBeside(fileId: string): string[] {
   const folder = parentOf(fileById(fileId)?.path ?? "");
-  return allFiles()
-    .filter(({ id, kind, path }) => kind === "ruby" && id !== fileId && isInside(path, folder))
-    .map(({ path }) => (folder ? path.slice(folder.length + 1) : path));
+  return contentsOf(folder)
+    .filter(({ id, kind }) => kind === "ruby" && id !== fileId)
+    .map(({ path }) => pathFrom(folder, path));
 }
 
 export function suggest(fileId: string, state: EditorState): Suggestion[] {

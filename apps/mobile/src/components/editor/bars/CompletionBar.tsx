@@ -1,10 +1,9 @@
 import { useSelector } from "@legendapp/state/react";
-import type { TokenKind } from "@workbench/ruby-editor";
+import { enclose, type TokenKind } from "@workbench/ruby-editor";
 import type { SuggestionKind } from "@workbench/ruby-editor/completion";
 import { useEffect, useRef, type ComponentRef } from "react";
 import { ScrollView } from "react-native";
 
-import { insertPair } from "@/lib/editor/commands";
 import type { EditorSession } from "@/state/editor/session";
 import { accept, suggest } from "@/state/editor/suggestions";
 import { settings$ } from "@/state/settings";
@@ -68,7 +67,7 @@ export function CompletionBar({ session }: { session: EditorSession }) {
         <CodeChip
           key={pair}
           label={pair}
-          onPress={() => session.press((now) => insertPair(now, pair))}
+          onPress={() => session.press((now) => enclose(now, pair[0], pair[1]))}
         />
       ))}
     </ScrollView>
