@@ -50,7 +50,7 @@ for (const [folder, addsSlash] of [
     await expect(app.part("console-output")).toHaveText("21 42");
     await app.button("Back").click();
     await expect(page).toHaveURL(`${host.url}files`);
-    expect(asked.filter((url) => /^http/.test(url) && !url.startsWith(host.url))).toEqual([]);
+    expect(asked.filter((url) => url.startsWith("http") && !url.startsWith(host.url))).toEqual([]);
     host.close();
   });
 }
