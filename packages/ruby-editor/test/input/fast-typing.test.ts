@@ -46,9 +46,9 @@ describe.each(PHONES)("%s", (_name, platform, habits) => {
     const property = fc.property(keys, lags, fc.nat(), (typed, lag, seed) => {
       const fast = new FakePhone(platform, file, habits);
       // Start near the slice's edge, so that it is cut again in mid-burst.
-      const runUp = file.length > 1000 ? "\b".repeat(136 + (seed % 16)) : "";
+      const runUp = file.length > 1000 ? 136 + (seed % 16) : 0;
       let model = fast.editor.state;
-      for (const key of runUp) model = key === "\b" ? pressBackspace(model) : model;
+      for (let left = runUp; left > 0; left--) model = pressBackspace(model);
       fast.command(() => model).settle();
       for (const [at, key] of typed.entries()) {
         model = pressed(model, key);
