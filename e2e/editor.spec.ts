@@ -98,7 +98,7 @@ test("rows and caret line up on the last of 2,000 lines at every size", async ({
     await expect(codeRow(app, "last")).toBeInViewport();
     // The input itself says which of its characters lies over the top and foot of the drawn "s".
     const under = await codeRow(app, "last").evaluate((line) => {
-      const text = line.lastElementChild!.firstChild as Text;
+      const text = line.lastChild as Text;
       const range = new Range();
       range.setStart(text, text.length - 2);
       const { left } = (range.setEnd(text, text.length - 1), range.getBoundingClientRect());

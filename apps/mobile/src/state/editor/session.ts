@@ -51,6 +51,8 @@ export class EditorSession {
   /** Names the console that shows this file's runs. */
   readonly owner: string;
   readonly view$;
+  /** The view a frame late, for work that must never delay a typed character. */
+  readonly painted$;
   format: TextFormat;
   scrollY = 0;
   /** The save that is under way, if any. */
@@ -58,6 +60,7 @@ export class EditorSession {
   /** Set while an input is mounted. */
   keyboard: { show(): void; hide(): void } | null = null;
   private readonly input: InputReconciler;
+  private awaitsPaint = false;
 
   constructor(fileId: string, state: EditorState, saved: TextDocument, format: TextFormat) {
     this.fileId = fileId;
@@ -79,6 +82,7 @@ export class EditorSession {
         repair: null,
       }),
     );
+    this.painted$ = observable(opaqueObject({ view: this.view }));
     this.set({});
   }
 
@@ -98,6 +102,18 @@ export class EditorSession {
     const matches = searchAgain ? findMatches(document, view.query ?? "") : view.matches;
     const dirty = edited || !before.dirty || changes.saved ? !sameText(document, view.saved) : true;
     this.view$.set(opaqueObject({ ...view, state, slice, plain, matches, dirty }));
+    this.followAfterPaint();
+  }
+
+  private followAfterPaint(): void {
+    if (this.awaitsPaint) return;
+    this.awaitsPaint = true;
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        this.awaitsPaint = false;
+        this.painted$.set(opaqueObject({ view: this.view }));
+      }),
+    );
   }
 
   run(command: Command): void {
@@ -151,3 +167,6 @@ export class EditorSession {
 export function useEditor<T>(session: EditorSession, pick: (view: EditorView) => T): T {
   return useSelector(() => pick(session.view$.get()));
 }
+
+export const usePaintedView = (session: EditorSession): EditorView =>
+  useSelector(() => session.painted$.get().view);

@@ -4,14 +4,13 @@ import type { SuggestionKind } from "@workbench/ruby-editor/completion";
 import { useEffect, useRef, type ComponentRef } from "react";
 import { ScrollView } from "react-native";
 
-import type { EditorSession } from "@/state/editor/session";
+import { usePaintedView, type EditorSession } from "@/state/editor/session";
 import { accept, suggest } from "@/state/editor/suggestions";
 import { settings$ } from "@/state/settings";
 
 import { useCodeTheme } from "../surface/use-code-theme";
 import { CodeChip } from "./CodeChip";
 import { KindMark } from "./KindMark";
-import { usePaintedView } from "./use-painted-view";
 
 const PAIRS = ["()", "[]", "{}", '""', "''"];
 

@@ -4,10 +4,8 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { caretRow } from "@/lib/editor/commands";
-import type { EditorSession } from "@/state/editor/session";
+import { usePaintedView, type EditorSession } from "@/state/editor/session";
 import { settings$ } from "@/state/settings";
-
-import { usePaintedView } from "./use-painted-view";
 
 const FLOATING = "absolute inset-x-0 bottom-0 border-t border-line bg-well px-3 py-1.5";
 

@@ -9,13 +9,17 @@ import type { FileEntry } from "@/lib/files/entry";
 import { counted } from "@/lib/format";
 import { save } from "@/state/editor/file";
 import { runFile } from "@/state/editor/running";
-import { useEditor, type EditorSession, type EditorView } from "@/state/editor/session";
+import {
+  useEditor,
+  usePaintedView,
+  type EditorSession,
+  type EditorView,
+} from "@/state/editor/session";
 
 import { Hint } from "./Hint";
 import { keepFocus } from "./keep-focus";
 import { SearchBar } from "./SearchBar";
 import { Tools } from "./Tools";
-import { usePaintedView } from "./use-painted-view";
 
 function placeOf({ state: { document, selection } }: EditorView): string {
   const { from, to } = selectionSpan(selection);

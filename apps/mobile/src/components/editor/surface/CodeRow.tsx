@@ -17,12 +17,21 @@ type Props = {
 /** One line as one Text, so that the platform places its glyphs just as it does the input's. */
 function Row({ text, tokens, marks = [], theme, style }: Props) {
   return (
-    <Text testID="code-row" allowFontScaling={false} selectable={false} style={style}>
-      {markRuns(colourRuns(text, tokens), marks).map((piece, index) => (
-        <Text key={index} style={{ color: theme[piece.kind], backgroundColor: piece.background }}>
-          {piece.text}
-        </Text>
-      ))}
+    <Text
+      testID="code-row"
+      allowFontScaling={false}
+      selectable={false}
+      style={[style, { color: theme.plain }]}
+    >
+      {markRuns(colourRuns(text, tokens), marks).map((piece, index) =>
+        piece.kind === "plain" && !piece.background ? (
+          piece.text
+        ) : (
+          <Text key={index} style={{ color: theme[piece.kind], backgroundColor: piece.background }}>
+            {piece.text}
+          </Text>
+        ),
+      )}
     </Text>
   );
 }

@@ -1,5 +1,5 @@
 import { redo, undo } from "@workbench/ruby-editor";
-import { spanBetween, WEB_TAB_COLUMNS } from "@workbench/ruby-editor/input";
+import { difference, spanBetween, WEB_TAB_COLUMNS } from "@workbench/ruby-editor/input";
 import type { TextStyle, ViewStyle } from "react-native";
 
 import type { InputAdapter } from "./adapter-contract";
@@ -13,6 +13,22 @@ const selectionOf = (area: HTMLTextAreaElement) =>
 function isPaste({ inputType = "", data }: InputEvent): boolean {
   if (inputType === "insertText") return data === null ? false : [...data].length > 1;
   return !/^(?:delete|insert(?:LineBreak|Paragraph|CompositionText))/.test(inputType);
+}
+
+/** Past this, typing a change in is no quicker than replacing the text. */
+const LONGEST_TYPED_CHANGE = 100;
+let typingIn = false;
+
+/** Setting `value` lays out every line again. `execCommand` alone changes just a part of a textarea. */
+function setText(area: HTMLTextAreaElement, text: string): void {
+  const { from, to, insert } = difference(area.value, text);
+  if (document.activeElement === area && to - from + insert.length <= LONGEST_TYPED_CHANGE) {
+    area.setSelectionRange(from, to);
+    typingIn = true;
+    document.execCommand("insertText", false, insert);
+    typingIn = false;
+  }
+  if (area.value !== text) area.value = text;
 }
 
 const HISTORY = { historyUndo: undo, historyRedo: redo } as const;
@@ -31,6 +47,7 @@ export const adapter: InputAdapter = {
   props: (session) => ({
     onKeyPress: ({ nativeEvent }) => session.keyPressed(nativeEvent.key),
     onChange: ({ target, nativeEvent }) => {
+      if (typingIn) return;
       const area = textarea(target);
       const after = { text: area.value, selection: selectionOf(area) };
       session.changed(after, isPaste(nativeEvent as unknown as InputEvent));
@@ -59,7 +76,7 @@ export const adapter: InputAdapter = {
   // With `value`, React would put unchanged text back after our caret, which then jumps to the end.
   write(input, { text, selection }) {
     const area = textarea(input);
-    if (area.value !== text) area.value = text;
+    if (area.value !== text) setText(area, text);
     area.setSelectionRange(selection.from, selection.to);
   },
   focus: (input) => textarea(input).focus({ preventScroll: true }),
