@@ -57,3 +57,8 @@ test.each([
 ])("%j is an error with its status", async (code, status) => {
   expect((await sandbox.run(code)).failure).toMatchObject({ cause: "exit", status });
 });
+
+test("errors in exit hooks are each reported once, before the script's own", async () => {
+  const { stderr } = await sandbox.run('at_exit { raise "c" }\nat_exit { raise "b" }\nraise "a"');
+  expect(stderr.match(/\w(?= \(RuntimeError\))/g)).toEqual(["b", "c", "a"]);
+});
