@@ -41,6 +41,16 @@ describe.each(ENGINES)("in %s", (engine) => {
     await expectNextRunToWork();
   });
 
+  test("a run that follows Stop at once waits its turn, and keeps the input sent ahead", async () => {
+    await sandbox.run('puts "go"; loop {}', { onOutput: () => sandbox.runner.stop() });
+    const dropped = sandbox.run('puts "dropped"; gets');
+    sandbox.runner.stop();
+    const kept = sandbox.run("p gets");
+    sandbox.runner.sendInput("early");
+    expect(await dropped).toMatchObject({ state: "stopped", stdout: "" });
+    expect(await kept).toMatchObject({ state: "finished", stdout: '"early\\n"\n' });
+  });
+
   test.each(BOMBS)("%s ends %s with help, and the next run works", async (name, code) => {
     const { failure } = await sandbox.run(code);
     expect(failure).toMatchObject({

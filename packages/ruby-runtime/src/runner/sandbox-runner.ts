@@ -26,9 +26,8 @@ type Run = {
 export class SandboxRunner implements RubyRunner {
   private readonly frame: SandboxFrame;
   private readonly listeners = new Set<(event: RunEvent) => void>();
-  /** A `stuck` page holds a worker that ignored Stop; it is replaced once no script is running. */
-  private page: "loading" | "ready" | "stuck" | "lost" = "loading";
-  /** Stopped runs whose workers have not yet gone idle. */
+  private page: "loading" | "ready" | "lost" = "loading";
+  /** Stopped runs that the page has not answered for. One that it ignores gets it replaced. */
   private readonly halting = new Map<number, Countdown>();
   private active?: Run;
   private lastId = 0;
@@ -144,22 +143,16 @@ export class SandboxRunner implements RubyRunner {
 
   private halt(run: Run, outcome: RunFailure | "stopped"): void {
     if (this.page === "ready") {
-      this.halting.set(run.id, new Countdown(HALT_LIMIT_MS, () => this.haltIgnored()));
+      this.halting.set(run.id, new Countdown(HALT_LIMIT_MS, () => this.reload()));
       this.post({ type: "stop", run: run.id });
     }
     this.end(run, outcome);
-  }
-
-  private haltIgnored(): void {
-    if (this.active && this.active.phase !== "loading") this.resetPage("stuck");
-    else this.reload();
   }
 
   private end(run: Run, outcome: RunFailure | "finished" | "stopped"): void {
     if (this.active !== run) return;
     run.clock.setRunning(false);
     this.active = undefined;
-    if (this.page === "stuck") this.reload();
     this.syncClocks();
     const changes = run.folder.changes();
     const partial = changes.written.findIndex(({ path }) => path === run.partialFile);
@@ -194,7 +187,7 @@ export class SandboxRunner implements RubyRunner {
 
   private tell(run: Run, message: ToPage): void {
     if (run.phase === "loading") run.opening.push(message);
-    if (this.page === "ready" || this.page === "stuck") this.post(message);
+    if (this.page === "ready") this.post(message);
   }
 
   private post(message: ToPage): void {
