@@ -26,6 +26,14 @@ test("lines typed ahead are read in order, and End input gives nil", async ({ ap
   await expect(app.part("console-output")).toContainText('["a\\n", "b\\n", nil]');
 });
 
+test("End input loses no line that was typed ahead", async ({ app, page }) => {
+  await app.run("a.rb", "gets\nsleep 3\np [gets, gets]");
+  await app.enter("go");
+  await page.keyboard.type("a\n");
+  await app.button("End input").click();
+  await expect(app.part("console-output")).toHaveText('go a ["a\\n", nil]');
+});
+
 test("closing the console ends the input, and what the script wrote is in Files", async ({
   app,
 }) => {

@@ -92,17 +92,22 @@ function begin(request: RunRequest, fileName: string): void {
 
 export const stopRun = () => rubyRunner.stop();
 
-/** Answers `gets` with a line, now or when the script next asks. */
-export function sendLine(line: string): void {
-  if (run$.peek()?.state !== "waitingInput") return void typedAhead.push(line);
+function deliver(line: string): void {
   show("in", `${line}\n`);
-  update({ state: "running" });
   rubyRunner.sendInput(line);
 }
 
-/** From here on `gets` returns nil. */
+/** Answers `gets` with a line, now or when the script next asks. */
+export function sendLine(line: string): void {
+  if (run$.peek()?.state !== "waitingInput") return void typedAhead.push(line);
+  update({ state: "running" });
+  deliver(line);
+}
+
+/** After the lines typed so far, `gets` returns nil. */
 export function endInput(): void {
   if (!isActive(run$.peek())) return;
+  for (const line of typedAhead.splice(0)) deliver(line);
   update({ state: "running", takesInput: false });
   rubyRunner.sendInput(null);
 }
