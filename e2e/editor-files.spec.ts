@@ -58,6 +58,13 @@ test("a selection runs alone, shows its value, and its error names the file's ow
   await expect(app.part("editor-place")).toHaveText("Ln 3, Col 1");
 });
 
+test("a missing end leads to its block, not only to the foot of the file", async ({ app }) => {
+  await app.run("a.rb", "def a\n  if 1\n    2\nend\n\nputs a\nputs a\n");
+  await app.button("Check if on line 2").click();
+  await expect(app.part("editor-place")).toHaveText("Ln 2, Col 3");
+  await expect(app.button("Line 7")).toBeVisible();
+});
+
 test("curly quotes that break a run are mended from the console", async ({ app }) => {
   await importFiles(app, { "a.rb": "puts “Hi there”" });
   await row(app, "a.rb").click();

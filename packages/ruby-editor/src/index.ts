@@ -8,6 +8,7 @@ export { caretAt, selectionSpan, type Selection } from "./text/selection.ts";
 export { colourRuns, highlight, tokenize, type ColourRun } from "./ruby/highlight.ts";
 export { indentationFor } from "./ruby/indentation.ts";
 export { matchingPair } from "./ruby/matching.ts";
+export { blockMissingEnd, type OpenBlock } from "./ruby/missing-end.ts";
 export type { Frame, FrameKind, LineState } from "./ruby/nesting.ts";
 export { repairPaste, type PasteProblem, type PasteRepair } from "./ruby/paste/repair.ts";
 export { Syntax, type Language } from "./ruby/syntax.ts";

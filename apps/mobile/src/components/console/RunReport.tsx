@@ -1,3 +1,4 @@
+import type { OpenBlock } from "@workbench/ruby-editor";
 import type { RunFailure } from "@workbench/ruby-runtime";
 import { router } from "expo-router";
 import { ScrollView, View } from "react-native";
@@ -12,6 +13,8 @@ import type { RunSession } from "@/state/run-session";
 export type ReportActions = {
   /** Moves the editor to a line of the script that ran. Lines count from 1. */
   onJumpToLine?: (line: number) => void;
+  /** Given while the code that failed has a block without its `end`. */
+  openBlock?: OpenBlock;
   /** Given while the code has curly quotes or other paste damage that can be mended. */
   onRepair?: () => void;
 };
@@ -38,11 +41,18 @@ function jumps({ failure, fileName, request }: RunSession, onJumpToLine?: (line:
 type Props = ReportActions & { run: RunSession; onRetry: () => void };
 
 /** What the app adds to Ruby's output: why the run failed, where, and what to try. */
-export function RunReport({ run, onJumpToLine, onRepair, onRetry }: Props) {
+export function RunReport({ run, onJumpToLine, openBlock, onRepair, onRetry }: Props) {
   const { failure, notes } = run;
   const message = failure && !REPORTED_BY_RUBY.includes(failure.cause) && failure.message;
   const advice = failure?.help ? [failure.help, ...notes] : notes;
   const chips = jumps(run, onJumpToLine);
+  if (failure && openBlock && onJumpToLine) {
+    const line = openBlock.row + 1;
+    chips.unshift({
+      label: `Check ${openBlock.keyword} on line ${line}`,
+      go: () => onJumpToLine(line),
+    });
+  }
   if (failure && onRepair) chips.push({ label: "Fix pasted code", go: onRepair });
   if (failure?.cause === "unavailable") chips.push({ label: "Retry", go: onRetry });
   if (!message && advice.length === 0 && chips.length === 0) return null;

@@ -33,6 +33,7 @@ export function Editor({ session, file, line }: Props) {
   const plain = useEditor(session, (view) => view.plain);
   const focused = useEditor(session, (view) => view.focused);
   const repairable = useEditor(session, (view) => view.repair !== null);
+  const openBlock = useEditor(session, (view) => view.error?.openBlock);
   const run = useShownRun(session.owner);
   useLeaveGuard(session, file.name);
   useShortcuts(session);
@@ -52,6 +53,7 @@ export function Editor({ session, file, line }: Props) {
       owner={session.owner}
       onRunAgain={() => runFile(session)}
       onJumpToLine={(to) => jumpToLine(session, to)}
+      openBlock={openBlock}
       onRepair={repairable ? () => acceptRepair(session) : undefined}
     >
       {landscape && onScreen && <StatusBar hidden />}

@@ -1,4 +1,10 @@
-import { applyEdit, offerRepair, selectedText, selectionSpan } from "@workbench/ruby-editor";
+import {
+  applyEdit,
+  blockMissingEnd,
+  offerRepair,
+  selectedText,
+  selectionSpan,
+} from "@workbench/ruby-editor";
 
 import { goToRow } from "@/lib/editor/commands";
 
@@ -21,10 +27,13 @@ async function start(session: EditorSession, what: Pick<RunRequest, "code" | "se
     stopWatching();
     const { state } = session.view;
     if (run?.request !== request || !run.failure || state.document !== document) return;
-    const { places, message } = run.failure;
+    const { cause, places, message } = run.failure;
     const line = places.find(({ path }) => path === run.fileName)?.line;
+    const fileDoesNotParse =
+      cause === "syntax" && !what.selectionLine && places[0]?.path === run.fileName;
+    const openBlock = (fileDoesNotParse && blockMissingEnd(state.syntax)) || undefined;
     session.set({
-      error: line ? { row: Math.min(line, document.lineCount) - 1, message } : null,
+      error: line ? { row: Math.min(line, document.lineCount) - 1, message, openBlock } : null,
       repair: offerRepair(state, { from: 0, to: document.length }),
     });
   });

@@ -4,6 +4,7 @@ import {
   findMatches,
   offerRepair,
   type EditorState,
+  type OpenBlock,
   type RepairOffer,
   type Span,
   type TextDocument,
@@ -36,7 +37,7 @@ export type EditorView = {
   query: string | null;
   matches: readonly Span[];
   /** These two describe one version of the text, and go when it is edited. */
-  error: { row: number; message: string } | null;
+  error: { row: number; message: string; openBlock?: OpenBlock } | null;
   repair: RepairOffer | null;
 };
 
