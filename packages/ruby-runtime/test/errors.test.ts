@@ -62,3 +62,13 @@ test("errors in exit hooks are each reported once, before the script's own", asy
   const { stderr } = await sandbox.run('at_exit { raise "c" }\nat_exit { raise "b" }\nraise "a"');
   expect(stderr.match(/\w(?= \(RuntimeError\))/g)).toEqual(["b", "c", "a"]);
 });
+
+test.each([
+  [50, true],
+  [20_000, false],
+])("a missing end after %i methods is a syntax error, with advice: %s", async (count, advised) => {
+  const code = `${"def a(b)\n  p b + 1\nend\n".repeat(count)}def c\n  if d\n    1\nend\n`;
+  const { failure, stderr } = await sandbox.run(code);
+  expect(failure?.cause).toBe("syntax");
+  expect(stderr.includes("Unmatched keyword, missing `end' ?")).toBe(advised);
+});
