@@ -136,3 +136,11 @@ test("a tap far from the caret edits there, and rotation keeps the place", async
   );
   expect((await app.part("editor-scroll").boundingBox())!.height).toBeGreaterThan(5 * box.height);
 });
+
+test("on the smallest phone the status lines are not cut off", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.newFile("a.rb", `${"p 1\n".repeat(119)}puts 123456`);
+  for (const line of [app.text(/unsaved$/), place(app).filter({ hasText: "120" })]) {
+    expect(await line.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  }
+});

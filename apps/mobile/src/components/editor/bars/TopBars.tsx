@@ -1,6 +1,6 @@
 import { selectionSpan } from "@workbench/ruby-editor";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/ui/Button";
 import { BackButton, Header } from "@/components/ui/Header";
@@ -21,17 +21,21 @@ import { keepFocus } from "./keep-focus";
 import { SearchBar } from "./SearchBar";
 import { Tools } from "./Tools";
 
-function placeOf({ state: { document, selection } }: EditorView): string {
+/** On a narrower screen the status lines are shortened, or they would be cut off. */
+const NARROW_WIDTH = 360;
+
+function placeOf({ state: { document, selection } }: EditorView, short: boolean): string {
   const { from, to } = selectionSpan(selection);
   const { row, column } = document.positionAt(selection.head);
   const rows = document.positionAt(to - 1).row - document.positionAt(from).row + 1;
-  return from === to ? `Ln ${row + 1}, Col ${column + 1}` : `${counted(rows, "line")} selected`;
+  if (from < to) return counted(rows, "line") + (short ? "" : " selected");
+  return short ? `${row + 1}:${column + 1}` : `Ln ${row + 1}, Col ${column + 1}`;
 }
 
-function Place({ session }: { session: EditorSession }) {
+function Place({ session, short }: { session: EditorSession; short: boolean }) {
   return (
     <Text testID="editor-place" variant="meta" numberOfLines={1} className="min-w-0 flex-1 pl-1">
-      {placeOf(usePaintedView(session))}
+      {placeOf(usePaintedView(session), short)}
     </Text>
   );
 }
@@ -67,8 +71,13 @@ type Props = { session: EditorSession; file: FileEntry; compact: boolean };
 /** The header over the toolbar, or both in one row where height is scarce. Search takes the toolbar's place. */
 export function TopBars({ session, file, compact }: Props) {
   const searching = useEditor(session, (view) => view.query !== null);
+  const short = useWindowDimensions().width < NARROW_WIDTH || compact;
   const status = useEditor(session, ({ state, dirty, plain }) =>
-    [counted(state.document.lineCount, "line"), plain && "plain", dirty ? "unsaved" : "saved"]
+    [
+      !short && counted(state.document.lineCount, "line"),
+      plain && "plain",
+      dirty ? "unsaved" : "saved",
+    ]
       .filter(Boolean)
       .join(" · "),
   );
@@ -94,7 +103,7 @@ export function TopBars({ session, file, compact }: Props) {
           </View>
         )}
         {searching && <SearchBar session={session} restored={restored} />}
-        {!searching && !compact && <Place session={session} />}
+        {!searching && !compact && <Place session={session} short={short} />}
         {!searching && compact && (
           <View className="ml-4 min-w-0 flex-1">
             <Hint session={session} />
