@@ -37,9 +37,3 @@ export const settingsSchema = eachOrDefault({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const settings$ = stored("settings", settingsSchema);
-
-export const visibleTabs = (tabs: Settings["tabs"]): TabId[] =>
-  tabs
-    .filter((tab) => tab.visible)
-    .sort((a, b) => a.order - b.order)
-    .map((tab) => tab.id);

@@ -1,8 +1,13 @@
-import { MIN_VISIBLE_TABS, settings$, visibleTabs, type Settings, type TabId } from "./settings";
+import { MIN_VISIBLE_TABS, settings$, type Settings, type TabId } from "./settings";
 
 type Tabs = Settings["tabs"];
 
 export const inOrder = (tabs: Tabs) => [...tabs].sort((a, b) => a.order - b.order);
+
+export const visibleTabs = (tabs: Tabs): TabId[] =>
+  inOrder(tabs)
+    .filter((tab) => tab.visible)
+    .map((tab) => tab.id);
 
 /** Why a tab cannot be hidden, if it cannot. */
 export function whyShown(tabs: Tabs, id: TabId): string | undefined {

@@ -1,7 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { Motion } from "@/components/backdrop/Motion";
+import { Motion } from "@/components/ui/backdrop/Motion";
 
 jest.mock("@/components/ui/use-in-view", () => ({ useInView: () => true }));
 

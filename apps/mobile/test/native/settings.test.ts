@@ -1,7 +1,7 @@
 import { writeRecord } from "@/lib/records";
-import { settings$, settingsSchema, visibleTabs, type Settings } from "@/state/settings";
+import { settings$, settingsSchema, type Settings } from "@/state/settings";
 import { stored } from "@/state/stored";
-import { moveTab, showTab } from "@/state/tabs";
+import { moveTab, showTab, visibleTabs } from "@/state/tabs";
 import { counterSchema } from "@/state/counter";
 
 const defaults = settingsSchema.parse({});

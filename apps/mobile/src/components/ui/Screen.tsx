@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Backdrop } from "@/components/backdrop/Backdrop";
+import { Backdrop } from "./backdrop/Backdrop";
 
 type Props = {
   /** The tab bar, not the screen, keeps clear of the home bar. */

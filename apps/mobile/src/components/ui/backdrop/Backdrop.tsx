@@ -2,7 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
-import { useFileUri } from "@/components/files/use-file-uri";
+import { useFileUri } from "@/state/use-file-uri";
 import { backgroundImage, showThrough$ } from "@/state/appearance";
 import { settings$ } from "@/state/settings";
 

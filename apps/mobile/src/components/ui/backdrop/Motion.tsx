@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { useInView } from "@/components/ui/use-in-view";
+import { useInView } from "../use-in-view";
 
 import { Bubbles } from "./Bubbles";
 import { useTyping } from "./use-typing";
