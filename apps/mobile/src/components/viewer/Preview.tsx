@@ -2,12 +2,12 @@ import { useState, type ComponentType } from "react";
 
 import { kindLooks } from "@/components/files/file-looks";
 import { editFile } from "@/components/files/open-file";
-import { useFileUri } from "@/state/use-file-uri";
 import { useText } from "@/components/files/use-text";
 import { ShareInstead } from "@/components/share/ShareInstead";
 import { Button } from "@/components/ui/Button";
 import { Well } from "@/components/ui/Well";
 import { isEditable, type FileEntry, type FileKind } from "@/lib/files/entry";
+import { useFileUri } from "@/state/use-file-uri";
 
 import { AudioPlayer } from "./AudioPlayer";
 import { Picture } from "./Picture";

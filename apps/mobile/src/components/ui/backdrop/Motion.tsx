@@ -2,7 +2,6 @@ import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { useInView } from "../use-in-view";
-
 import { Bubbles } from "./Bubbles";
 import { useTyping } from "./use-typing";
 import { Waves } from "./Waves";
