@@ -3,7 +3,7 @@ import type { z } from "zod";
 
 import { readRecord, writeRecord } from "@/lib/records";
 
-import { notify } from "./notices";
+import { notify } from "./messages/notices";
 
 /** Runs a write of records, and tells the user if storage is full. */
 export function keep(write: () => void): void {

@@ -6,17 +6,17 @@ import { Browser } from "@/components/browser/Browser";
 import { LessonPage } from "@/components/learn/LessonPage";
 import scripts from "@/generated/page-scripts.generated.json";
 import { lessons } from "@/lib/lessons/course";
-import { createFile } from "@/state/file-actions";
-import { allFiles } from "@/state/file-index";
-import { savePage } from "@/state/learning";
-import { startRun } from "@/state/run";
-import { settings$ } from "@/state/settings";
+import { createFile } from "@/state/files/file-actions";
+import { allFiles } from "@/state/files/file-index";
+import { savePage } from "@/state/browser/materials";
+import { startRun } from "@/state/run/run";
+import { settings$ } from "@/state/settings/settings";
 
 import { bytesOf, emptyFiles } from "./support/files";
 import { webViewCommands } from "./support/web-view";
 
 jest.mock("expo-router", () => ({ useIsFocused: () => true, router: { push: jest.fn() } }));
-jest.mock("@/state/run", () => ({ startRun: jest.fn(), closeConsole: jest.fn() }));
+jest.mock("@/state/run/run", () => ({ startRun: jest.fn(), closeConsole: jest.fn() }));
 
 const SITE = "http://127.0.0.1:1/";
 const view = () => screen.getByTestId("page-view");

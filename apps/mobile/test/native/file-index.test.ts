@@ -3,10 +3,10 @@ import { z } from "zod";
 
 import { disk } from "@/lib/disk";
 import { recordTable } from "@/lib/records";
-import { editorStates } from "@/state/editor-states";
-import * as files from "@/state/file-actions";
-import { allFiles, fileAt, fileById, loadIndex } from "@/state/file-index";
-import { settings$ } from "@/state/settings";
+import { editorStates } from "@/state/editor/editor-states";
+import * as files from "@/state/files/file-actions";
+import { allFiles, fileAt, fileById, loadIndex } from "@/state/files/file-index";
+import { settings$ } from "@/state/settings/settings";
 
 import { bytesOf, emptyFiles } from "./support/files";
 

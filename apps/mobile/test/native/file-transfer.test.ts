@@ -7,11 +7,11 @@ import { Platform } from "react-native";
 import { redirectSystemPath } from "@/app/+native-intent";
 import { disk } from "@/lib/disk";
 import { pickFiles, receiveShares } from "@/lib/incoming";
-import { createFile } from "@/state/file-actions";
-import { extractArchive } from "@/state/file-extraction";
-import { importDelivery } from "@/state/file-import";
-import { allFiles } from "@/state/file-index";
-import { notice$ } from "@/state/notices";
+import { createFile } from "@/state/files/file-actions";
+import { extractArchive } from "@/state/files/file-extraction";
+import { importDelivery } from "@/state/files/file-import";
+import { allFiles } from "@/state/files/file-index";
+import { notice$ } from "@/state/messages/notices";
 
 import { bytesOf, emptyFiles } from "./support/files";
 

@@ -5,8 +5,8 @@ import * as Sharing from "expo-sharing";
 
 import { ReceivedScreen } from "@/components/files/ReceivedScreen";
 import { Preview } from "@/components/viewer/Preview";
-import { createFile } from "@/state/file-actions";
-import { allFiles } from "@/state/file-index";
+import { createFile } from "@/state/files/file-actions";
+import { allFiles } from "@/state/files/file-index";
 
 import { bytesOf, emptyFiles } from "./support/files";
 

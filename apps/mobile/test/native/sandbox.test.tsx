@@ -4,8 +4,8 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import { RubyHost } from "@/components/console/RubyHost";
 import { installSandbox } from "@/lib/sandbox/install";
-import { startRun, stopRun } from "@/state/run";
-import { run$ } from "@/state/run-session";
+import { startRun, stopRun } from "@/state/run/run";
+import { run$ } from "@/state/run/run-session";
 
 import { webViewCommands } from "./support/web-view";
 

@@ -1,10 +1,10 @@
 import { FOLDER_LIMIT_BYTES, type FolderChanges } from "@workbench/ruby-runtime";
 
 import type { FileEntry } from "@/lib/files/entry";
-import { createFile, createFolder, readText, saveFile } from "@/state/file-actions";
-import { allFiles, fileAt } from "@/state/file-index";
-import { answer, questions$ } from "@/state/questions";
-import { copyFolder, keepWrites, offerDeletions } from "@/state/script-folder";
+import { createFile, createFolder, readText, saveFile } from "@/state/files/file-actions";
+import { allFiles, fileAt } from "@/state/files/file-index";
+import { answer, questions$ } from "@/state/messages/questions";
+import { copyFolder, keepWrites, offerDeletions } from "@/state/project/script-folder";
 
 import { bytesOf, emptyFiles } from "./support/files";
 

@@ -9,10 +9,10 @@ import Pdf from "react-native-pdf";
 import { QrCode } from "@/components/share/QrCode";
 import { QrPanel } from "@/components/share/QrPanel";
 import { Preview } from "@/components/viewer/Preview";
-import { createFile } from "@/state/file-actions";
-import { allFiles } from "@/state/file-index";
-import { notice$ } from "@/state/notices";
-import { shareAsFile, shareAsText, shareByMail } from "@/state/sharing";
+import { createFile } from "@/state/files/file-actions";
+import { allFiles } from "@/state/files/file-index";
+import { notice$ } from "@/state/messages/notices";
+import { shareAsFile, shareAsText, shareByMail } from "@/state/share/sharing";
 
 import { bytesOf, emptyFiles } from "./support/files";
 

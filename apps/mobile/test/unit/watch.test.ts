@@ -1,18 +1,18 @@
 import type { Sandbox } from "@workbench/ruby-runtime/node";
 import { afterAll, afterEach, beforeEach, expect, test, vi } from "vitest";
 
-import { createFile, deleteFile, markFile, renameFile } from "@/state/file-actions";
-import { allFiles, fileAt } from "@/state/file-index";
-import { questions$ } from "@/state/questions";
-import { startRun, stopRun } from "@/state/run";
-import { isActive, run$ } from "@/state/run-session";
-import { serveWatch, syncWatch, watchStatus$ } from "@/state/watch";
+import { createFile, deleteFile, markFile, renameFile } from "@/state/files/file-actions";
+import { allFiles, fileAt } from "@/state/files/file-index";
+import { questions$ } from "@/state/messages/questions";
+import { startRun, stopRun } from "@/state/run/run";
+import { isActive, run$ } from "@/state/run/run-session";
+import { serveWatch, syncWatch, watchStatus$ } from "@/state/watch/watch";
 
 import { LocalWatch } from "./support/local-watch";
 
 // The app's own state runs here on real Ruby. Only the device under it is replaced.
 const opened = vi.hoisted(() => ({}) as { sandbox: Sandbox });
-vi.mock("@/state/ruby-runner", async () => {
+vi.mock("@/state/run/ruby-runner", async () => {
   opened.sandbox = await (await import("@workbench/ruby-runtime/node")).openSandbox();
   return { rubyRunner: opened.sandbox.runner };
 });

@@ -5,7 +5,7 @@ import { Chip } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
 import { checkOnline } from "@/lib/connection";
-import { notify } from "@/state/notices";
+import { notify } from "@/state/messages/notices";
 
 export function NoConnection({ onRetry }: { onRetry: () => void }) {
   const retry = async () => ((await checkOnline()) ? onRetry() : notify("Still offline"));

@@ -5,7 +5,7 @@ import scripts from "@/generated/page-scripts.generated.json";
 import { isWebAddress } from "@/lib/pages/address";
 import { linkSchema, readMessage } from "@/lib/pages/messages";
 import { UNREACHABLE, type PageViewProps } from "@/lib/pages/view";
-import { notify } from "@/state/notices";
+import { notify } from "@/state/messages/notices";
 
 // The library hands any address outside this list to another app, without asking the user.
 const EVERY_ORIGIN = ["*"];

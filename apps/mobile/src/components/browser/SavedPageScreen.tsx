@@ -4,8 +4,8 @@ import { editFile } from "@/components/files/open-file";
 import { IconButton } from "@/components/ui/Button";
 import { BackButton, Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
-import { showFileSheet } from "@/state/file-browsing";
-import { useFile } from "@/state/file-index";
+import { showFileSheet } from "@/state/files/file-browsing";
+import { useFile } from "@/state/files/file-index";
 
 import { Browser } from "./Browser";
 

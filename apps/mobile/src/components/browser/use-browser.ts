@@ -11,7 +11,7 @@ import {
   type Trail,
 } from "@/lib/pages/trail";
 import type { PageHandle, PageStatus } from "@/lib/pages/view";
-import { notify } from "@/state/notices";
+import { notify } from "@/state/messages/notices";
 
 const LOADING: PageStatus = { progress: 0 };
 

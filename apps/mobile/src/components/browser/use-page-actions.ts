@@ -4,9 +4,9 @@ import type { PageAnswer, PageRequest } from "@/lib/pages/messages";
 import { PageReader } from "@/lib/pages/page-reader";
 import type { PageHandle } from "@/lib/pages/view";
 import { explain } from "@/lib/refusal";
-import { savePage } from "@/state/learning";
-import { notify } from "@/state/notices";
-import { startRun } from "@/state/run";
+import { savePage } from "@/state/browser/materials";
+import { notify } from "@/state/messages/notices";
+import { startRun } from "@/state/run/run";
 
 /** What the user's own taps do with the page. `pageKey` changes when another page takes its place. */
 export function usePageActions(view: RefObject<PageHandle | null>, owner: string, pageKey: string) {

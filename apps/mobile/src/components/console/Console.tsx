@@ -4,8 +4,8 @@ import { useState } from "react";
 import { classes } from "@/components/ui/class-names";
 import { useAndroidBack } from "@/components/ui/use-android-back";
 import { Well } from "@/components/ui/Well";
-import { closeConsole, startRun } from "@/state/run";
-import type { RunSession } from "@/state/run-session";
+import { closeConsole, startRun } from "@/state/run/run";
+import type { RunSession } from "@/state/run/run-session";
 
 import { ConsoleHeader } from "./ConsoleHeader";
 import { ConsoleOutput } from "./ConsoleOutput";

@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/Button";
-import { notify } from "@/state/notices";
-import { outputText, stopRun } from "@/state/run";
-import { isActive, runStateNames, type RunSession } from "@/state/run-session";
+import { notify } from "@/state/messages/notices";
+import { outputText, stopRun } from "@/state/run/run";
+import { isActive, runStateNames, type RunSession } from "@/state/run/run-session";
 
 import { ElapsedTime } from "./ElapsedTime";
 

@@ -4,8 +4,8 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { BLOCK_ROWS } from "@/lib/console/transcript";
-import { output$, type RunSession } from "@/state/run-session";
-import { settings$ } from "@/state/settings";
+import { output$, type RunSession } from "@/state/run/run-session";
+import { settings$ } from "@/state/settings/settings";
 
 import { OutputBlock, outputLineHeight } from "./OutputBlock";
 

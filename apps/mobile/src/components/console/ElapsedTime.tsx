@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { Text } from "@/components/ui/Text";
-import type { RunSession } from "@/state/run-session";
+import type { RunSession } from "@/state/run/run-session";
 
 export function ElapsedTime({ run: { startedAt, endedAt } }: { run: RunSession }) {
   const [now, setNow] = useState(0);

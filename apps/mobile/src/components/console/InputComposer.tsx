@@ -4,7 +4,7 @@ import { View, type TextInput } from "react-native";
 import { IconButton } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Field } from "@/components/ui/Field";
-import { endInput, sendLine } from "@/state/run";
+import { endInput, sendLine } from "@/state/run/run";
 
 /** The `gets` field. It stays between prompts, so that the keyboard does too. */
 export function InputComposer({ waiting }: { waiting: boolean }) {

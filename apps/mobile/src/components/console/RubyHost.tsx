@@ -2,7 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { attachFrame, frameGeneration$, rubyRunner } from "@/state/ruby-runner";
+import { attachFrame, frameGeneration$, rubyRunner } from "@/state/run/ruby-runner";
 
 import { SandboxFrame } from "./SandboxFrame";
 

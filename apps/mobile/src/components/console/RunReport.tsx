@@ -7,8 +7,8 @@ import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { joinPath, parentOf } from "@/lib/files/paths";
-import { fileAt, fileById } from "@/state/file-index";
-import type { RunSession } from "@/state/run-session";
+import { fileAt, fileById } from "@/state/files/file-index";
+import type { RunSession } from "@/state/run/run-session";
 
 export type ReportActions = {
   /** Moves the editor to a line of the script that ran. Lines count from 1. */

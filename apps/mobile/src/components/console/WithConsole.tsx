@@ -3,8 +3,8 @@ import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useLandscape } from "@/components/ui/use-landscape";
-import { closeConsole } from "@/state/run";
-import { run$ } from "@/state/run-session";
+import { closeConsole } from "@/state/run/run";
+import { run$ } from "@/state/run/run-session";
 
 import { Console, type ConsoleActions } from "./Console";
 

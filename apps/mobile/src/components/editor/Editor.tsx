@@ -10,8 +10,8 @@ import { goToRow } from "@/lib/editor/commands";
 import type { FileEntry } from "@/lib/files/entry";
 import { acceptRepair, jumpToLine, runFile } from "@/state/editor/running";
 import { useEditor, type EditorSession } from "@/state/editor/session";
-import { closeConsole } from "@/state/run";
-import { isActive } from "@/state/run-session";
+import { closeConsole } from "@/state/run/run";
+import { isActive } from "@/state/run/run-session";
 
 import { Hint } from "./bars/Hint";
 import { KeyBars } from "./bars/KeyBars";

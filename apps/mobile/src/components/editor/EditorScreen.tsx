@@ -4,7 +4,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { BackButton, Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import type { FileEntry } from "@/lib/files/entry";
-import { useFile } from "@/state/file-index";
+import { useFile } from "@/state/files/file-index";
 
 import { Editor } from "./Editor";
 import { useSession } from "./use-session";

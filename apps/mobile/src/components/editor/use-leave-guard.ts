@@ -2,7 +2,7 @@ import { usePreventRemove } from "expo-router";
 
 import { discardChanges, save } from "@/state/editor/file";
 import { useEditor, type EditorSession } from "@/state/editor/session";
-import { ask } from "@/state/questions";
+import { ask } from "@/state/messages/questions";
 
 /** Resolves to whether the screen may close. */
 async function settleChanges(session: EditorSession, name: string): Promise<boolean> {

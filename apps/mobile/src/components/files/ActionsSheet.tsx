@@ -4,8 +4,8 @@ import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { isEditable, type FileEntry } from "@/lib/files/entry";
-import { markFile } from "@/state/file-actions";
-import { showFileSheet, type FileSheetKind } from "@/state/file-browsing";
+import { markFile } from "@/state/files/file-actions";
+import { showFileSheet, type FileSheetKind } from "@/state/files/file-browsing";
 
 import { confirmDelete } from "./confirm-delete";
 import { editFile } from "./open-file";

@@ -7,8 +7,8 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import type { FileEntry } from "@/lib/files/entry";
 import { counted, formatSize, listed } from "@/lib/format";
-import { extractArchive, extractionName } from "@/state/file-extraction";
-import { notify } from "@/state/notices";
+import { extractArchive, extractionName } from "@/state/files/file-extraction";
+import { notify } from "@/state/messages/notices";
 
 import { useSubmit } from "./use-submit";
 

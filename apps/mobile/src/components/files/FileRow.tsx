@@ -6,8 +6,8 @@ import { IconButton } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import type { FileEntry } from "@/lib/files/entry";
 import { counted, formatSize } from "@/lib/format";
-import { showFileSheet } from "@/state/file-browsing";
-import { childrenOf } from "@/state/file-index";
+import { showFileSheet } from "@/state/files/file-browsing";
+import { childrenOf } from "@/state/files/file-index";
 
 import { formatDate, kindLooks } from "./file-looks";
 import { openFile } from "./open-file";

@@ -1,8 +1,8 @@
 import { useSelector } from "@legendapp/state/react";
 
 import { ShareSheet } from "@/components/share/ShareSheet";
-import { fileSheet$ } from "@/state/file-browsing";
-import { useFile } from "@/state/file-index";
+import { fileSheet$ } from "@/state/files/file-browsing";
+import { useFile } from "@/state/files/file-index";
 
 import { ActionsSheet } from "./ActionsSheet";
 import { ExtractSheet } from "./ExtractSheet";

@@ -13,8 +13,8 @@ import type { FileEntry } from "@/lib/files/entry";
 import { sortFiles } from "@/lib/files/order";
 import { parentOf, ROOT } from "@/lib/files/paths";
 import { counted } from "@/lib/format";
-import { fileOrder$, shownFolder$ } from "@/state/file-browsing";
-import { childrenOf, fileAt, useFile } from "@/state/file-index";
+import { fileOrder$, shownFolder$ } from "@/state/files/file-browsing";
+import { childrenOf, fileAt, useFile } from "@/state/files/file-index";
 
 import { FileList } from "./FileList";
 import { ImportSheet } from "./ImportSheet";

@@ -8,9 +8,9 @@ import { Text } from "@/components/ui/Text";
 import { Well } from "@/components/ui/Well";
 import { withEnding } from "@/lib/files/names";
 import { pickFiles } from "@/lib/incoming";
-import { createFile, freeName } from "@/state/file-actions";
-import { importDelivery } from "@/state/file-import";
-import { notify } from "@/state/notices";
+import { createFile, freeName } from "@/state/files/file-actions";
+import { importDelivery } from "@/state/files/file-import";
+import { notify } from "@/state/messages/notices";
 
 import { NameForm } from "./NameForm";
 

@@ -10,9 +10,9 @@ import { Text } from "@/components/ui/Text";
 import type { FileEntry } from "@/lib/files/entry";
 import { sortFiles } from "@/lib/files/order";
 import { nameOf, parentOf, ROOT } from "@/lib/files/paths";
-import { moveFile } from "@/state/file-actions";
-import { childrenOf } from "@/state/file-index";
-import { notify } from "@/state/notices";
+import { moveFile } from "@/state/files/file-actions";
+import { childrenOf } from "@/state/files/file-index";
+import { notify } from "@/state/messages/notices";
 
 import { kindLooks } from "./file-looks";
 import { useSubmit } from "./use-submit";

@@ -1,5 +1,5 @@
 import { Sheet } from "@/components/ui/Sheet";
-import { createFolder } from "@/state/file-actions";
+import { createFolder } from "@/state/files/file-actions";
 
 import { NameForm } from "./NameForm";
 

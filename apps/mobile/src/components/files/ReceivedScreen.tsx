@@ -6,8 +6,8 @@ import { BackButton, Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { ROOT } from "@/lib/files/paths";
 import { receiveShares } from "@/lib/incoming";
-import { importDelivery } from "@/state/file-import";
-import { useFiles } from "@/state/file-index";
+import { importDelivery } from "@/state/files/file-import";
+import { useFiles } from "@/state/files/file-index";
 
 import { FileList } from "./FileList";
 

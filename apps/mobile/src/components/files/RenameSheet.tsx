@@ -1,7 +1,7 @@
 import { Sheet } from "@/components/ui/Sheet";
 import type { FileEntry } from "@/lib/files/entry";
 import { splitName, withEnding } from "@/lib/files/names";
-import { renameFile } from "@/state/file-actions";
+import { renameFile } from "@/state/files/file-actions";
 
 import { NameForm } from "./NameForm";
 

@@ -10,8 +10,8 @@ import { withEnding } from "@/lib/files/names";
 import { sortFiles } from "@/lib/files/order";
 import { parentOf } from "@/lib/files/paths";
 import { encodeText } from "@/lib/files/text";
-import { createFile } from "@/state/file-actions";
-import { useFiles } from "@/state/file-index";
+import { createFile } from "@/state/files/file-actions";
+import { useFiles } from "@/state/files/file-index";
 
 import { NameForm } from "./NameForm";
 import { editFile } from "./open-file";

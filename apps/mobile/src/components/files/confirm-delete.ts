@@ -1,9 +1,9 @@
 import type { FileEntry } from "@/lib/files/entry";
 import { counted } from "@/lib/format";
-import { deleteFile } from "@/state/file-actions";
-import { contentsOf } from "@/state/file-index";
-import { notify } from "@/state/notices";
-import { ask } from "@/state/questions";
+import { deleteFile } from "@/state/files/file-actions";
+import { contentsOf } from "@/state/files/file-index";
+import { notify } from "@/state/messages/notices";
+import { ask } from "@/state/messages/questions";
 
 function whatItHolds(folder: FileEntry): string {
   const contents = contentsOf(folder.path);

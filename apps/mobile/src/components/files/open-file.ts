@@ -2,7 +2,7 @@ import { router } from "expo-router";
 
 import type { FileEntry } from "@/lib/files/entry";
 import { extensionOf } from "@/lib/files/paths";
-import { showFileSheet, shownFolder$ } from "@/state/file-browsing";
+import { showFileSheet, shownFolder$ } from "@/state/files/file-browsing";
 
 export const editFile = ({ id }: FileEntry) => router.push({ pathname: "/editor", params: { id } });
 

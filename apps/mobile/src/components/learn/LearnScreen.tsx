@@ -10,7 +10,7 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { counted } from "@/lib/format";
 import { chapters, lessons } from "@/lib/lessons/course";
-import { lastLessonId$ } from "@/state/learning";
+import { lastLessonId$ } from "@/state/learn/progress";
 
 import { SavedMaterials } from "./SavedMaterials";
 

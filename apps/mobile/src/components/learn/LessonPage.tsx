@@ -9,9 +9,9 @@ import { feelTap } from "@/lib/haptics";
 import type { Lesson } from "@/lib/lessons/lesson";
 import { lessonPage, readTap } from "@/lib/lessons/lesson-page";
 import { explain } from "@/lib/refusal";
-import { importFile } from "@/state/file-actions";
-import { notify } from "@/state/notices";
-import { startRun } from "@/state/run";
+import { importFile } from "@/state/files/file-actions";
+import { notify } from "@/state/messages/notices";
+import { startRun } from "@/state/run/run";
 
 import { useLessonLook } from "./use-lesson-look";
 

@@ -12,7 +12,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useLandscape } from "@/components/ui/use-landscape";
 import { lessons } from "@/lib/lessons/course";
 import type { Lesson } from "@/lib/lessons/lesson";
-import { lastLessonId$ } from "@/state/learning";
+import { lastLessonId$ } from "@/state/learn/progress";
 
 import { LessonPage } from "./LessonPage";
 

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { FileRow } from "@/components/files/FileRow";
 import { Group } from "@/components/ui/Group";
 import { Row } from "@/components/ui/Row";
-import { savedMaterials } from "@/state/learning";
+import { savedMaterials } from "@/state/browser/materials";
 
 /** Few enough that the lessons stay in sight. */
 const FIRST_SHOWN = 3;

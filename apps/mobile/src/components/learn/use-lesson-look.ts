@@ -2,8 +2,8 @@ import { useSelector } from "@legendapp/state/react";
 
 import { useColour } from "@/components/ui/use-colour";
 import type { LessonLook } from "@/lib/lessons/lesson-page";
-import { palette$, textShadow$, wellPalette$ } from "@/state/appearance";
-import { settings$ } from "@/state/settings";
+import { palette$, textShadow$, wellPalette$ } from "@/state/settings/appearance";
+import { settings$ } from "@/state/settings/settings";
 
 function cssShadow(): string {
   const shadow = textShadow$.get();

@@ -11,11 +11,11 @@ import { Text } from "@/components/ui/Text";
 import { parentOf } from "@/lib/files/paths";
 import { explain, Refusal } from "@/lib/refusal";
 import { kindOf } from "@/lib/files/entry";
-import { backgroundImage } from "@/state/appearance";
-import { importFile } from "@/state/file-actions";
-import { useFiles } from "@/state/file-index";
-import { notify } from "@/state/notices";
-import { settings$ } from "@/state/settings";
+import { backgroundImage } from "@/state/settings/appearance";
+import { importFile } from "@/state/files/file-actions";
+import { useFiles } from "@/state/files/file-index";
+import { notify } from "@/state/messages/notices";
+import { settings$ } from "@/state/settings/settings";
 
 const PAGE_OF_IMAGES = 20;
 

@@ -6,8 +6,8 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { backgroundSwatches, textSwatches } from "@/constants/appearance-swatches";
 import { DEFAULT_BACKGROUND, DEFAULT_TEXT } from "@/lib/appearance/palette";
-import { palette$ } from "@/state/appearance";
-import { settings$ } from "@/state/settings";
+import { palette$ } from "@/state/settings/appearance";
+import { settings$ } from "@/state/settings/settings";
 
 const COLOURS = {
   backgroundColor: {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Stepper } from "@/components/ui/Stepper";
-import { counter$, COUNTER_RANGE } from "@/state/counter";
+import { counter$, COUNTER_RANGE } from "@/state/settings/counter";
 
 export function CounterRow() {
   const value = useSelector(counter$.value);

@@ -6,7 +6,7 @@ import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 import { AppearanceSettings } from "./AppearanceSettings";
 import { CounterRow } from "./CounterRow";

@@ -14,8 +14,8 @@ import { IconButton } from "@/components/ui/Button";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useColour } from "@/components/ui/use-colour";
 import { feelTap } from "@/lib/haptics";
-import { tabIds, type TabId } from "@/state/settings";
-import { moveTab, showTab } from "@/state/tabs";
+import { tabIds, type TabId } from "@/state/settings/settings";
+import { moveTab, showTab } from "@/state/settings/tabs";
 
 /** The row being dragged: its place, its height, and how far it has gone. */
 export type Drag = { from: number; height: number; by: number };

@@ -6,8 +6,8 @@ import { tabLooks } from "@/components/shell/tab-looks";
 import { Button } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
 import { Sheet } from "@/components/ui/Sheet";
-import { settings$, type TabId } from "@/state/settings";
-import { inOrder, moveTab, whyShown } from "@/state/tabs";
+import { settings$, type TabId } from "@/state/settings/settings";
+import { inOrder, moveTab, whyShown } from "@/state/settings/tabs";
 
 import { TabRow, type Drag } from "./TabRow";
 

@@ -6,8 +6,8 @@ import { Row } from "@/components/ui/Row";
 import { counted, listed } from "@/lib/format";
 import { watchLink } from "@/lib/watch/link";
 import { MAX_WATCH_SCRIPTS } from "@/lib/watch/messages";
-import { notify } from "@/state/notices";
-import { syncWatch, watchScripts, watchStatus$ } from "@/state/watch";
+import { notify } from "@/state/messages/notices";
+import { syncWatch, watchScripts, watchStatus$ } from "@/state/watch/watch";
 
 const STATUS_ROWS = {
   unpaired: { title: "No watch connected", subtitle: "Needs an Apple Watch paired with an iPhone" },

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { useLandscape } from "@/components/ui/use-landscape";
 import { fitName, splitName } from "@/lib/files/names";
 import { qrPng } from "@/lib/share/qr";
-import { saveImage, shareImage, type ShareSubject } from "@/state/sharing";
+import { saveImage, shareImage, type ShareSubject } from "@/state/share/sharing";
 
 import { QrCode } from "./QrCode";
 import { ShareInstead } from "./ShareInstead";

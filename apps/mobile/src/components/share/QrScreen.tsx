@@ -6,8 +6,8 @@ import { BackButton, Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { counted } from "@/lib/format";
 import { MAX_QR_BYTES } from "@/lib/share/qr";
-import { useFile } from "@/state/file-index";
-import { qrSubject$, sizeOf } from "@/state/sharing";
+import { useFile } from "@/state/files/file-index";
+import { qrSubject$, sizeOf } from "@/state/share/sharing";
 
 import { QrPanel } from "./QrPanel";
 import { ShareInstead } from "./ShareInstead";

@@ -1,7 +1,7 @@
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";
-import { shareAsFile, type ShareSubject } from "@/state/sharing";
+import { shareAsFile, type ShareSubject } from "@/state/share/sharing";
 
 type Props = { subject: ShareSubject; title: string; message?: string; icon?: IconName };
 

@@ -9,7 +9,7 @@ import {
   shareByMail,
   sizeOf,
   type ShareSubject,
-} from "@/state/sharing";
+} from "@/state/share/sharing";
 
 export function ShareSheet({ subject, onClose }: { subject: ShareSubject; onClose: () => void }) {
   const sendWith = (send: (subject: ShareSubject) => Promise<void>) => () => {

@@ -15,7 +15,7 @@ import { QuestionDialog } from "@/components/ui/QuestionDialog";
 import { Screen } from "@/components/ui/Screen";
 import { Toast } from "@/components/ui/Toast";
 import { MONO_FONT } from "@/constants/fonts";
-import { loadIndex } from "@/state/file-index";
+import { loadIndex } from "@/state/files/file-index";
 
 import { ScreenStack } from "./ScreenStack";
 import { UserTheme } from "./UserTheme";

@@ -2,8 +2,8 @@ import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
 import Tabs from "expo-router/js-tabs";
 
-import { settings$ } from "@/state/settings";
-import { inOrder } from "@/state/tabs";
+import { settings$ } from "@/state/settings/settings";
+import { inOrder } from "@/state/settings/tabs";
 
 import { TabBar } from "./TabBar";
 import { TRANSITION_MS, useScreenTransition } from "./use-screen-transition";

@@ -6,8 +6,8 @@ import { classes } from "@/components/ui/class-names";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useLandscape } from "@/components/ui/use-landscape";
-import { settings$, type TabId } from "@/state/settings";
-import { visibleTabs } from "@/state/tabs";
+import { settings$, type TabId } from "@/state/settings/settings";
+import { visibleTabs } from "@/state/settings/tabs";
 
 import { tabLooks } from "./tab-looks";
 

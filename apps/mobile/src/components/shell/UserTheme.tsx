@@ -6,7 +6,7 @@ import { useLayoutEffect, type ReactNode } from "react";
 import { Uniwind } from "uniwind";
 
 import { cssVariables } from "@/lib/appearance/palette";
-import { isLightLook, palette$ } from "@/state/appearance";
+import { isLightLook, palette$ } from "@/state/settings/appearance";
 
 Uniwind.setTheme("dark");
 

@@ -1,5 +1,5 @@
 import type { IconName } from "@/components/ui/Icon";
-import type { TabId } from "@/state/settings";
+import type { TabId } from "@/state/settings/settings";
 
 export const tabLooks: Record<TabId, { title: string; icon: IconName }> = {
   files: { title: "Files", icon: "folder" },

@@ -1,7 +1,7 @@
 import { useSelector } from "@legendapp/state/react";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 export const TRANSITION_MS = 220;
 

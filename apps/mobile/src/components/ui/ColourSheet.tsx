@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { feelTap } from "@/lib/haptics";
-import { hexColourSchema } from "@/state/setting-shapes";
+import { hexColourSchema } from "@/state/settings/setting-shapes";
 
 import { Button } from "./Button";
 import { classes } from "./class-names";

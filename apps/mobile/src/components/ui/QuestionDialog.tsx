@@ -3,7 +3,7 @@ import * as Dialog from "@rn-primitives/alert-dialog";
 import { useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { answer, questions$ } from "@/state/questions";
+import { answer, questions$ } from "@/state/messages/questions";
 
 import { Button } from "./Button";
 import { Text } from "./Text";

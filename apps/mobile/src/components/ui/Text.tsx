@@ -2,7 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import { cva, type VariantProps } from "class-variance-authority";
 import { Text as NativeText, type TextProps } from "react-native";
 
-import { textShadow$ } from "@/state/appearance";
+import { textShadow$ } from "@/state/settings/appearance";
 
 import { classes } from "./class-names";
 

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { notice$ } from "@/state/notices";
+import { notice$ } from "@/state/messages/notices";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";

@@ -3,7 +3,7 @@ import { View, type ViewProps } from "react-native";
 import { ScopedVariables } from "uniwind";
 
 import { cssVariables } from "@/lib/appearance/palette";
-import { wellPalette$ } from "@/state/appearance";
+import { wellPalette$ } from "@/state/settings/appearance";
 
 import { classes } from "./class-names";
 

@@ -7,7 +7,7 @@ import { ShareInstead } from "@/components/share/ShareInstead";
 import { Button } from "@/components/ui/Button";
 import { Well } from "@/components/ui/Well";
 import { isEditable, type FileEntry, type FileKind } from "@/lib/files/entry";
-import { useFileUri } from "@/state/use-file-uri";
+import { useFileUri } from "@/state/files/use-file-uri";
 
 import { AudioPlayer } from "./AudioPlayer";
 import { Picture } from "./Picture";

@@ -6,8 +6,8 @@ import { IconButton } from "@/components/ui/Button";
 import { BackButton, Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { formatSize } from "@/lib/format";
-import { showFileSheet } from "@/state/file-browsing";
-import { useFile } from "@/state/file-index";
+import { showFileSheet } from "@/state/files/file-browsing";
+import { useFile } from "@/state/files/file-index";
 
 import { Preview } from "./Preview";
 

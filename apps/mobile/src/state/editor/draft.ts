@@ -1,7 +1,7 @@
 import { AppState } from "react-native";
 
-import { editorStates } from "../editor-states";
-import { fileById } from "../file-index";
+import { editorStates } from "./editor-states";
+import { fileById } from "../files/file-index";
 import { keep } from "../stored";
 import type { EditorSession } from "./session";
 

@@ -1,7 +1,7 @@
 import { observe } from "@legendapp/state";
 import { setOptions } from "@workbench/ruby-editor";
 
-import { settings$ } from "../settings";
+import { settings$ } from "../settings/settings";
 import type { EditorSession } from "./session";
 
 /** Applies the user's typing settings now and at each change, until the returned function is called. */

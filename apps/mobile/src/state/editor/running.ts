@@ -8,9 +8,9 @@ import {
 
 import { goToRow } from "@/lib/editor/commands";
 
-import { notify } from "../notices";
-import { startRun } from "../run";
-import { run$, type RunRequest } from "../run-session";
+import { notify } from "../messages/notices";
+import { startRun } from "../run/run";
+import { run$, type RunRequest } from "../run/run-session";
 import type { EditorSession } from "./session";
 
 /** Runs the text on screen, saved or not, and marks the line on which it fails. */

@@ -8,7 +8,7 @@ import {
 import { caretRow } from "@/lib/editor/commands";
 import { parentOf, pathFrom } from "@/lib/files/paths";
 
-import { contentsOf, fileById } from "../file-index";
+import { contentsOf, fileById } from "../files/file-index";
 import type { EditorSession } from "./session";
 
 /** The other scripts in and below this one's folder, as paths from that folder. */

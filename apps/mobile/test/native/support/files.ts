@@ -1,7 +1,7 @@
 import { Directory, Paths } from "expo-file-system";
 
-import { deleteFile } from "@/state/file-actions";
-import { allFiles, loadIndex } from "@/state/file-index";
+import { deleteFile } from "@/state/files/file-actions";
+import { allFiles, loadIndex } from "@/state/files/file-index";
 
 /** Leaves the in-memory disk and the index as after a fresh install. */
 export async function emptyFiles(): Promise<void> {

@@ -6,7 +6,7 @@ import { ScrollView } from "react-native";
 
 import { usePaintedView, type EditorSession } from "@/state/editor/session";
 import { accept, suggest } from "@/state/editor/suggestions";
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 import { useCodeTheme } from "../surface/use-code-theme";
 import { CodeChip } from "./CodeChip";

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { caretRow } from "@/lib/editor/commands";
 import { usePaintedView, type EditorSession } from "@/state/editor/session";
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 const FLOATING = "absolute inset-x-0 bottom-0 border-t border-line bg-well px-3 py-1.5";
 

@@ -7,7 +7,7 @@ import { ColourSheet, Swatch } from "@/components/ui/ColourSheet";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { defaultCodeColours } from "@/constants/code-colours";
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 import { useCodeTheme } from "../surface/use-code-theme";
 import { CodePreview } from "./CodePreview";

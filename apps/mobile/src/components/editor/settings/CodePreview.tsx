@@ -3,7 +3,7 @@ import { tokenize } from "@workbench/ruby-editor";
 import { ScrollView, View } from "react-native";
 
 import { Well } from "@/components/ui/Well";
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 import { codeStyle } from "../surface/code-style";
 import { CodeRow } from "../surface/CodeRow";

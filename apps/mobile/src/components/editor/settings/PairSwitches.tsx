@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 import { classes } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/Text";
 import { feelTap } from "@/lib/haptics";
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 const PAIRS: Record<PairName, { symbols: string; name: string }> = {
   parentheses: { symbols: "()", name: "Parentheses" },

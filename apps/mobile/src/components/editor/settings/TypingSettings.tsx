@@ -6,8 +6,8 @@ import { Group } from "@/components/ui/Group";
 import { Row } from "@/components/ui/Row";
 import { Stepper } from "@/components/ui/Stepper";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { FONT_SIZES } from "@/state/editor-settings";
-import { settings$ } from "@/state/settings";
+import { FONT_SIZES } from "@/state/settings/editor-settings";
+import { settings$ } from "@/state/settings/settings";
 
 import { PairSwitches } from "./PairSwitches";
 

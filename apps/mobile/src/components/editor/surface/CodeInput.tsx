@@ -4,7 +4,7 @@ import { Platform, TextInput, type TextInputProps, type TextStyle } from "react-
 
 import { useColour } from "@/components/ui/use-colour";
 import { useEditor, type EditorSession } from "@/state/editor/session";
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 import type { Input } from "./adapter-contract";
 import { adapter } from "./input-adapter";

@@ -5,7 +5,7 @@ import { ScrollView, View } from "react-native";
 
 import { caretRow } from "@/lib/editor/commands";
 import { useEditor, type EditorSession } from "@/state/editor/session";
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 import { CaretLines } from "./CaretLines";
 import { codeStyle, INSET } from "./code-style";

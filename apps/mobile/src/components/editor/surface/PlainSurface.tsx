@@ -1,7 +1,7 @@
 import { useSelector } from "@legendapp/state/react";
 
 import type { EditorSession } from "@/state/editor/session";
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 import { codeStyle } from "./code-style";
 import { CodeInput } from "./CodeInput";

@@ -1,7 +1,7 @@
 import { useSelector } from "@legendapp/state/react";
 import { useMemo } from "react";
 
-import { settings$ } from "@/state/settings";
+import { settings$ } from "@/state/settings/settings";
 
 import type { CodeTheme } from "./CodeRow";
 

@@ -8,8 +8,8 @@ import { comparable, isInside, nameOf, parentOf } from "@/lib/files/paths";
 import { newId } from "@/lib/ids";
 import { recordTable } from "@/lib/records";
 
-import { editorStates } from "./editor-states";
-import { keep } from "./stored";
+import { editorStates } from "../editor/editor-states";
+import { keep } from "../stored";
 
 const records = recordTable("file", fileEntrySchema);
 const byId = new Map<string, FileEntry>();

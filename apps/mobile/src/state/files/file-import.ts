@@ -3,7 +3,7 @@ import { counted, listed } from "@/lib/format";
 import type { Delivery } from "@/lib/incoming/types";
 
 import { importFile } from "./file-actions";
-import { notify } from "./notices";
+import { notify } from "../messages/notices";
 
 /** Imports all that it can and tells the user how it went. One failure does not stop the rest. */
 export async function importDelivery(folder: string, delivery: Delivery): Promise<FileEntry[]> {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { stored } from "./stored";
+import { stored } from "../stored";
 
 export const COUNTER_RANGE = { min: -99_999, max: 99_999 };
 

@@ -7,14 +7,14 @@ import { feelResult } from "@/lib/haptics";
 import { newId } from "@/lib/ids";
 import { say } from "@/lib/speech";
 
-import { fileById } from "./file-index";
-import { notify } from "./notices";
-import { ask } from "./questions";
+import { fileById } from "../files/file-index";
+import { notify } from "../messages/notices";
+import { ask } from "../messages/questions";
 import { rubyRunner } from "./ruby-runner";
 import { isActive, output$, run$, runStateNames } from "./run-session";
 import type { RunRequest, RunSession, RunState } from "./run-session";
-import { copyFolder, keepWrites, offerDeletions, type FolderCopy } from "./script-folder";
-import { settings$ } from "./settings";
+import { copyFolder, keepWrites, offerDeletions, type FolderCopy } from "../project/script-folder";
+import { settings$ } from "../settings/settings";
 
 let transcript = new Transcript();
 let copy: FolderCopy | undefined;

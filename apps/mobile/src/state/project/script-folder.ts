@@ -12,9 +12,9 @@ import { joinPath, nameOf, parentOf, pathFrom } from "@/lib/files/paths";
 import { counted, formatSize, listed } from "@/lib/format";
 import { explain } from "@/lib/refusal";
 
-import { createFile, createFolder, deleteFile, freeName, saveFile } from "./file-actions";
-import { contentsOf, fileAt, fileById } from "./file-index";
-import { ask } from "./questions";
+import { createFile, createFolder, deleteFile, freeName, saveFile } from "../files/file-actions";
+import { contentsOf, fileAt, fileById } from "../files/file-index";
+import { ask } from "../messages/questions";
 
 /** The copy of its folder that a saved script runs on. */
 export type FolderCopy = {

@@ -7,8 +7,8 @@ import { explain } from "@/lib/refusal";
 import { sharer } from "@/lib/share";
 import type { Outgoing } from "@/lib/share/types";
 
-import { readText } from "./file-actions";
-import { notify } from "./notices";
+import { readText } from "../files/file-actions";
+import { notify } from "../messages/notices";
 
 /** A saved file, or text as it stands on screen. */
 export type ShareSubject = FileEntry | { name: string; text: string };

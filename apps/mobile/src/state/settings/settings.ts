@@ -4,7 +4,7 @@ import { DEFAULT_BACKGROUND, DEFAULT_TEXT } from "@/lib/appearance/palette";
 
 import { editorSettingsShape } from "./editor-settings";
 import { colour, eachOrDefault } from "./setting-shapes";
-import { stored } from "./stored";
+import { stored } from "../stored";
 
 export const tabIds = ["files", "learn", "browser", "settings"] as const;
 export type TabId = (typeof tabIds)[number];

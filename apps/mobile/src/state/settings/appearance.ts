@@ -4,7 +4,7 @@ import { isLight } from "@/lib/appearance/colour";
 import { DEFAULT_BACKGROUND, paletteFor, SHOW_THROUGH } from "@/lib/appearance/palette";
 import type { FileEntry } from "@/lib/files/entry";
 
-import { allFiles, fileAt } from "./file-index";
+import { allFiles, fileAt } from "../files/file-index";
 import { appearanceSchema, settings$ } from "./settings";
 
 /** The background picture, unless it has been deleted. Tracked inside a Legend selector. */

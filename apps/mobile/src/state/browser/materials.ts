@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { disk } from "@/lib/disk";
 import type { FileEntry } from "@/lib/files/entry";
 import { ROOT } from "@/lib/files/paths";
@@ -8,13 +6,10 @@ import { formatSize } from "@/lib/format";
 import { MAX_PAGE_BYTES } from "@/lib/pages/messages";
 import { Refusal } from "@/lib/refusal";
 
-import { createFolder, importFile } from "./file-actions";
-import { allFiles, contentsOf, fileAt } from "./file-index";
-import { stored } from "./stored";
+import { createFolder, importFile } from "../files/file-actions";
+import { allFiles, contentsOf, fileAt } from "../files/file-index";
 
 export const MATERIALS = "Materials";
-
-export const lastLessonId$ = stored("lastLesson", z.string().catch(""));
 
 /** Every file in the Materials folder, at any depth, newest first. Tracked inside a Legend selector. */
 export function savedMaterials(): FileEntry[] {

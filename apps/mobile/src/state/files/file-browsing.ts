@@ -1,7 +1,7 @@
 import { observable } from "@legendapp/state";
 import { z } from "zod";
 
-import { stored } from "./stored";
+import { stored } from "../stored";
 
 /** The id of the folder that Files shows, or `null` for the root. */
 export const shownFolder$ = observable<string | null>(null);

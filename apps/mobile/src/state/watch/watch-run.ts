@@ -4,11 +4,11 @@ import { explain, Refusal } from "@/lib/refusal";
 import { HEARTBEAT_MS, type WatchLink } from "@/lib/watch/messages";
 import { Outbox } from "@/lib/watch/outbox";
 
-import { readText } from "./file-actions";
-import { fileById } from "./file-index";
-import { rubyRunner } from "./ruby-runner";
-import { closeConsole, endInput, sendLine, startRun, stopRun } from "./run";
-import { isActive, run$ } from "./run-session";
+import { readText } from "../files/file-actions";
+import { fileById } from "../files/file-index";
+import { rubyRunner } from "../run/ruby-runner";
+import { closeConsole, endInput, sendLine, startRun, stopRun } from "../run/run";
+import { isActive, run$ } from "../run/run-session";
 
 const OWNER = "watch";
 const BUSY = "Another script is running on your iPhone.";

@@ -8,7 +8,7 @@ import {
   type WatchStatus,
 } from "@/lib/watch/messages";
 
-import { allFiles } from "./file-index";
+import { allFiles } from "../files/file-index";
 import { WatchRun } from "./watch-run";
 
 export const watchStatus$ = observable<WatchStatus>("unpaired");

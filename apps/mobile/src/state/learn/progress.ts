@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+import { stored } from "../stored";
+
+export const lastLessonId$ = stored("lastLesson", z.string().catch(""));
