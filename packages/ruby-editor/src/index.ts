@@ -2,6 +2,7 @@
 export { mapOffset, type Change, type Span } from "./text/change.ts";
 export { TextDocument, type Position } from "./text/document.ts";
 export type { EditKind } from "./text/history.ts";
+export { hasLongLine, sameText } from "./text/queries.ts";
 export { caretAt, selectionSpan, type Selection } from "./text/selection.ts";
 
 // Ruby. `state.syntax.line(row)` gives an editor's tokens; `highlight(text)` colours any text.
@@ -28,11 +29,13 @@ export {
 export { enclose } from "./commands/pairs.ts";
 export { offerRepair, type RepairOffer } from "./commands/repair.ts";
 export { pressReturn } from "./commands/return.ts";
+export { caretRow, goToRow, selectRow } from "./commands/rows.ts";
 export {
   createEditorState,
   select,
   selectedText,
   setOptions,
+  type Command,
   type EditorState,
 } from "./commands/state.ts";
 export { pressBackspace, typeText } from "./commands/typing.ts";

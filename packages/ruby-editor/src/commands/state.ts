@@ -93,3 +93,5 @@ export function closersAround(
 export function normaliseLineBreaks(text: string): string {
   return text.replace(/\r\n?/g, "\n");
 }
+
+export type Command = (state: EditorState) => EditorState;

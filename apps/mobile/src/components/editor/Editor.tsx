@@ -1,3 +1,4 @@
+import { goToRow } from "@workbench/ruby-editor";
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
@@ -6,7 +7,6 @@ import { View, type LayoutChangeEvent } from "react-native";
 import { useShownRun, WithConsole } from "@/components/console/WithConsole";
 import { useLandscape } from "@/components/ui/use-landscape";
 import { Well } from "@/components/ui/Well";
-import { goToRow } from "@/lib/editor/commands";
 import type { FileEntry } from "@/lib/files/entry";
 import { acceptRepair, jumpToLine, runFile } from "@/state/editor/running";
 import { useEditor, type EditorSession } from "@/state/editor/session";

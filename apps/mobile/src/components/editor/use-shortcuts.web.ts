@@ -1,8 +1,15 @@
-import { pressTab, redo, select, shiftLeft, toggleComment, undo } from "@workbench/ruby-editor";
+import {
+  pressTab,
+  redo,
+  select,
+  shiftLeft,
+  toggleComment,
+  undo,
+  type Command,
+} from "@workbench/ruby-editor";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 
-import type { Command } from "@/lib/editor/commands";
 import { save } from "@/state/editor/file";
 import { runFile, runSelection } from "@/state/editor/running";
 import { closeSearch, goToPreviousMatch, openSearch } from "@/state/editor/search";

@@ -1,7 +1,12 @@
-import { applyEdit, createEditorState, select, TextDocument } from "@workbench/ruby-editor";
+import {
+  applyEdit,
+  createEditorState,
+  sameText,
+  select,
+  TextDocument,
+} from "@workbench/ruby-editor";
 import { difference } from "@workbench/ruby-editor/input";
 
-import { sameText } from "@/lib/editor/commands";
 import type { FileEntry } from "@/lib/files/entry";
 import { encodeText, MAX_TEXT_BYTES } from "@/lib/files/text";
 import { formatSize } from "@/lib/format";

@@ -1,12 +1,11 @@
 import {
   applyEdit,
   blockMissingEnd,
+  goToRow,
   offerRepair,
   selectedText,
   selectionSpan,
 } from "@workbench/ruby-editor";
-
-import { goToRow } from "@/lib/editor/commands";
 
 import { notify } from "../messages/notices";
 import { startRun } from "../run/run";

@@ -2,7 +2,10 @@ import { observable, opaqueObject } from "@legendapp/state";
 import { useSelector } from "@legendapp/state/react";
 import {
   findMatches,
+  hasLongLine,
   offerRepair,
+  sameText,
+  type Command,
   type EditorState,
   type OpenBlock,
   type RepairOffer,
@@ -17,7 +20,6 @@ import {
 } from "@workbench/ruby-editor/input";
 import { Platform } from "react-native";
 
-import { hasLongLine, sameText, type Command } from "@/lib/editor/commands";
 import type { TextFormat } from "@/lib/files/text";
 
 export const inputPlatform = Platform.OS as InputPlatform;

@@ -1,11 +1,10 @@
-import type { EditorState } from "@workbench/ruby-editor";
+import { caretRow, type EditorState } from "@workbench/ruby-editor";
 import {
   acceptSuggestion,
   suggestionsFor,
   type Suggestion,
 } from "@workbench/ruby-editor/completion";
 
-import { caretRow } from "@/lib/editor/commands";
 import { parentOf, pathFrom } from "@/lib/files/paths";
 
 import { contentsOf, fileById } from "../files/file-index";

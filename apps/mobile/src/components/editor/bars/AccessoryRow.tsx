@@ -9,10 +9,10 @@ import {
   toggleComment,
   typeText,
   undo,
+  type Command,
 } from "@workbench/ruby-editor";
 import { ScrollView, View } from "react-native";
 
-import type { Command } from "@/lib/editor/commands";
 import { useEditor, type EditorSession } from "@/state/editor/session";
 
 import { Key } from "./Key";

@@ -1,9 +1,9 @@
+import { caretRow } from "@workbench/ruby-editor";
 import { useSelector } from "@legendapp/state/react";
 import { hintFor } from "@workbench/ruby-editor/completion";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
-import { caretRow } from "@/lib/editor/commands";
 import { usePaintedView, type EditorSession } from "@/state/editor/session";
 import { settings$ } from "@/state/settings/settings";
 

@@ -1,8 +1,8 @@
+import { caretRow } from "@workbench/ruby-editor";
 import type { Metrics } from "@workbench/ruby-editor/input";
 import { useEffectEvent, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 
-import { caretRow } from "@/lib/editor/commands";
 import { useEditor, type EditorSession } from "@/state/editor/session";
 
 import { INSET, TINTS } from "./code-style";

@@ -1,9 +1,8 @@
-import { matchingPair, selectionSpan, type Span } from "@workbench/ruby-editor";
+import { caretRow, matchingPair, selectionSpan, type Span } from "@workbench/ruby-editor";
 import type { Metrics } from "@workbench/ruby-editor/input";
 import { useMemo } from "react";
 import { View } from "react-native";
 
-import { caretRow } from "@/lib/editor/commands";
 import { marksByRow, type Mark } from "@/lib/editor/row-marks";
 import { useEditor, type EditorSession, type EditorView } from "@/state/editor/session";
 

@@ -1,9 +1,8 @@
 import { useSelector } from "@legendapp/state/react";
-import { select, type Span, type TextDocument } from "@workbench/ruby-editor";
+import { caretRow, select, type Span, type TextDocument } from "@workbench/ruby-editor";
 import { columnAt, widthLimit, type Metrics } from "@workbench/ruby-editor/input";
 import { ScrollView, View } from "react-native";
 
-import { caretRow } from "@/lib/editor/commands";
 import { useEditor, type EditorSession } from "@/state/editor/session";
 import { settings$ } from "@/state/settings/settings";
 

@@ -1,8 +1,8 @@
+import { selectRow } from "@workbench/ruby-editor";
 import type { Metrics } from "@workbench/ruby-editor/input";
 import { Text } from "react-native";
 
 import { useColour } from "@/components/ui/use-colour";
-import { selectRow } from "@/lib/editor/commands";
 import type { EditorSession } from "@/state/editor/session";
 
 import { codeStyle, INSET, TINTS } from "./code-style";

@@ -1,6 +1,5 @@
-import { select, selectionSpan, type EditorState, type TextDocument } from "@workbench/ruby-editor";
-
-export type Command = (state: EditorState) => EditorState;
+import { selectionSpan } from "../text/selection.ts";
+import { select, type EditorState } from "./state.ts";
 
 export const caretRow = ({ document, selection }: EditorState) =>
   document.positionAt(selection.head).row;
@@ -23,22 +22,4 @@ export function selectRow(state: EditorState, row: number): EditorState {
   return start > to
     ? select(state, document.lineStart(rowAt(from)), end)
     : select(state, document.lineEnd(rowAt(to)), start);
-}
-
-export function sameText(a: TextDocument, b: TextDocument): boolean {
-  return a === b || (a.length === b.length && a.toString() === b.toString());
-}
-
-/** Past this, one line would make the coloured layer wider than a phone can draw. */
-const LONGEST_COLOURED_LINE = 1000;
-
-const longLineIn = new WeakMap<object, boolean>();
-
-export function hasLongLine({ chunks }: TextDocument): boolean {
-  return chunks.some((chunk) => {
-    const found =
-      longLineIn.get(chunk) ?? chunk.lines.some((line) => line.length > LONGEST_COLOURED_LINE);
-    longLineIn.set(chunk, found);
-    return found;
-  });
 }
