@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Asset } from "expo-asset";
 import { Directory, File, Paths } from "expo-file-system";
 
-import { RubyHost } from "@/components/console/RubyHost";
+import { SandboxHost } from "@/components/sandbox/SandboxHost";
 import { installSandbox } from "@/lib/sandbox/install";
 import { startRun, stopRun } from "@/state/run/run";
 import { run$ } from "@/state/run/run-session";
@@ -41,7 +41,7 @@ test("the page and Ruby are copied once, and older versions go", async () => {
 });
 
 test("the WebView may read the sandbox's folder and has no universal access", async () => {
-  await render(<RubyHost />);
+  await render(<SandboxHost />);
   const { props } = await webView();
   const { folderUri, pageUri } = await installSandbox();
   expect(props).toMatchObject({
@@ -56,7 +56,7 @@ test("the WebView may read the sandbox's folder and has no universal access", as
 test.each(["contentProcessDidTerminate", "renderProcessGone"])(
   "%s ends the run as Error, and the next run gets a new page",
   async (death) => {
-    await render(<RubyHost />);
+    await render(<SandboxHost />);
     await run();
     await pageSays({ type: "loaded" });
     const first = await webView();
@@ -75,7 +75,7 @@ test.each(["contentProcessDidTerminate", "renderProcessGone"])(
 
 test("a full disk at the first launch gives Runtime unavailable", async () => {
   download.mockRejectedValue(new Error("ENOSPC"));
-  await render(<RubyHost />);
+  await render(<SandboxHost />);
   await run();
   expect(run$.peek()?.failure?.message).toContain("Runtime unavailable");
 });

@@ -38,7 +38,7 @@ export function Editor({ session, file, line }: Props) {
   useLeaveGuard(session, file.name);
   useShortcuts(session);
   useEffect(() => {
-    if (line > 0) session.run((state) => goToRow(state, line - 1));
+    if (line > 0) session.dispatch((state) => goToRow(state, line - 1));
   }, [session, line]);
 
   const makeRoom = ({ nativeEvent }: LayoutChangeEvent) => {

@@ -17,7 +17,7 @@ import type { EditorSession } from "@/state/editor/session";
 
 type Shortcuts = Record<string, (session: EditorSession) => void>;
 
-const edit = (command: Command) => (session: EditorSession) => session.run(command);
+const edit = (command: Command) => (session: EditorSession) => session.dispatch(command);
 
 const ANYWHERE: Shortcuts = {
   "mod+s": save,

@@ -7,7 +7,7 @@ import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { RubyHost } from "@/components/console/RubyHost";
+import { SandboxHost } from "@/components/sandbox/SandboxHost";
 import { FileSheets } from "@/components/files/FileSheets";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -61,7 +61,7 @@ export function AppShell() {
             )}
             <FileSheets />
           </BottomSheetModalProvider>
-          <RubyHost />
+          <SandboxHost />
           {files === "loaded" && <WatchHost />}
           <QuestionDialog />
           <PortalHost />

@@ -62,7 +62,7 @@ async function write(session: EditorSession): Promise<void> {
 
 /** An edit that undo can take back. The caret stays with its text. */
 function replaceText(session: EditorSession, text: string): void {
-  session.run((state) =>
+  session.dispatch((state) =>
     applyEdit(state, { changes: [difference(state.document.toString(), text)] }),
   );
 }

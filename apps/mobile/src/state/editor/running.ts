@@ -57,5 +57,5 @@ export function jumpToLine(session: EditorSession, line: number): void {
 
 export function acceptRepair(session: EditorSession): void {
   const { repair } = session.view;
-  if (repair) session.run((state) => applyEdit(state, repair.edit));
+  if (repair) session.dispatch((state) => applyEdit(state, repair.edit));
 }

@@ -11,7 +11,7 @@ import type { EditorSession } from "./session";
 function goTo(session: EditorSession, pick: typeof nextMatch): void {
   const { matches, state } = session.view;
   const match = matches[pick(matches, state.selection)];
-  if (match) session.run(() => select(state, match.from, match.to));
+  if (match) session.dispatch(() => select(state, match.from, match.to));
 }
 
 export function search(session: EditorSession, query: string): void {

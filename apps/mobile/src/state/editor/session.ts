@@ -119,7 +119,7 @@ export class EditorSession {
     );
   }
 
-  run(command: Command): void {
+  dispatch(command: Command): void {
     this.input.apply(command(this.input.state));
     this.set({});
   }
@@ -132,7 +132,7 @@ export class EditorSession {
 
   /** A command from a key of ours, which brings up the keyboard as a key of its own would. */
   press(command: Command): void {
-    this.run(command);
+    this.dispatch(command);
     this.keyboard?.show();
   }
 

@@ -48,7 +48,8 @@ export function Gutter({ session, width, from, to, caretRow, errorRow, metrics }
   const red = useColour("red");
   const selectAt = (_x: number, y: number) => {
     const row = Math.max(0, Math.floor((y - INSET.top) / metrics.pitch));
-    if (row < session.view.state.document.lineCount) session.run((state) => selectRow(state, row));
+    if (row < session.view.state.document.lineCount)
+      session.dispatch((state) => selectRow(state, row));
   };
   return (
     <TapArea style={{ width }} onTap={selectAt}>

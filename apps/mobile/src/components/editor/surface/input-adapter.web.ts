@@ -68,7 +68,7 @@ export const adapter: InputAdapter = {
     const travelOurHistory = (event: InputEvent) => {
       if (!(event.inputType in HISTORY)) return;
       event.preventDefault();
-      session.run(HISTORY[event.inputType as keyof typeof HISTORY]);
+      session.dispatch(HISTORY[event.inputType as keyof typeof HISTORY]);
     };
     area.addEventListener("beforeinput", travelOurHistory, { signal });
     return () => listeners.abort();
