@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { useText } from "@/components/files/use-text";
+import { useText } from "@/state/share/use-text";
 import { Button } from "@/components/ui/Button";
 import { classes } from "@/components/ui/class-names";
 import { EmptyState } from "@/components/ui/EmptyState";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
-import { MissingFile } from "@/components/files/MissingFile";
+import { MissingFile } from "@/components/ui/MissingFile";
 import { BackButton, Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { counted } from "@/lib/format";

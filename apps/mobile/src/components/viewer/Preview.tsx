@@ -2,7 +2,7 @@ import { useState, type ComponentType } from "react";
 
 import { kindLooks } from "@/components/files/file-looks";
 import { editFile } from "@/components/files/open-file";
-import { useText } from "@/components/files/use-text";
+import { useText } from "@/state/share/use-text";
 import { ShareInstead } from "@/components/share/ShareInstead";
 import { Button } from "@/components/ui/Button";
 import { Well } from "@/components/ui/Well";

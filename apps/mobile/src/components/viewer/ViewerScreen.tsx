@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { MissingFile } from "@/components/files/MissingFile";
+import { MissingFile } from "@/components/ui/MissingFile";
 import { showQr } from "@/components/share/show-qr";
 import { IconButton } from "@/components/ui/Button";
 import { BackButton, Header } from "@/components/ui/Header";

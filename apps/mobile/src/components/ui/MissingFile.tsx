@@ -1,6 +1,6 @@
-import { EmptyState } from "@/components/ui/EmptyState";
-import { BackButton, Header } from "@/components/ui/Header";
-import { Screen } from "@/components/ui/Screen";
+import { EmptyState } from "./EmptyState";
+import { BackButton, Header } from "./Header";
+import { Screen } from "./Screen";
 
 /** A whole screen, for when what it was opened on is gone. */
 export function MissingFile({ title }: { title: string }) {
