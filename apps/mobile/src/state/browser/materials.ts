@@ -7,13 +7,12 @@ import { MAX_PAGE_BYTES } from "@/lib/pages/messages";
 import { Refusal } from "@/lib/refusal";
 
 import { createFolder, importFile } from "../files/file-actions";
-import { allFiles, contentsOf, fileAt } from "../files/file-index";
+import { contentsOf, fileAt } from "../files/file-index";
 
 export const MATERIALS = "Materials";
 
 /** Every file in the Materials folder, at any depth, newest first. Tracked inside a Legend selector. */
 export function savedMaterials(): FileEntry[] {
-  allFiles();
   return contentsOf(fileAt(MATERIALS)?.path ?? MATERIALS)
     .filter((entry) => entry.kind !== "folder")
     .sort((a, b) => b.modifiedAt - a.modifiedAt);

@@ -21,10 +21,22 @@ const snapshot$ = observable(opaqueObject({ entries: [] as FileEntry[] }));
 /** Every file and folder. An entry is never changed in place. Tracked inside a Legend selector. */
 export const allFiles = (): readonly FileEntry[] => snapshot$.get().entries;
 
-export const fileById = (id: string) => byId.get(id);
+/** Makes the Legend selector that is running, if any, run again when the index changes. */
+function trackIndex(): void {
+  snapshot$.get();
+}
 
-/** Finds a path whatever its letter case or Unicode form. */
-export const fileAt = (path: string) => byPath.get(comparable(path));
+/** Tracked like `allFiles`. */
+export function fileById(id: string): FileEntry | undefined {
+  trackIndex();
+  return byId.get(id);
+}
+
+/** Finds a path whatever its letter case or Unicode form. Tracked like `allFiles`. */
+export function fileAt(path: string): FileEntry | undefined {
+  trackIndex();
+  return byPath.get(comparable(path));
+}
 
 const foldersOf = new WeakMap<readonly FileEntry[], Map<string, FileEntry[]>>();
 const NOTHING: FileEntry[] = [];
@@ -51,7 +63,7 @@ export const contentsOf = (folder: string) =>
 export const useFiles = () => useSelector(allFiles);
 
 export const useFile = (id: string | undefined) =>
-  useSelector(() => (allFiles() && id ? fileById(id) : undefined));
+  useSelector(() => (id ? fileById(id) : undefined));
 
 /** The entry for what is on disk, keeping the identity and marks of the one it replaces. */
 export function entryFor(item: DiskItem, known?: FileEntry): FileEntry {

@@ -4,14 +4,13 @@ import { isLight } from "@/lib/appearance/colour";
 import { DEFAULT_BACKGROUND, paletteFor, SHOW_THROUGH } from "@/lib/appearance/palette";
 import type { FileEntry } from "@/lib/files/entry";
 
-import { allFiles, fileAt } from "../files/file-index";
+import { fileAt } from "../files/file-index";
 import { appearanceSchema, settings$ } from "./settings";
 
 /** The background picture, unless it has been deleted. Tracked inside a Legend selector. */
 export function backgroundImage(): FileEntry | undefined {
   const path = settings$.backgroundImagePath.get();
   if (path === null) return undefined;
-  allFiles();
   const entry = fileAt(path);
   return entry?.kind === "image" ? entry : undefined;
 }
