@@ -1,6 +1,7 @@
 // Writes the completion ranking: node packages/ruby-editor/scripts/fit-ranking.ts PROJECT_FOLDER…
 import { globSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+
 import { fieldAt } from "../src/completion/ranking/field.ts";
 import { habitReader } from "../src/completion/ranking/habits.ts";
 import { PREFIX } from "../src/completion/ranking/match.ts";

@@ -1,6 +1,7 @@
 // Writes the table of core methods: node packages/ruby-editor/scripts/generate-core-table.ts
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+
 import { askBundledRuby } from "./bundled-ruby.ts";
 import { CATALOGUE } from "./core-table/catalogue.ts";
 import { NARROW_RESULTS, PLAIN_CALLS } from "./core-table/plain-words.ts";

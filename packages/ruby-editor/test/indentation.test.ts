@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+
 import { after, type KeyCase } from "./notation.ts";
 
 describe("a program typed without its indentation comes out exactly", () => {

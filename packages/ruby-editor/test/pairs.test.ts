@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { defaultOptions, pairNames, replaceSelection, type PairName } from "../src/index.ts";
 import { after, press, show, stateOf, type KeyCase } from "./notation.ts";
 

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { applyEdit, offerRepair, repairPaste, selectionSpan, undo } from "../src/index.ts";
 import { show, stateOf } from "./notation.ts";
 

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+
 import { highlight, tokenize } from "../src/index.ts";
 
 /** The text with each coloured run but operators and methods written as kind‹text›. */

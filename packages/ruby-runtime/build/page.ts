@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { join } from "node:path";
+
 import { build, type Rolldown } from "vite";
 import { viteSingleFile } from "vite-plugin-singlefile";
 

@@ -8,6 +8,7 @@ import {
   writeFileSync,
 } from "node:fs";
 import { join } from "node:path";
+
 import { FolderRoom, type FolderChanges, type ScriptFile } from "../src/index.ts";
 
 const SKIPPED = new Set([".git", "node_modules"]);

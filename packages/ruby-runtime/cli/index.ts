@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { basename, dirname } from "node:path";
 import { createInterface } from "node:readline";
 import { parseArgs } from "node:util";
+
 import { ENGINES, openSandbox, runScript } from "../node/index.ts";
 import { FOLDER_LIMIT_BYTES, FOLDER_LIMIT_FILES, MEGABYTE } from "../src/limits.ts";
 import { readFolder, writeChanges } from "./folder.ts";

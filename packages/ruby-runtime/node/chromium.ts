@@ -1,4 +1,5 @@
 import { chromium } from "playwright-core";
+
 import { chromiumOptions } from "../../../scripts/browsers.ts";
 import { type Engine, type EngineOptions, environmentWith } from "./engine.ts";
 

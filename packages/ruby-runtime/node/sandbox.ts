@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
+
 import { buildDist, DIST } from "../build/dist.ts";
 import { SandboxRunner } from "../src/index.ts";
 import { readFromPage } from "../src/messages.ts";

@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
 import { setTimeout as delay } from "node:timers/promises";
+
 import { type Engine, type EngineOptions, environmentWith } from "./engine.ts";
 
 const BROWSER_ARGUMENTS = ["--automation", "--allow-file-access-from-file-urls=true"];

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+
 import { ENGINES } from "../node/index.ts";
 import learner from "./cases/learner.json";
 import limits from "./cases/limits.json";

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { filesOf, useSandbox } from "./sandbox.ts";
 
 const sandbox = useSandbox();

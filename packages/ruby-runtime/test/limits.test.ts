@@ -1,6 +1,8 @@
 import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
+
 import { describe, expect, onTestFinished, test, vi } from "vitest";
+
 import { ENGINES } from "../node/index.ts";
 import { OUTPUT_LIMIT_BYTES } from "../src/index.ts";
 import { readFromPage } from "../src/messages.ts";

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { runScript } from "../node/index.ts";
 import { NO_CHANGES, ReplayRunner } from "../src/testing/replay-runner.ts";
 

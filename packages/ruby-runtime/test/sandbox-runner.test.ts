@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
+
 import {
   FOLDER_LIMIT_BYTES,
   OUTPUT_LIMIT_BYTES,

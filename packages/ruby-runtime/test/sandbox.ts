@@ -1,4 +1,5 @@
 import { afterAll, beforeAll } from "vitest";
+
 import { openSandbox, runScript } from "../node/index.ts";
 import type { Sandbox, SandboxOptions, ScriptOptions } from "../node/index.ts";
 import type { RunEvent, ScriptFile } from "../src/index.ts";

@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test, vi } from "vitest";
+
 import { Stopped, StopToken } from "../sandbox/worker/stop-token.ts";
 
 test.each(["blob:a", "blob:b"])("Stop is noticed though %s outlives its revocation", (alive) => {

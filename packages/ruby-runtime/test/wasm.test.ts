@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, test } from "vitest";
+
 import { addAsyncifyRoom } from "../build/wasm/asyncify-room.ts";
 import { addHeartbeat } from "../build/wasm/heartbeat.ts";
 import { buildWasm, PATCHES } from "../build/wasm/index.ts";

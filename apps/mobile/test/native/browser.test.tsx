@@ -6,9 +6,9 @@ import { Browser } from "@/components/browser/Browser";
 import { LessonPage } from "@/components/learn/LessonPage";
 import scripts from "@/generated/page-scripts.generated.json";
 import { lessons } from "@/lib/lessons/course";
+import { savePage } from "@/state/browser/materials";
 import { createFile } from "@/state/files/file-actions";
 import { allFiles } from "@/state/files/file-index";
-import { savePage } from "@/state/browser/materials";
 import { startRun } from "@/state/run/run";
 import { settings$ } from "@/state/settings/settings";
 

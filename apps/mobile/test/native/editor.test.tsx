@@ -2,8 +2,8 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { createEditorState } from "@workbench/ruby-editor";
 import { StyleSheet } from "react-native";
 
-import { adapter } from "@/components/editor/surface/input-adapter";
 import { CodeSurface } from "@/components/editor/surface/CodeSurface";
+import { adapter } from "@/components/editor/surface/input-adapter";
 import { PLAIN_FORMAT } from "@/lib/files/text";
 import { EditorSession } from "@/state/editor/session";
 

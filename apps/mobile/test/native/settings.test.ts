@@ -1,8 +1,8 @@
 import { writeRecord } from "@/lib/records";
-import { settings$, settingsSchema, type Settings } from "@/state/settings/settings";
-import { stored } from "@/state/stored";
-import { moveTab, showTab, visibleTabs } from "@/state/settings/tabs";
 import { counterSchema } from "@/state/settings/counter";
+import { settings$, settingsSchema, type Settings } from "@/state/settings/settings";
+import { moveTab, showTab, visibleTabs } from "@/state/settings/tabs";
+import { stored } from "@/state/stored";
 
 const defaults = settingsSchema.parse({});
 const tabs = (...shown: boolean[]) =>

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { askBundledRuby } from "../../scripts/bundled-ruby.ts";
 import {
   coreConstants,

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
+
 import { acceptSuggestion, hintFor, suggestionsFor } from "../../src/completion/index.ts";
 import { createEditorState, select, undo } from "../../src/index.ts";
 import { press, show, stateOf } from "../notation.ts";

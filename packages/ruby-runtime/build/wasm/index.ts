@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
+
 import { addAsyncifyRoom } from "./asyncify-room.ts";
 import type { Patch } from "./binary.ts";
 import { addHeartbeat } from "./heartbeat.ts";

@@ -1,4 +1,5 @@
 import { toByteArray } from "base64-js";
+
 import type { FolderChanges, ScriptFile } from "../contract.ts";
 import type { MessageOf } from "../messages.ts";
 

@@ -1,4 +1,5 @@
 import { fromByteArray } from "base64-js";
+
 import type { RubyRunner, RunEvent, RunFailure, RunOptions, SandboxFrame } from "../contract.ts";
 import { FOLDER_LIMIT_BYTES, FOLDER_LIMIT_FILES, TIME_LIMIT_MS } from "../limits.ts";
 import { type FromPage, readFromPage, type ToPage } from "../messages.ts";

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import type { PageViewProps } from "@/lib/pages/view";
 import { explain } from "@/lib/refusal";
-import { useFile } from "@/state/files/file-index";
 import { readPage } from "@/state/browser/materials";
+import { useFile } from "@/state/files/file-index";
 
 import { PageView } from "./PageView";
 

@@ -6,8 +6,8 @@ import { Group } from "@/components/ui/Group";
 import { Row, type RowProps } from "@/components/ui/Row";
 import { Segmented } from "@/components/ui/Segmented";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { resetAppearance } from "@/state/settings/appearance";
 import { ask } from "@/state/messages/questions";
+import { resetAppearance } from "@/state/settings/appearance";
 import { settings$ } from "@/state/settings/settings";
 
 import { BackgroundImageRow } from "./BackgroundImageRow";

@@ -8,13 +8,13 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { kindOf } from "@/lib/files/entry";
 import { parentOf } from "@/lib/files/paths";
 import { explain, Refusal } from "@/lib/refusal";
-import { kindOf } from "@/lib/files/entry";
-import { backgroundImage } from "@/state/settings/appearance";
 import { importFile } from "@/state/files/file-actions";
 import { useFiles } from "@/state/files/file-index";
 import { notify } from "@/state/messages/notices";
+import { backgroundImage } from "@/state/settings/appearance";
 import { settings$ } from "@/state/settings/settings";
 
 const PAGE_OF_IMAGES = 20;

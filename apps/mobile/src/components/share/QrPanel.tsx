@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { useText } from "@/state/share/use-text";
 import { Button } from "@/components/ui/Button";
 import { classes } from "@/components/ui/class-names";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -10,6 +9,7 @@ import { useLandscape } from "@/components/ui/use-landscape";
 import { fitName, splitName } from "@/lib/files/names";
 import { qrPng } from "@/lib/share/qr";
 import { saveImage, shareImage, type ShareSubject } from "@/state/share/sharing";
+import { useText } from "@/state/share/use-text";
 
 import { QrCode } from "./QrCode";
 import { ShareInstead } from "./ShareInstead";

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
-import { MissingFile } from "@/components/ui/MissingFile";
 import { BackButton, Header } from "@/components/ui/Header";
+import { MissingFile } from "@/components/ui/MissingFile";
 import { Screen } from "@/components/ui/Screen";
 import { counted } from "@/lib/format";
 import { MAX_QR_BYTES } from "@/lib/share/qr";

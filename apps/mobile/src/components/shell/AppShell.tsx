@@ -7,8 +7,8 @@ import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { SandboxHost } from "@/components/sandbox/SandboxHost";
 import { FileSheets } from "@/components/files/FileSheets";
+import { SandboxHost } from "@/components/sandbox/SandboxHost";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QuestionDialog } from "@/components/ui/QuestionDialog";

@@ -1,5 +1,4 @@
 import "./tab-scenes.css";
-
 import { Stack, useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";

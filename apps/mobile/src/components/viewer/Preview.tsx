@@ -2,16 +2,16 @@ import { useState, type ComponentType } from "react";
 
 import { kindLooks } from "@/components/files/file-looks";
 import { editFile } from "@/components/files/open-file";
-import { useText } from "@/state/share/use-text";
 import { ShareInstead } from "@/components/share/ShareInstead";
 import { Button } from "@/components/ui/Button";
 import { Well } from "@/components/ui/Well";
 import { isEditable, type FileEntry, type FileKind } from "@/lib/files/entry";
 import { useFileUri } from "@/state/files/use-file-uri";
+import { useText } from "@/state/share/use-text";
 
 import { AudioPlayer } from "./AudioPlayer";
-import { Picture } from "./Picture";
 import { PdfPages } from "./PdfPages";
+import { Picture } from "./Picture";
 import { TextLines } from "./TextLines";
 import type { MediaProps } from "./types";
 import { VideoPlayer } from "./VideoPlayer";

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { MissingFile } from "@/components/ui/MissingFile";
 import { showQr } from "@/components/share/show-qr";
 import { IconButton } from "@/components/ui/Button";
 import { BackButton, Header } from "@/components/ui/Header";
+import { MissingFile } from "@/components/ui/MissingFile";
 import { Screen } from "@/components/ui/Screen";
 import { formatSize } from "@/lib/format";
 import { showFileSheet } from "@/state/files/file-browsing";

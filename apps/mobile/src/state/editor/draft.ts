@@ -1,8 +1,8 @@
 import { AppState } from "react-native";
 
-import { editorStates } from "./editor-states";
 import { fileById } from "../files/file-index";
 import { keep } from "../stored";
+import { editorStates } from "./editor-states";
 import type { EditorSession } from "./session";
 
 /** A draft is written in a pause, or after this long without one. */

@@ -13,9 +13,9 @@ import { formatSize } from "@/lib/format";
 import { feelResult } from "@/lib/haptics";
 import { explain, Refusal } from "@/lib/refusal";
 
-import { editorStates } from "./editor-states";
 import { readText, saveFile } from "../files/file-actions";
 import { notify } from "../messages/notices";
+import { editorStates } from "./editor-states";
 import { EditorSession } from "./session";
 
 const languageOf = (file: FileEntry) => (file.kind === "ruby" ? "ruby" : "text");

@@ -7,9 +7,9 @@ import { formatSize } from "@/lib/format";
 import type { Incoming } from "@/lib/incoming/types";
 import { Refusal } from "@/lib/refusal";
 
+import { settings$ } from "../settings/settings";
 import { contentsOf, entryFor, fileAt, fileById, updateIndex } from "./file-index";
 import { claimPath, inTurn } from "./file-turns";
-import { settings$ } from "../settings/settings";
 
 /** The name itself where it is free, else the first free of `a 2.rb`, `a 3.rb`… */
 export function freeName(folder: string, name: string): string {

@@ -2,8 +2,8 @@ import type { FileEntry } from "@/lib/files/entry";
 import { counted, listed } from "@/lib/format";
 import type { Delivery } from "@/lib/incoming/types";
 
-import { importFile } from "./file-actions";
 import { notify } from "../messages/notices";
+import { importFile } from "./file-actions";
 
 /** Imports all that it can and tells the user how it went. One failure does not stop the rest. */
 export async function importDelivery(folder: string, delivery: Delivery): Promise<FileEntry[]> {

@@ -10,11 +10,11 @@ import { say } from "@/lib/speech";
 import { fileById } from "../files/file-index";
 import { notify } from "../messages/notices";
 import { ask } from "../messages/questions";
+import { copyFolder, keepWrites, offerDeletions, type FolderCopy } from "../project/script-folder";
+import { settings$ } from "../settings/settings";
 import { rubyRunner } from "./ruby-runner";
 import { isActive, output$, run$, runStateNames } from "./run-session";
 import type { RunRequest, RunSession, RunState } from "./run-session";
-import { copyFolder, keepWrites, offerDeletions, type FolderCopy } from "../project/script-folder";
-import { settings$ } from "../settings/settings";
 
 let transcript = new Transcript();
 let copy: FolderCopy | undefined;

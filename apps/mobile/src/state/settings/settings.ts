@@ -2,9 +2,9 @@ import { z } from "zod";
 
 import { DEFAULT_BACKGROUND, DEFAULT_TEXT } from "@/lib/appearance/palette";
 
+import { stored } from "../stored";
 import { editorSettingsShape } from "./editor-settings";
 import { colour, eachOrDefault } from "./setting-shapes";
-import { stored } from "../stored";
 
 export const tabIds = ["files", "learn", "browser", "settings"] as const;
 export type TabId = (typeof tabIds)[number];

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { explain } from "@/lib/refusal";
+
 import { textOf, type ShareSubject } from "./sharing";
 
 type Reading = { text?: string; error?: string };

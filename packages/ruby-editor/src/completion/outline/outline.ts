@@ -1,7 +1,7 @@
+import type { EditorState } from "../../commands/state.ts";
 import { sameState, type LineState } from "../../ruby/nesting.ts";
 import { tokenizeLine } from "../../ruby/tokenize.ts";
 import type { Chunk } from "../../text/document.ts";
-import type { EditorState } from "../../commands/state.ts";
 import { Page, type CodeLine } from "./page.ts";
 import { EDGE, type Piece } from "./pieces.ts";
 import type { Use } from "./uses.ts";

@@ -1,10 +1,10 @@
+import { keywordRules } from "../../ruby/keywords.ts";
 import type { Candidate, Source } from "../candidates/candidate.ts";
 import { memberCandidates } from "../candidates/members.ts";
 import { nameCandidates } from "../candidates/names.ts";
 import { receiverAt } from "../candidates/receiver.ts";
 import { sightingsAt } from "../candidates/sightings.ts";
 import { singularAt } from "../candidates/singular.ts";
-import { keywordRules } from "../../ruby/keywords.ts";
 import type { Site } from "../site.ts";
 import { contextsOf, type Habit } from "./habits.ts";
 import { matchQuality } from "./match.ts";

@@ -1,5 +1,5 @@
-import { caretRow } from "@workbench/ruby-editor";
 import { useSelector } from "@legendapp/state/react";
+import { caretRow } from "@workbench/ruby-editor";
 import { hintFor } from "@workbench/ruby-editor/completion";
 import { View } from "react-native";
 

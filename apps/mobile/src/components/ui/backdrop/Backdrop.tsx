@@ -2,9 +2,9 @@ import { useSelector } from "@legendapp/state/react";
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
+import { useFileUri } from "@/state/files/use-file-uri";
 import { backgroundImage, showThrough$ } from "@/state/settings/appearance";
 import { settings$ } from "@/state/settings/settings";
-import { useFileUri } from "@/state/files/use-file-uri";
 
 import { Motion } from "./Motion";
 
