@@ -6,7 +6,7 @@ import { expect, test } from "@playwright/test";
 import sirv from "sirv";
 
 import { webFolder } from "../scripts/web-build.ts";
-import { App } from "./support/app.ts";
+import { App, paceClicks } from "./support/app.ts";
 
 /** Serves the build below `folder`, and nothing elsewhere. Many hosts send `editor` on to `editor/`. */
 async function hostIn(folder: string, addsSlash: boolean) {
@@ -38,6 +38,7 @@ for (const [folder, addsSlash] of [
     const host = await hostIn(folder, addsSlash);
     const asked: string[] = [];
     context.on("request", (request) => asked.push(request.url()));
+    await paceClicks(page);
     await page.goto(host.url);
     const app = new App(page);
     await app.newFile("a.rb", "n = gets.to_i; puts n * 2");

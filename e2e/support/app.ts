@@ -57,11 +57,26 @@ export class App {
     expect(this.part("console-state")).toHaveText(state, { timeout });
 }
 
+/**
+ * Gives clicks a person's pace, whatever the machine's: each is dated a second after the last, and
+ * the second half of a `dblclick` 150 ms after the first.
+ */
+export const paceClicks = (page: Page) =>
+  page.addInitScript(() => {
+    let time = 0;
+    const setTime = (click: MouseEvent) => {
+      time += click.detail === 2 ? 150 : 1000;
+      Object.defineProperty(click, "timeStamp", { value: time });
+    };
+    addEventListener("click", setTime, { capture: true });
+  });
+
 /** Opens a fresh install, and fails the test on any uncaught error in the page. */
 export const test = base.extend<{ app: App }>({
   app: async ({ page }, provide) => {
     const errors: Error[] = [];
     page.on("pageerror", (error) => errors.push(error));
+    await paceClicks(page);
     await page.goto("/");
     await provide(new App(page));
     expect(errors).toEqual([]);

@@ -1,9 +1,10 @@
 import { useSelector } from "@legendapp/state/react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { classes } from "@/components/ui/class-names";
 import { Icon } from "@/components/ui/Icon";
+import { Tappable } from "@/components/ui/Tappable";
 import { Text } from "@/components/ui/Text";
 import { useLandscape } from "@/components/ui/use-landscape";
 import { settings$, type TabId } from "@/state/settings/settings";
@@ -22,8 +23,9 @@ export function TabBar({ current, onSelect }: { current: string; onSelect: (id: 
       style={{ paddingLeft: left + 8, paddingRight: right + 8, paddingBottom: Math.max(bottom, 4) }}
     >
       {tabs.map((id) => (
-        <Pressable
+        <Tappable
           key={id}
+          repeatable
           role="tab"
           aria-selected={id === current}
           onPress={() => onSelect(id)}
@@ -40,7 +42,7 @@ export function TabBar({ current, onSelect }: { current: string; onSelect: (id: 
           >
             {tabLooks[id].title}
           </Text>
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

@@ -1,8 +1,9 @@
 import { cva } from "class-variance-authority";
-import { Pressable, View, type PressableProps } from "react-native";
+import { View } from "react-native";
 
 import { classes } from "./class-names";
 import { Icon, type IconName } from "./Icon";
+import { Tappable, type TappableProps } from "./Tappable";
 import { Text } from "./Text";
 import type { ColourToken } from "./use-colour";
 
@@ -28,7 +29,7 @@ const ink: Record<Variant, { token: ColourToken; text: string }> = {
   danger: { token: "red", text: "text-red" },
 };
 
-type Props = Omit<PressableProps, "children"> & { label: string; variant?: Variant };
+type Props = Omit<TappableProps, "children"> & { label: string; variant?: Variant };
 
 export function Button({
   label,
@@ -39,7 +40,7 @@ export function Button({
 }: Props & { icon?: IconName }) {
   const look = surface({ variant, disabled: props.disabled });
   return (
-    <Pressable
+    <Tappable
       role="button"
       className={classes(look, "min-h-11 gap-2 rounded-lg px-4 py-2", className)}
       {...props}
@@ -48,7 +49,7 @@ export function Button({
       <Text variant="label" className={classes("shrink text-center", ink[variant].text)}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -63,7 +64,7 @@ export function IconButton({
 }: Props & { icon: IconName; filled?: boolean }) {
   const look = surface({ variant, disabled: props.disabled });
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       className={classes("size-11 items-center justify-center", className)}
@@ -74,6 +75,6 @@ export function IconButton({
           <Icon name={icon} filled={filled} size={filled ? 15 : 18} colour={ink[variant].token} />
         </View>
       )}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,15 +1,16 @@
-import { Pressable, View, type PressableProps } from "react-native";
+import { View } from "react-native";
 
 import { classes } from "./class-names";
 import { Icon, type IconName } from "./Icon";
+import { Tappable, type TappableProps } from "./Tappable";
 import { Text } from "./Text";
 
-type Props = Omit<PressableProps, "children"> & { label: string; icon?: IconName };
+type Props = Omit<TappableProps, "children"> & { label: string; icon?: IconName };
 
 /** A small pill inside a full-height touch target. */
 export function Chip({ label, icon, className, ...props }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       className={classes("min-h-11 shrink justify-center active:opacity-60", className)}
       {...props}
@@ -20,6 +21,6 @@ export function Chip({ label, icon, className, ...props }: Props) {
           {label}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

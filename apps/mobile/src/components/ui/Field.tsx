@@ -3,6 +3,7 @@ import { useState, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { MONO_FONT } from "@/constants/fonts";
+import { forgetTap } from "@/lib/double-tap";
 
 import { classes } from "./class-names";
 import { SheetInput } from "./sheet-input";
@@ -43,6 +44,10 @@ export function Field({ label, labelHidden, error, bare, className, ...props }: 
           placeholderTextColor={useColour("muted")}
           selectionColor={useColour("blue")}
           {...props}
+          onChangeText={(text) => {
+            forgetTap();
+            props.onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setFocused(true);
             props.onFocus?.(event);

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
-import { Pressable, View, type PressableProps } from "react-native";
+import { View } from "react-native";
 
 import { classes } from "./class-names";
 import { Icon, type IconName } from "./Icon";
+import { Tappable, type TappableProps } from "./Tappable";
 import { Text } from "./Text";
 import type { ColourToken } from "./use-colour";
 
-export type RowProps = Omit<PressableProps, "children"> & {
+export type RowProps = Omit<TappableProps, "children"> & {
   title: string;
   subtitle?: string;
   /** A second line in the monospaced font, for sizes, dates and paths. */
@@ -23,7 +24,7 @@ export type RowProps = Omit<PressableProps, "children"> & {
 /** Icon, title over subtitle, trailing control. With `onPress` it is a button. */
 export function Row(props: RowProps) {
   const { title, subtitle, meta, icon, iconColour, destructive, mark, trailing, ...rest } = props;
-  const { className, ...pressable } = rest;
+  const { className, ...tappable } = rest;
   const layout = "min-h-14 min-w-0 flex-1 flex-row items-center gap-3 px-3.5 py-2";
   const content = (
     <>
@@ -48,16 +49,16 @@ export function Row(props: RowProps) {
   );
   return (
     <View className={classes("flex-row items-center", className)}>
-      {pressable.onPress ? (
-        <Pressable
+      {tappable.onPress ? (
+        <Tappable
           role="button"
-          className={classes(layout, "active:bg-ink/8", pressable.disabled && "opacity-40")}
-          {...pressable}
+          className={classes(layout, "active:bg-ink/8", tappable.disabled && "opacity-40")}
+          {...tappable}
         >
           {content}
-        </Pressable>
+        </Tappable>
       ) : (
-        <View className={layout} testID={pressable.testID}>
+        <View className={layout} testID={tappable.testID}>
           {content}
         </View>
       )}

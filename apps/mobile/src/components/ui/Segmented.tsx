@@ -1,6 +1,7 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { classes } from "./class-names";
+import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 type Props<Value extends string> = {
@@ -19,8 +20,9 @@ export function Segmented<Value extends string>({ label, options, value, onChang
       className="flex-row rounded-[10px] border border-line bg-page/70 p-0.5"
     >
       {(Object.keys(options) as Value[]).map((option) => (
-        <Pressable
+        <Tappable
           key={option}
+          repeatable
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
@@ -35,7 +37,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
           >
             {options[option]}
           </Text>
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

@@ -27,6 +27,7 @@ export function Stepper({ label, value, min, max, onChange, wide, testID }: Prop
   return (
     <View className="flex-row items-center">
       <IconButton
+        repeatable
         label={`Decrease ${label}`}
         icon="minus"
         disabled={value <= min}
@@ -41,6 +42,7 @@ export function Stepper({ label, value, min, max, onChange, wide, testID }: Prop
         {value.toLocaleString("en-US")}
       </Text>
       <IconButton
+        repeatable
         label={`Increase ${label}`}
         icon="add"
         disabled={value >= max}

@@ -23,6 +23,7 @@ export function SwitchRow({ value, onChange, locked, ...row }: Props) {
     <Row
       {...row}
       {...(locked && { disabled: true, style: { opacity: 1 } })}
+      repeatable
       role="switch"
       aria-label={row.title}
       aria-checked={value}
