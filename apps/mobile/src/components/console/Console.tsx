@@ -1,10 +1,12 @@
+import { useSelector } from "@legendapp/state/react";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
 import { classes } from "@/components/ui/class-names";
 import { useAndroidBack } from "@/components/ui/use-android-back";
 import { Well } from "@/components/ui/Well";
-import { closeConsole, startRun } from "@/state/run/run";
+import { closeConsole } from "@/state/run/console";
+import { startRun } from "@/state/run/run";
 import type { RunSession } from "@/state/run/run-session";
 
 import { ConsoleHeader } from "./ConsoleHeader";
@@ -17,11 +19,12 @@ export type ConsoleActions = ReportActions & {
   onRunAgain?: () => void;
 };
 
-type Props = ConsoleActions & { run: RunSession; beside: boolean };
+type Props = ConsoleActions & { session: RunSession; owner: string; beside: boolean };
 
-export function Console({ run, beside, onRunAgain, ...reportActions }: Props) {
+export function Console({ session, owner, beside, onRunAgain, ...reportActions }: Props) {
+  const run = useSelector(() => session.view$.get());
   const [expanded, setExpanded] = useState(false);
-  const close = () => closeConsole(run.request.owner);
+  const close = () => closeConsole(owner);
   const runAgain = onRunAgain ?? (() => void startRun(run.request));
   useAndroidBack(useIsFocused(), close);
 
@@ -37,15 +40,16 @@ export function Console({ run, beside, onRunAgain, ...reportActions }: Props) {
       )}
     >
       <ConsoleHeader
+        session={session}
         run={run}
         expanded={expanded}
         onToggleExpanded={beside ? undefined : () => setExpanded(!expanded)}
         onRunAgain={runAgain}
         onClose={close}
       />
-      <ConsoleOutput key={run.id} run={run} />
+      <ConsoleOutput key={session.id} session={session} run={run} />
       <RunReport run={run} onRetry={runAgain} {...reportActions} />
-      {run.takesInput && <InputComposer waiting={run.state === "waitingInput"} />}
+      {run.takesInput && <InputComposer session={session} waiting={run.state === "waitingInput"} />}
     </Well>
   );
 }

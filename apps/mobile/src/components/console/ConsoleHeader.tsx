@@ -4,8 +4,7 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/Button";
 import { notify } from "@/state/messages/notices";
-import { outputText, stopRun } from "@/state/run/run";
-import { isActive, runStateNames, type RunSession } from "@/state/run/run-session";
+import { isActive, runStateNames, type RunSession, type RunView } from "@/state/run/run-session";
 
 import { ElapsedTime } from "./ElapsedTime";
 
@@ -17,21 +16,29 @@ const COLOURS = {
   stopped: "muted",
 } as const;
 
-async function copyOutput() {
-  const copied = await Clipboard.setStringAsync(outputText()).catch(() => false);
+async function copyOutput(session: RunSession) {
+  const copied = await Clipboard.setStringAsync(session.outputText()).catch(() => false);
   if (copied) notify("Output copied");
   else notify("Could not copy", "error");
 }
 
 type Props = {
-  run: RunSession;
+  session: RunSession;
+  run: RunView;
   expanded: boolean;
   onToggleExpanded?: () => void;
   onRunAgain: () => void;
   onClose: () => void;
 };
 
-export function ConsoleHeader({ run, expanded, onToggleExpanded, onRunAgain, onClose }: Props) {
+export function ConsoleHeader({
+  session,
+  run,
+  expanded,
+  onToggleExpanded,
+  onRunAgain,
+  onClose,
+}: Props) {
   return (
     <View className="min-h-12 flex-row items-center border-b border-line bg-card px-1.5">
       <IconButton label="Close console" icon="close" variant="quiet" onPress={onClose} />
@@ -50,10 +57,21 @@ export function ConsoleHeader({ run, expanded, onToggleExpanded, onRunAgain, onC
         />
       )}
       {isActive(run) ? (
-        <IconButton label="Stop" icon="stop" filled variant="primary" onPress={stopRun} />
+        <IconButton
+          label="Stop"
+          icon="stop"
+          filled
+          variant="primary"
+          onPress={() => session.stop()}
+        />
       ) : (
         <>
-          <IconButton label="Copy output" icon="copy" variant="quiet" onPress={copyOutput} />
+          <IconButton
+            label="Copy output"
+            icon="copy"
+            variant="quiet"
+            onPress={() => copyOutput(session)}
+          />
           <IconButton label="Run again" icon="reload" onPress={onRunAgain} />
         </>
       )}

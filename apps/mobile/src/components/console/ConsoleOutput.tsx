@@ -4,18 +4,18 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { BLOCK_ROWS } from "@/lib/console/transcript";
-import { output$, type RunSession } from "@/state/run/run-session";
+import type { RunSession, RunView } from "@/state/run/run-session";
 import { settings$ } from "@/state/settings/settings";
 
 import { OutputBlock, outputLineHeight } from "./OutputBlock";
 
-function placeholder(run: RunSession): string {
+function placeholder(run: RunView): string {
   if (run.state === "finished") return "The script printed nothing. Use puts to show a value.";
   return run.state === "running" && run.startedAt === null ? "Loading Ruby…" : "";
 }
 
-export function ConsoleOutput({ run }: { run: RunSession }) {
-  const blocks = useSelector(() => output$.get().blocks);
+export function ConsoleOutput({ session, run }: { session: RunSession; run: RunView }) {
+  const blocks = useSelector(() => session.output$.get().blocks);
   const fontSize = useSelector(settings$.fontSize);
   return (
     <View className="min-h-0 flex-1">

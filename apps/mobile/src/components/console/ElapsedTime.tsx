@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 
 import { Text } from "@/components/ui/Text";
-import type { RunSession } from "@/state/run/run-session";
+import type { RunView } from "@/state/run/run-session";
 
-export function ElapsedTime({ run: { startedAt, endedAt } }: { run: RunSession }) {
+export function ElapsedTime({ run: { startedAt, endedAt } }: { run: RunView }) {
   const [now, setNow] = useState(0);
   useEffect(() => {
     if (endedAt !== null) return;

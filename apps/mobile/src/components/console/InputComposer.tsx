@@ -4,10 +4,10 @@ import { View, type TextInput } from "react-native";
 import { IconButton } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Field } from "@/components/ui/Field";
-import { endInput, sendLine } from "@/state/run/run";
+import type { RunSession } from "@/state/run/run-session";
 
 /** The `gets` field. It stays between prompts, so that the keyboard does too. */
-export function InputComposer({ waiting }: { waiting: boolean }) {
+export function InputComposer({ session, waiting }: { session: RunSession; waiting: boolean }) {
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [line, setLine] = useState("");
   useEffect(() => {
@@ -16,7 +16,7 @@ export function InputComposer({ waiting }: { waiting: boolean }) {
 
   function send(text: string) {
     setLine("");
-    sendLine(text);
+    session.sendLine(text);
   }
 
   return (
@@ -37,7 +37,7 @@ export function InputComposer({ waiting }: { waiting: boolean }) {
         onChangeText={setLine}
         onSubmitEditing={(event) => send(event.nativeEvent.text)}
       />
-      <Chip label="End input" onPress={endInput} />
+      <Chip label="End input" onPress={() => session.endInput()} />
       <IconButton label="Send" icon="up" variant="primary" onPress={() => send(line)} />
     </View>
   );

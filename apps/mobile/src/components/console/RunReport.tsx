@@ -1,14 +1,14 @@
 import type { OpenBlock } from "@workbench/ruby-editor";
-import type { RunFailure } from "@workbench/ruby-runtime";
 import { router } from "expo-router";
 import { ScrollView, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { isReportedByRuby } from "@/lib/console/failure";
 import { joinPath, parentOf } from "@/lib/files/paths";
 import { fileAt, fileById } from "@/state/files/file-index";
-import type { RunSession } from "@/state/run/run-session";
+import type { RunView } from "@/state/run/run-session";
 
 export type ReportActions = {
   /** Moves the editor to a line of the script that ran. Lines count from 1. */
@@ -19,11 +19,8 @@ export type ReportActions = {
   onRepair?: () => void;
 };
 
-/** For these, Ruby's own report is in the output already. */
-const REPORTED_BY_RUBY: RunFailure["cause"][] = ["exception", "syntax"];
-
 /** The innermost line in each file of the backtrace that can be opened. */
-function jumps({ failure, fileName, request }: RunSession, onJumpToLine?: (line: number) => void) {
+function jumps({ failure, fileName, request }: RunView, onJumpToLine?: (line: number) => void) {
   const script = fileById(request.sourceFileId ?? "");
   const places = failure?.places ?? [];
   return places
@@ -38,12 +35,12 @@ function jumps({ failure, fileName, request }: RunSession, onJumpToLine?: (line:
     });
 }
 
-type Props = ReportActions & { run: RunSession; onRetry: () => void };
+type Props = ReportActions & { run: RunView; onRetry: () => void };
 
 /** What the app adds to Ruby's output: why the run failed, where, and what to try. */
 export function RunReport({ run, onJumpToLine, openBlock, onRepair, onRetry }: Props) {
   const { failure, notes } = run;
-  const message = failure && !REPORTED_BY_RUBY.includes(failure.cause) && failure.message;
+  const message = failure && !isReportedByRuby(failure) && failure.message;
   const advice = failure?.help ? [failure.help, ...notes] : notes;
   const chips = jumps(run, onJumpToLine);
   if (failure && openBlock && onJumpToLine) {

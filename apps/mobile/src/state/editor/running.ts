@@ -9,32 +9,30 @@ import {
 
 import { notify } from "../messages/notices";
 import { startRun } from "../run/run";
-import { run$, type RunRequest } from "../run/run-session";
+import type { RunRequest } from "../run/run-session";
 import type { EditorSession } from "./session";
 
 /** Runs the text on screen, saved or not, and marks the line on which it fails. */
 async function start(session: EditorSession, what: Pick<RunRequest, "code" | "selectionLine">) {
   const { owner, fileId } = session;
   const { document } = session.view.state;
-  const request = { ...what, owner, sourceFileId: fileId };
   session.keyboard?.hide();
-  if (!(await startRun(request))) return;
+  const run = await startRun({ ...what, owner, sourceFileId: fileId });
+  if (!run) return;
   session.set({ error: null });
 
-  const stopWatching = run$.onChange(({ value: run }) => {
-    if (run?.request === request && run.endedAt === null) return;
-    stopWatching();
-    const { state } = session.view;
-    if (run?.request !== request || !run.failure || state.document !== document) return;
-    const { cause, places, message } = run.failure;
-    const line = places.find(({ path }) => path === run.fileName)?.line;
-    const fileDoesNotParse =
-      cause === "syntax" && !what.selectionLine && places[0]?.path === run.fileName;
-    const openBlock = (fileDoesNotParse && blockMissingEnd(state.syntax)) || undefined;
-    session.set({
-      error: line ? { row: Math.min(line, document.lineCount) - 1, message, openBlock } : null,
-      repair: offerRepair(state, { from: 0, to: document.length }),
-    });
+  const { failure } = await run.result;
+  const { state } = session.view;
+  if (!failure || state.document !== document) return;
+  const { cause, places, message } = failure;
+  const { fileName } = run.view;
+  const line = places.find(({ path }) => path === fileName)?.line;
+  const fileDoesNotParse =
+    cause === "syntax" && !what.selectionLine && places[0]?.path === fileName;
+  const openBlock = (fileDoesNotParse && blockMissingEnd(state.syntax)) || undefined;
+  session.set({
+    error: line ? { row: Math.min(line, document.lineCount) - 1, message, openBlock } : null,
+    repair: offerRepair(state, { from: 0, to: document.length }),
   });
 }
 

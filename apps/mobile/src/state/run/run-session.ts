@@ -1,30 +1,35 @@
 import { observable, opaqueObject } from "@legendapp/state";
-import type { RunFailure } from "@workbench/ruby-runtime";
+import type { RubyRunner, RunEvent, RunFailure, RunOptions } from "@workbench/ruby-runtime";
 
-import type { Block } from "@/lib/console/transcript";
+import type { Stream } from "@/lib/console/line";
+import { Transcript, type Block } from "@/lib/console/transcript";
+import { newId } from "@/lib/ids";
 
 export type RunRequest = {
-  /** Names the screen whose console shows the run. */
-  owner: string;
+  /** Names the screen whose console shows the run. Without one, no console opens. */
+  owner?: string;
   code: string;
   /** The saved script that the code comes from. Other code gets an empty folder and saves nothing. */
   sourceFileId?: string;
   /** For a selection: the line on which it starts. A selection that prints nothing shows its value. */
   selectionLine?: number;
+  /** All of the script's input. After these lines `gets` returns nil, so the run never waits. */
+  input?: string[];
 };
 
-export type RunState = "running" | "waitingInput" | "finished" | "error" | "stopped";
+export type EndState = "finished" | "error" | "stopped";
+export type RunState = "running" | "waitingInput" | EndState;
 
-export const runStateNames: Record<RunState, string> = {
+export const runStateNames = {
   running: "Running",
   waitingInput: "Waiting for input",
   finished: "Finished",
   error: "Error",
   stopped: "Stopped",
-};
+} as const satisfies Record<RunState, string>;
 
-export type RunSession = {
-  id: string;
+/** Everything about a run but its output, as one value. */
+export type RunView = {
   request: RunRequest;
   fileName: string;
   state: RunState;
@@ -36,13 +41,155 @@ export type RunSession = {
   failure: RunFailure | null;
   /** What the app has to say about the run, such as files that it could not save. */
   notes: string[];
-  consoleOpen: boolean;
 };
 
-/** The present or last run. It is replaced as a whole on each change. */
-export const run$ = observable<RunSession | null>(null);
+export type RunResult = {
+  state: EndState;
+  failure: RunFailure | null;
+  /** What the script wrote to standard output, without errors and echoed input. */
+  stdout: string;
+};
 
-/** That run's output. Opaque, so that Legend does not compare every block. */
-export const output$ = observable(opaqueObject({ blocks: [] as Block[] }));
+export const isActive = (run: RunView | null | undefined) => run?.endedAt === null;
 
-export const isActive = (run: RunSession | null) => run !== null && run.endedAt === null;
+/** One run of a script: its state, its output and events, its input, and its result. */
+export class RunSession {
+  readonly id = newId();
+  readonly view$;
+  /** Opaque, so that Legend does not compare every block. */
+  readonly output$ = observable(opaqueObject({ blocks: [] as Block[] }));
+  /** Resolves when the run has ended, and never rejects. */
+  readonly result: Promise<RunResult>;
+  private resolveResult!: (result: RunResult) => void;
+  private readonly runner: RubyRunner;
+  private readonly listeners = new Set<(event: RunEvent) => void>();
+  private readonly transcript = new Transcript();
+  private stdout = "";
+  /** Lines sent before the script asked for them. Each is echoed when it is read. */
+  private readonly typedAhead: string[];
+  private unsubscribe?: () => void;
+
+  constructor(runner: RubyRunner, request: RunRequest, fileName: string) {
+    this.runner = runner;
+    this.typedAhead = [...(request.input ?? [])];
+    this.result = new Promise((resolve) => (this.resolveResult = resolve));
+    this.view$ = observable(
+      opaqueObject<RunView>({
+        request,
+        fileName,
+        state: "running",
+        startedAt: null,
+        endedAt: null,
+        takesInput: false,
+        failure: null,
+        notes: [],
+      }),
+    );
+  }
+
+  get view(): RunView {
+    return this.view$.peek();
+  }
+
+  /** Hands the code to the runner, which must be idle. The controller calls it once. */
+  begin(options: RunOptions): void {
+    const { request, fileName } = this.view;
+    this.unsubscribe = this.runner.subscribe((event) => this.receive(event));
+    this.runner.run(request.code, {
+      ...options,
+      fileName,
+      firstLine: request.selectionLine,
+      showValue: request.selectionLine !== undefined,
+    });
+  }
+
+  /** The listener hears each of this run's events after the view has taken it in. */
+  subscribe(listener: (event: RunEvent) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  /** Answers `gets` with a line, now or when the script next asks. */
+  sendLine(line: string): void {
+    if (this.view.state === "waitingInput") {
+      this.update({ state: "running" });
+      this.deliver(line);
+    } else {
+      this.typedAhead.push(line);
+    }
+  }
+
+  /** After the lines typed so far, `gets` returns nil. */
+  endInput(): void {
+    if (!isActive(this.view)) return;
+    for (const line of this.typedAhead.splice(0)) this.deliver(line);
+    this.update({ state: "running", takesInput: false });
+    this.runner.sendInput(null);
+  }
+
+  /** Does nothing once the run has ended, so it can never stop a later run. */
+  stop(): void {
+    if (isActive(this.view)) this.runner.stop();
+  }
+
+  addNotes(notes: string[]): void {
+    this.update({ notes: [...this.view.notes, ...notes] });
+  }
+
+  /** What the console shows, as plain text. */
+  outputText(): string {
+    return this.transcript.text();
+  }
+
+  private receive(event: RunEvent): void {
+    this.apply(event);
+    for (const listener of this.listeners) listener(event);
+  }
+
+  private apply(event: RunEvent): void {
+    switch (event.type) {
+      case "started":
+        return this.update({ startedAt: Date.now() });
+      case "out":
+        this.stdout += event.text;
+        return this.show("out", event.text);
+      case "err":
+        return this.show("err", event.text);
+      case "needInput":
+        return this.awaitInput();
+      case "inputCancelled":
+        return this.update({ state: "running" });
+      case "done":
+        return this.end(event.stopped ? "stopped" : "finished", null);
+      case "error":
+        return this.end("error", event.failure);
+    }
+  }
+
+  private awaitInput(): void {
+    this.update({ state: "waitingInput", takesInput: true });
+    const line = this.typedAhead.shift();
+    if (line !== undefined) this.sendLine(line);
+    else if (this.view.request.input) this.endInput();
+  }
+
+  private end(state: EndState, failure: RunFailure | null): void {
+    this.unsubscribe?.();
+    this.update({ state, failure, endedAt: Date.now(), takesInput: false });
+    this.resolveResult({ state, failure, stdout: this.stdout });
+  }
+
+  private deliver(line: string): void {
+    this.show("in", `${line}\n`);
+    this.runner.sendInput(line);
+  }
+
+  private show(stream: Stream, text: string): void {
+    this.transcript.write(stream, text);
+    this.output$.set(opaqueObject({ blocks: this.transcript.blocks() }));
+  }
+
+  private update(change: Partial<RunView>): void {
+    this.view$.set(opaqueObject({ ...this.view, ...change }));
+  }
+}

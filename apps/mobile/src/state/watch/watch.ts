@@ -51,14 +51,14 @@ export function serveWatch(link: WatchLink, appIsOpen: () => boolean): () => voi
   async function obey({ type, scriptId, payload }: WatchMessage): Promise<void> {
     if (type === "syncList") return catchUp();
     if (type === "run") {
-      run?.abandon();
+      await run?.abandon();
       run = new WatchRun(link, scriptId);
       return run.start(appIsOpen());
     }
     if (run?.outbox.scriptId !== scriptId) return;
     if (type === "input") run.answer(payload);
     else if (type === "done" && payload === "eof") run.endInput();
-    else if (type === "done") run.abandon();
+    else if (type === "done") await run.abandon();
   }
 
   // In turn, so that a Stop which follows a Run closely finds that run started.
@@ -72,6 +72,6 @@ export function serveWatch(link: WatchLink, appIsOpen: () => boolean): () => voi
   return () => {
     stopListening();
     stopWatchingList();
-    run?.abandon();
+    void run?.abandon();
   };
 }

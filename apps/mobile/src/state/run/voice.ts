@@ -1,0 +1,13 @@
+import { feelResult } from "@/lib/haptics";
+import { say } from "@/lib/speech";
+
+import { settings$ } from "../settings/settings";
+import { runStateNames, type RunSession } from "./run-session";
+
+/** Tells how a run ended by touch, and by voice if that is on. A stopped run ends in silence. */
+export async function announceResult(run: RunSession): Promise<void> {
+  const { state } = await run.result;
+  if (state === "stopped") return;
+  feelResult(state === "finished");
+  if (settings$.voiceOn.peek()) say(runStateNames[state]);
+}

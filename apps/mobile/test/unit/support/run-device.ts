@@ -1,0 +1,22 @@
+// Stand-ins for the parts of the device that a run touches. Import this before the app's modules.
+import { vi } from "vitest";
+
+vi.mock("@/lib/haptics", () => ({ feelResult: vi.fn() }));
+vi.mock("@/lib/speech", () => ({ say: vi.fn() }));
+vi.mock("react-native", () => ({
+  Platform: { OS: "web" },
+  AppState: { addEventListener: () => ({ remove() {} }) },
+}));
+vi.mock("react-native-mmkv", () => ({
+  createMMKV: () => ({ getString() {}, set() {}, remove() {}, getAllKeys: () => [] }),
+}));
+vi.mock("@/lib/disk", () => {
+  const files = new Map<string, Uint8Array>();
+  const write = async (path: string, bytes: Uint8Array) => {
+    files.set(path, bytes);
+    return { path, isFolder: false, sizeBytes: bytes.length, modifiedAt: Date.now() };
+  };
+  const read = async (path: string) => files.get(path);
+  return { disk: { write, read, async move() {}, async remove() {} } };
+});
+vi.stubGlobal("requestAnimationFrame", (draw: () => void) => setTimeout(draw));
