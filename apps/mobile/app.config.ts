@@ -38,6 +38,9 @@ const config: ExpoConfig = {
   plugins: [
     // One bundle, so that the browser build needs no network after it has loaded.
     ["expo-router", { asyncRoutes: false, sitemap: false }],
+    // R8 drops or renames classes that native code finds by name, as the PDF renderer does. Only a
+    // release build on a phone would show which, so it stays off.
+    ["expo-build-properties", { android: { enableMinifyInReleaseBuilds: false } }],
     "expo-font",
     "expo-system-ui",
     [

@@ -7,5 +7,8 @@ const ANIMATIONS = { none: "none", slide: "slide_from_right", fade: "fade" } as 
 
 export function ScreenStack() {
   const animation = ANIMATIONS[useScreenTransition()];
-  return <Stack screenOptions={{ headerShown: false, animation }} />;
+  // On iOS 26 any rightward drag would go back, even across code. Only one from the edge should.
+  return (
+    <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }} />
+  );
 }
