@@ -39,7 +39,8 @@ export function Header({ title, subtitle, left, right }: Props) {
 }
 
 /** Leaves a stacked screen. After a reload there is nothing under it, so it goes to the first tab. */
+export const leaveScreen = () => (router.canGoBack() ? router.back() : router.replace("/"));
+
 export function BackButton() {
-  const leave = () => (router.canGoBack() ? router.back() : router.replace("/"));
-  return <IconButton label="Back" icon="back" onPress={leave} />;
+  return <IconButton label="Back" icon="back" onPress={leaveScreen} />;
 }
