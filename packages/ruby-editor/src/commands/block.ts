@@ -84,10 +84,16 @@ export function pressTab(state: EditorState): EditorState {
 }
 
 /** A selection that ends at the start of a line does not include that line. */
-function selectedLines({ document, selection }: EditorState): BlockLine[] {
+export function selectedRows({ document, selection }: EditorState) {
   const { from, to } = selectionSpan(selection);
   const first = document.positionAt(from).row;
   const last = document.positionAt(Math.max(from, to - 1)).row;
+  return { first, last };
+}
+
+function selectedLines(state: EditorState): BlockLine[] {
+  const { document } = state;
+  const { first, last } = selectedRows(state);
   let next = document.lineStart(first);
   return document.lines(first, last + 1).map((text) => {
     const start = next;

@@ -1,0 +1,2 @@
+export { replaceAll, replaceMatch } from "../search/replace.ts";
+export { deleteSelection, duplicateLines, moveLinesDown, moveLinesUp } from "./lines.ts";
