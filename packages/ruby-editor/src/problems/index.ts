@@ -1,0 +1,2 @@
+export { findProblem } from "./find-problem.ts";
+export type { Diagnostic, Parse, Problem, Typing } from "./problem.ts";

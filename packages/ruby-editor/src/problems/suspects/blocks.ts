@@ -1,0 +1,86 @@
+import { headOf, layoutOf, type Layout } from "../layout.ts";
+import { startsLine, type Delimiter, type Pair, type Pairing } from "../pairing.ts";
+import type { Suspect } from "../problem.ts";
+import { codeOf, insertion, spanOf, textOf, type Line } from "../source.ts";
+import { WORDS } from "../words/index.ts";
+
+const OPENERS: Record<string, string> = { ")": "(", "]": "[", "}": "{", end: "do" };
+/** What may follow a closing bracket on its line: `,`, `do |item|` or `{`. */
+const AFTER_BRACKET = /(?:,|\s+(?:do|\{)\s*(?:\|[^|]*\|)?)?$/;
+const BLOCK_PARAMETERS = /(?:\s*\|[^|]*\|)?$/;
+
+/** The keywords and brackets whose partners, going by the indentation, are missing. */
+export function blockSuspects(lines: readonly Line[], { pairs, strays }: Pairing): Suspect[] {
+  const suspects: Suspect[] = [];
+  for (const pair of pairs) {
+    const { frame, opener, closer } = pair;
+    if (frame.literal || !(frame.closer in OPENERS) || closer?.line === opener.line) continue;
+    const layout = layoutOf(lines, pair);
+    const closesEarly = closer && closer.line.row < (layout.next?.row ?? Infinity);
+    if (closesEarly) {
+      if (layout.closed) suspects.push(...unopened(lines, closer));
+    } else if (!layout.closed || !closer) {
+      if (frame.closer === "end") suspects.push(missingEnd(pair, layout));
+      else suspects.push(...unclosedBracket(pair, layout));
+    }
+  }
+  return suspects.concat(strays.flatMap((stray) => unopened(lines, stray)));
+}
+
+/** From the opener to where its closer belongs, with an `end` that is only partly typed. */
+function extentOf({ opener }: Pair, { next }: Layout) {
+  const from = opener.line.from;
+  if (!next) return { from, to: Infinity };
+  return { from, to: /^\s*en?$/.test(next.text) ? next.to : next.from - 1 };
+}
+
+function missingEnd(pair: Pair, layout: Layout): Suspect {
+  const { line, token } = pair.opener;
+  const { indent, kind } = pair.frame;
+  const margin =
+    indent === line.indent ? line.text.slice(0, line.tokens[0].from) : " ".repeat(indent);
+  const hasBody = layout.last !== line;
+  return {
+    ...spanOf(line, token),
+    message: WORDS.missingEnd(kind),
+    mend: insertion(layout.last.to, `\n${margin}end`),
+    // Without an indented body, nothing says where the block was meant to end.
+    certain: hasBody && !layout.closed,
+    extent: hasBody || pair.closer ? extentOf(pair, layout) : { from: line.from, to: Infinity },
+  };
+}
+
+/** The closer may belong on the opener's line, or after the lines indented under it. */
+function unclosedBracket(pair: Pair, layout: Layout): Suspect[] {
+  const { line, token } = pair.opener;
+  const { closer } = pair.frame;
+  const goesOn = /[([{,|]$/.test(codeOf(line));
+  return [...new Set([layout.last, line])].map((last) => ({
+    ...spanOf(line, token),
+    message: WORDS.unclosed(textOf(line, token), closer),
+    mend: insertion(last.from + codeOf(last).search(AFTER_BRACKET), closer),
+    extent: goesOn ? extentOf(pair, layout) : undefined,
+  }));
+}
+
+/** Either the line that should open the closer's block does not, or the closer is one too many. */
+function unopened(lines: readonly Line[], closer: Delimiter): Suspect[] {
+  const text = textOf(closer.line, closer.token);
+  const opener = OPENERS[text];
+  const span = spanOf(closer.line, closer.token);
+  const head = startsLine(closer) ? headOf(lines, closer) : undefined;
+  const extra: Suspect = {
+    ...span,
+    message: text === "end" ? WORDS.extraEnd : WORDS.unopened(opener, text),
+    mend: { ...span, insert: "" },
+    extent: head,
+  };
+  if (!head) return [extra];
+  const code = codeOf(head);
+  const missing: Suspect = {
+    ...spanOf(head, { from: head.tokens[0].from, to: code.length }),
+    message: text === "end" ? WORDS.missingDo : WORDS.missingOpener(opener, text),
+    mend: insertion(head.from + code.search(BLOCK_PARAMETERS), text === ")" ? "(" : ` ${opener}`),
+  };
+  return [missing, extra];
+}
