@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { kindOf, type FileEntry } from "@/lib/files/entry";
-import { fileNameSchema, fitName, numberedName, withEnding } from "@/lib/files/names";
+import type { FileEntry } from "@/lib/files/entry";
+import { kindOf, kindOfText } from "@/lib/files/kinds";
+import { fileNameSchema, fitName, numberedName, renamedTo, withExtension } from "@/lib/files/names";
 import { sortFiles } from "@/lib/files/order";
 
 test.each(["a", "a b.rb", "50% #1?.rb", "😀.rb", "x".repeat(100), "é".repeat(100)])(
@@ -32,7 +33,22 @@ test.each([
   ["page.HTM", "html"],
   ["help.chm", "chm"],
   ["rb", "other"],
+  ["tasks.rake", "ruby"],
+  ["shop.gemspec", "ruby"],
+  ["config.ru", "ruby"],
+  ["Gemfile", "ruby"],
+  ["Gemfile.lock", "text"],
+  ["talk.opus", "audio"],
+  ["talk.mkv", "video"],
+  ["sky.avif", "image"],
 ])("%s is %s", (name, kind) => expect(kindOf(name)).toBe(kind));
+
+test.each([
+  ["shop", "#!/usr/bin/env ruby\r\n", "ruby"],
+  ["app/bin/shop", "puts 1", "ruby"],
+  ["bin/setup", "#!/bin/sh\nruby -v", "text"],
+  ["NOTES", "ruby", "text"],
+])("%s that starts with %j is %s", (path, text, kind) => expect(kindOfText(path, text)).toBe(kind));
 
 test.each([
   ["hello", "hello.rb"],
@@ -42,9 +58,21 @@ test.each([
   ["Mr. X", "Mr. X.rb"],
   ["notes.txt", "notes.txt"],
   ["song.mp3", "song.mp3"],
+  ["Rakefile", "Rakefile"],
+  ["LICENSE", "LICENSE"],
+  ["license", "license.rb"],
   ["", ""],
   [".hidden", ".hidden"],
-])("typing %j makes %j", (typed, name) => expect(withEnding(typed, ".rb")).toBe(name));
+])("typing %j makes %j", (typed, name) => expect(withExtension(typed, ".rb")).toBe(name));
+
+test.each([
+  ["a.rb", "b", "b.rb"],
+  ["a.rb", "a.txt", "a.txt"],
+  ["Rakefile.rb", "Rakefile", "Rakefile"],
+  ["tasks.rb", "Rakefile", "Rakefile"],
+  ["shop.rb", "shop", "shop"],
+  ["shop", "store", "store"],
+])("renaming %s to %j makes %s", (old, typed, name) => expect(renamedTo(typed, old)).toBe(name));
 
 test.each([
   ["10:30 a/b.txt", "10-30 a-b.txt"],

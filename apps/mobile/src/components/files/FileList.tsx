@@ -1,4 +1,5 @@
 import { LegendList } from "@legendapp/list/react-native";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { classes } from "@/components/ui/class-names";
@@ -8,10 +9,18 @@ import { FileRow } from "./FileRow";
 
 const ROW_HEIGHT = 57;
 
-type Props = { entries: FileEntry[]; onOpen?: (entry: FileEntry) => void };
+/** How far each list was scrolled, by its name. */
+const scrollOffsets = new Map<string, number>();
+
+type Props = {
+  /** A list opens where the last one of this name was left. */
+  name: string;
+  entries: FileEntry[];
+};
 
 /** Looks like a `Group`, and draws only the rows that are in view. */
-export function FileList({ entries, onOpen }: Props) {
+export function FileList({ name, entries }: Props) {
+  const [initialOffset] = useState(() => scrollOffsets.get(name));
   return (
     <View className="min-h-0 flex-1">
       <LegendList
@@ -26,10 +35,12 @@ export function FileList({ entries, onOpen }: Props) {
               index === entries.length - 1 && "rounded-b-[10px]",
             )}
           >
-            <FileRow entry={item} onOpen={onOpen} />
+            <FileRow entry={item} />
           </View>
         )}
         estimatedItemSize={ROW_HEIGHT}
+        initialScrollOffset={initialOffset}
+        onScroll={({ nativeEvent }) => scrollOffsets.set(name, nativeEvent.contentOffset.y)}
         recycleItems
         maintainVisibleContentPosition={false}
         contentContainerStyle={{ paddingBottom: 16 }}

@@ -1,4 +1,5 @@
 import { useSelector } from "@legendapp/state/react";
+import { useEffect } from "react";
 import { View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
@@ -8,14 +9,14 @@ import type { FileEntry } from "@/lib/files/entry";
 import { counted, formatSize } from "@/lib/format";
 import { showFileSheet } from "@/state/files/file-browsing";
 import { childrenOf } from "@/state/files/file-index";
+import { identifyFile } from "@/state/files/file-kinds";
 
 import { formatDate, kindLooks } from "./file-looks";
 import { openFile } from "./open-file";
 
-type Props = { entry: FileEntry; onOpen?: (entry: FileEntry) => void };
-
 /** A tap opens the file. Its button, or a long press, shows what else can be done with it. */
-export function FileRow({ entry, onOpen = openFile }: Props) {
+export function FileRow({ entry }: { entry: FileEntry }) {
+  useEffect(() => void identifyFile(entry), [entry]);
   const size = useSelector(() =>
     entry.kind === "folder"
       ? counted(childrenOf(entry.path).length, "item")
@@ -36,7 +37,7 @@ export function FileRow({ entry, onOpen = openFile }: Props) {
           </View>
         )
       }
-      onPress={() => onOpen(entry)}
+      onPress={() => openFile(entry)}
       onLongPress={showActions}
       trailing={
         <IconButton

@@ -1,31 +1,29 @@
 import { useSelector } from "@legendapp/state/react";
-import { useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { IconButton } from "@/components/ui/Button";
+import { Button, IconButton } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { useAndroidBack } from "@/components/ui/use-android-back";
-import type { FileEntry } from "@/lib/files/entry";
 import { sortFiles } from "@/lib/files/order";
 import { parentOf, ROOT } from "@/lib/files/paths";
 import { counted } from "@/lib/format";
+import { lessons } from "@/lib/lessons/course";
 import { fileOrder$, shownFolder$ } from "@/state/files/file-browsing";
 import { childrenOf, fileAt, useFile } from "@/state/files/file-index";
 
 import { FileList } from "./FileList";
 import { ImportSheet } from "./ImportSheet";
 import { NewFolderSheet } from "./NewFolderSheet";
-import { openFile } from "./open-file";
 import { TemplatePicker } from "./TemplatePicker";
 
 const SHEETS = { file: TemplatePicker, folder: NewFolderSheet, import: ImportSheet };
 
-const open = (entry: FileEntry) =>
-  entry.kind === "folder" ? shownFolder$.set(entry.id) : openFile(entry);
+const startLearning = () => router.navigate({ pathname: "/lesson", params: { id: lessons[0].id } });
 
 export function FilesScreen() {
   const folder = useFile(useSelector(shownFolder$) ?? undefined);
@@ -39,6 +37,7 @@ export function FilesScreen() {
   const goUp = () => shownFolder$.set(fileAt(parentOf(path))?.id ?? null);
   useAndroidBack(useIsFocused() && path !== ROOT, goUp);
 
+  const listName = `${order}/${folder?.id}`;
   const count = children.length > 0 ? counted(children.length, "item") : undefined;
   return (
     <Screen inTabs>
@@ -71,7 +70,7 @@ export function FilesScreen() {
         )}
       </View>
       {children.length > 0 ? (
-        <FileList key={`${order}/${folder?.id}`} entries={entries} onOpen={open} />
+        <FileList key={listName} name={listName} entries={entries} />
       ) : folder ? (
         <EmptyState
           icon="folder"
@@ -79,7 +78,9 @@ export function FilesScreen() {
           message="Tap + to create a script here."
         />
       ) : (
-        <EmptyState icon="ruby" title="No files yet — tap + to create your first script" />
+        <EmptyState icon="ruby" title="No files yet — tap + to create your first script">
+          <Button label="Start the first lesson" icon="learn" onPress={startLearning} />
+        </EmptyState>
       )}
       {OpenSheet && <OpenSheet folder={path} onClose={() => setSheet(undefined)} />}
     </Screen>

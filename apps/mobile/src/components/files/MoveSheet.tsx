@@ -33,8 +33,24 @@ export function MoveSheet({ entry, onClose }: { entry: FileEntry; onClose: () =>
     clearError();
     setFolder(path);
   };
+  const footer = (
+    <>
+      <Text variant="meta" numberOfLines={1} ellipsizeMode="head">{`to /${folder}`}</Text>
+      {error && (
+        <Text role="alert" variant="note" className="text-red">
+          {error}
+        </Text>
+      )}
+      <Button
+        label="Move here"
+        variant="primary"
+        disabled={folder === parentOf(entry.path)}
+        onPress={submit}
+      />
+    </>
+  );
   return (
-    <Sheet title={`Move ${entry.name}`} subtitle={`to /${folder}`} onClose={onClose}>
+    <Sheet title={`Move ${entry.name}`} scrollKey={folder} footer={footer} onClose={onClose}>
       {folder === ROOT && folders.length === 0 ? (
         <Text variant="note">There is no folder to move it to. Make one with New folder.</Text>
       ) : (
@@ -57,17 +73,6 @@ export function MoveSheet({ entry, onClose }: { entry: FileEntry; onClose: () =>
           ))}
         </Group>
       )}
-      {error && (
-        <Text role="alert" variant="note" className="text-red">
-          {error}
-        </Text>
-      )}
-      <Button
-        label="Move here"
-        variant="primary"
-        disabled={folder === parentOf(entry.path)}
-        onPress={submit}
-      />
     </Sheet>
   );
 }

@@ -1,17 +1,16 @@
-import { Sheet } from "@/components/ui/Sheet";
 import { createFolder } from "@/state/files/file-actions";
 
-import { NameForm } from "./NameForm";
+import { NameSheet } from "./NameSheet";
 
 export function NewFolderSheet({ folder, onClose }: { folder: string; onClose: () => void }) {
   return (
-    <Sheet title="New folder" onClose={onClose}>
-      <NameForm
-        label="Folder name"
-        action="Create"
-        autoFocus
-        onSubmit={(name) => createFolder(folder, name).then(onClose)}
-      />
-    </Sheet>
+    <NameSheet
+      title="New folder"
+      label="Folder name"
+      action="Create"
+      autoFocus
+      onSubmit={(name) => createFolder(folder, name).then(onClose)}
+      onClose={onClose}
+    />
   );
 }

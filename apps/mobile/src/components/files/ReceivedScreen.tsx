@@ -36,7 +36,7 @@ export function ReceivedScreen() {
       {!ids ? (
         <EmptyState icon="importFile" title="Importing…" />
       ) : ids.length > 0 ? (
-        <FileList entries={entries} />
+        <FileList name={`received/${share}`} entries={entries} />
       ) : (
         <EmptyState
           icon="warning"

@@ -3,24 +3,35 @@ import { useState } from "react";
 import { Group } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
-import { Sheet } from "@/components/ui/Sheet";
 import { disk } from "@/lib/disk";
 import { isEditable } from "@/lib/files/entry";
-import { withEnding } from "@/lib/files/names";
+import { splitName, withExtension } from "@/lib/files/names";
 import { sortFiles } from "@/lib/files/order";
 import { parentOf } from "@/lib/files/paths";
 import { encodeText } from "@/lib/files/text";
 import { createFile } from "@/state/files/file-actions";
 import { useFiles } from "@/state/files/file-index";
+import { identifyFile } from "@/state/files/file-kinds";
 
-import { NameForm } from "./NameForm";
+import { NameSheet } from "./NameSheet";
 import { editFile } from "./open-file";
 
-type Template = { id: string; name: string; meta?: string; read: () => Promise<Uint8Array> };
+type Template = {
+  id: string;
+  name: string;
+  extension: string;
+  meta?: string;
+  read: () => Promise<Uint8Array>;
+};
 
 const BUILT_IN: Template[] = [
-  { id: "blank", name: "Blank", read: async () => encodeText("") },
-  { id: "hello", name: "Hello world", read: async () => encodeText('puts "Hello, world!"\n') },
+  { id: "blank", name: "Blank", extension: ".rb", read: async () => encodeText("") },
+  {
+    id: "hello",
+    name: "Hello world",
+    extension: ".rb",
+    read: async () => encodeText('puts "Hello, world!"\n'),
+  },
 ];
 
 export function TemplatePicker({ folder, onClose }: { folder: string; onClose: () => void }) {
@@ -28,20 +39,34 @@ export function TemplatePicker({ folder, onClose }: { folder: string; onClose: (
   const templates: Template[] = [
     ...BUILT_IN,
     ...sortFiles(marked, "name").map(({ id, name, path }) => {
-      return { id, name, meta: parentOf(path), read: () => disk.read(path) };
+      return {
+        id,
+        name,
+        extension: splitName(name)[1],
+        meta: parentOf(path),
+        read: () => disk.read(path),
+      };
     }),
   ];
   const [chosenId, setChosenId] = useState(BUILT_IN[0].id);
   const chosen = templates.find(({ id }) => id === chosenId) ?? BUILT_IN[0];
 
-  async function create(name: string) {
-    const entry = await createFile(folder, withEnding(name, ".rb"), await chosen.read());
+  async function create(typed: string) {
+    const name = withExtension(typed, chosen.extension);
+    const entry = await identifyFile(await createFile(folder, name, await chosen.read()));
     onClose();
-    if (isEditable(entry) || entry.kind === "other") editFile(entry);
+    if (isEditable(entry)) editFile(entry);
   }
 
   return (
-    <Sheet title="New file" onClose={onClose}>
+    <NameSheet
+      title="New file"
+      label="File name"
+      placeholder={`hello${chosen.extension}`}
+      action="Create"
+      onSubmit={create}
+      onClose={onClose}
+    >
       <Group label="Template">
         {templates.map(({ id, name, meta }) => (
           <Row
@@ -56,7 +81,6 @@ export function TemplatePicker({ folder, onClose }: { folder: string; onClose: (
           />
         ))}
       </Group>
-      <NameForm label="File name" placeholder="hello.rb" action="Create" onSubmit={create} />
-    </Sheet>
+    </NameSheet>
   );
 }

@@ -3,7 +3,7 @@ import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
 
 import type { RowProps } from "@/components/ui/Row";
-import type { FileKind } from "@/lib/files/entry";
+import type { FileKind } from "@/lib/files/kinds";
 
 /** Spread into a `Row`. */
 export const kindLooks = {

@@ -8,7 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { kindOf } from "@/lib/files/entry";
+import { kindOf } from "@/lib/files/kinds";
 import { parentOf } from "@/lib/files/paths";
 import { explain, Refusal } from "@/lib/refusal";
 import { importFile } from "@/state/files/file-actions";

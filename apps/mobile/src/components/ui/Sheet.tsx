@@ -1,16 +1,14 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "./Button";
-import { Text } from "./Text";
+import { SheetBody, type SheetProps } from "./SheetBody";
 import { useAndroidBack } from "./use-android-back";
 
 const MAX_WIDTH = 560;
@@ -31,13 +29,11 @@ function Surface({ style }: BottomSheetBackgroundProps) {
   return <View style={style} className="rounded-t-2xl border-t border-line bg-page" />;
 }
 
-type Props = { title: string; subtitle?: string; onClose: () => void; children: ReactNode };
-
 /**
  * Open for as long as it is mounted: render it as `{open && <Sheet … />}`. Its children are drawn
  * at the root of the app, outside the contexts of the screen that opened it.
  */
-export function Sheet({ title, subtitle, onClose, children }: Props) {
+export function Sheet({ onClose, ...body }: SheetProps) {
   const sheet = useRef<BottomSheetModal>(null);
   const mounted = useRef(false);
   const insets = useSafeAreaInsets();
@@ -75,26 +71,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
       handleComponent={null}
       style={{ marginHorizontal: Math.max((width - MAX_WIDTH) / 2, 0) }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="always">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-4 px-4 pt-3"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          <View className="flex-row items-center gap-2">
-            <View className="min-w-0 flex-1">
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
-            </View>
-            <IconButton label="Close" icon="close" onPress={close} />
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetBody {...body} onClose={close} />
     </BottomSheetModal>
   );
 }

@@ -1,20 +1,26 @@
 import { useSelector } from "@legendapp/state/react";
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { notice$ } from "@/state/messages/notices";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useLandscape } from "./use-landscape";
 
 const SHOWN_MS = { info: 2500, error: 6000 };
 const READING_MS_PER_LETTER = 60;
+/** The height of the controls at a screen's foot: two rows in portrait, and one in landscape. */
+const BOTTOM_BARS = { portrait: 124, landscape: 60 };
 
-/** Shows what `notify` said, below the header where no keyboard covers it. It stands once, at the root. */
+/** Shows what `notify` said, above the keyboard and the bottom bars. It stands once, at the root. */
 export function Toast() {
   const notice = useSelector(notice$);
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const barsHeight = BOTTOM_BARS[useLandscape() ? "landscape" : "portrait"];
   useEffect(() => {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.text);
@@ -26,7 +32,10 @@ export function Toast() {
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ top: top + 60, pointerEvents: "none" }}
+      style={{
+        bottom: Math.max(keyboardHeight, insets.bottom) + barsHeight,
+        pointerEvents: "none",
+      }}
     >
       <View
         role="status"

@@ -5,7 +5,8 @@ import { editFile } from "@/components/files/open-file";
 import { ShareInstead } from "@/components/share/ShareInstead";
 import { Button } from "@/components/ui/Button";
 import { Well } from "@/components/ui/Well";
-import { isEditable, type FileEntry, type FileKind } from "@/lib/files/entry";
+import { isText, type FileEntry } from "@/lib/files/entry";
+import type { FileKind } from "@/lib/files/kinds";
 import { useFileUri } from "@/state/files/use-file-uri";
 import { useText } from "@/state/share/use-text";
 
@@ -57,30 +58,24 @@ function TextPreview({ entry }: Props) {
     return (
       <Well className="min-h-0 flex-1 border-t border-line">
         <TextLines text={text} />
-        {isEditable(entry) && (
-          <Button
-            label="Edit"
-            icon="rename"
-            variant="primary"
-            className="absolute right-4 bottom-4 rounded-full"
-            onPress={() => editFile(entry)}
-          />
-        )}
+        <Button
+          label="Edit"
+          icon="rename"
+          variant="primary"
+          className="absolute right-4 bottom-4 rounded-full"
+          onPress={() => editFile(entry)}
+        />
       </Well>
     );
   }
   if (!error) return null;
-  return isEditable(entry) ? (
-    <Failed entry={entry} reason={error} />
-  ) : (
-    <Unsupported entry={entry} />
-  );
+  return isText(entry) ? <Failed entry={entry} reason={error} /> : <Unsupported entry={entry} />;
 }
 
-/** A file of an unknown kind, such as `Gemfile`, is shown if it turns out to be text. */
+/** A file of an unknown kind is shown if it turns out to be text. */
 export function Preview({ entry }: Props) {
   const Media = MEDIA[entry.kind];
   if (Media) return <MediaPreview entry={entry} Media={Media} />;
-  if (isEditable(entry) || entry.kind === "other") return <TextPreview entry={entry} />;
+  if (isText(entry) || entry.kind === "other") return <TextPreview entry={entry} />;
   return <Unsupported entry={entry} />;
 }

@@ -1,28 +1,14 @@
 import { z } from "zod";
 
+import { fileKinds } from "./kinds";
 import { extensionOf } from "./paths";
-
-const EXTENSIONS = {
-  ruby: ["rb"],
-  text: ["txt", "md", "csv", "json", "yml", "yaml", "log", "xml", "erb", "css", "js"],
-  html: ["html", "htm"],
-  pdf: ["pdf"],
-  chm: ["chm"],
-  audio: ["mp3", "m4a", "aac", "wav", "flac", "ogg"],
-  video: ["mp4", "m4v", "mov", "webm"],
-  zip: ["zip"],
-  image: ["png", "jpg", "jpeg", "gif", "webp", "heic", "bmp", "svg"],
-  doc: ["doc", "docx", "rtf", "odt"],
-};
-
-type NamedKind = keyof typeof EXTENSIONS;
-const namedKinds = Object.keys(EXTENSIONS) as NamedKind[];
+import { MAX_TEXT_BYTES } from "./text";
 
 export const fileEntrySchema = z.object({
   id: z.string(),
   path: z.string(),
   name: z.string(),
-  kind: z.enum(["folder", ...namedKinds, "other"]),
+  kind: z.enum(fileKinds),
   sizeBytes: z.int(),
   isTemplate: z.boolean(),
   onWatch: z.boolean(),
@@ -31,13 +17,12 @@ export const fileEntrySchema = z.object({
 });
 
 export type FileEntry = z.infer<typeof fileEntrySchema>;
-export type FileKind = FileEntry["kind"];
 
-export function kindOf(name: string): FileKind {
-  const extension = extensionOf(name);
-  return namedKinds.find((kind) => EXTENSIONS[kind].includes(extension)) ?? "other";
-}
+export const isText = ({ kind, name }: FileEntry) =>
+  kind === "ruby" ||
+  kind === "text" ||
+  kind === "html" ||
+  (kind === "image" && extensionOf(name) === "svg");
 
 /** Whether the Editor can open it. */
-export const isEditable = ({ kind }: FileEntry) =>
-  kind === "ruby" || kind === "text" || kind === "html";
+export const isEditable = (entry: FileEntry) => isText(entry) && entry.sizeBytes <= MAX_TEXT_BYTES;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { kindOf } from "./kinds";
 import { byteLength } from "./text";
 
 const MAX_NAME_LENGTH = 100;
@@ -22,23 +23,30 @@ export const fileNameSchema = z
 const EXTENSION = /\.(?=\d*[a-z])[a-z\d]{1,12}$/i;
 
 /** `a.rb` gives `a` and `.rb`. */
-export function splitName(name: string): [stem: string, ending: string] {
-  const ending = EXTENSION.exec(name)?.[0] ?? "";
-  return [name.slice(0, name.length - ending.length), ending];
+export function splitName(name: string): [stem: string, extension: string] {
+  const extension = EXTENSION.exec(name)?.[0] ?? "";
+  return [name.slice(0, name.length - extension.length), extension];
 }
 
-/** Adds an ending such as `.rb` to a typed name that has none. */
-export function withEnding(typed: string, ending: string): string {
+/** Adds an extension such as `.rb` to a typed name that needs one. `Rakefile` does not. */
+export function withExtension(typed: string, extension: string): string {
   const name = typed.trim();
-  if (!name || name.startsWith(".") || splitName(name)[1]) return name;
-  return name.replace(/\.$/, "") + ending;
+  const isComplete = splitName(name)[1] !== "" || kindOf(name) !== "other";
+  if (!name || name.startsWith(".") || isComplete) return name;
+  return name.replace(/\.$/, "") + extension;
+}
+
+/** A new name keeps the old extension, unless taking that off is the only change. */
+export function renamedTo(typed: string, oldName: string): string {
+  const [stem, extension] = splitName(oldName);
+  return typed.trim() === stem ? stem : withExtension(typed, extension);
 }
 
 /** Shortens the stem until the whole is within the limits. */
-function within(stem: string, ending: string): string {
-  const characters = [...stem].slice(0, MAX_NAME_LENGTH - ending.length);
-  while (byteLength(characters.join("") + ending) > MAX_NAME_BYTES) characters.pop();
-  return (characters.join("") + ending).trim();
+function joinWithinLimits(stem: string, extension: string): string {
+  const characters = [...stem].slice(0, MAX_NAME_LENGTH - extension.length);
+  while (byteLength(characters.join("") + extension) > MAX_NAME_BYTES) characters.pop();
+  return (characters.join("") + extension).trim();
 }
 
 /** The nearest name that keeps the rules, for a name that came from elsewhere. */
@@ -48,11 +56,11 @@ export function fitName(name: string): string {
     .normalize("NFC")
     .trim();
   // A name such as `.gitignore` has no stem, so its dot is replaced last.
-  return within(...splitName(allowed || "Untitled")).replace(/^\./, "_");
+  return joinWithinLimits(...splitName(allowed || "Untitled")).replace(/^\./, "_");
 }
 
 /** `a.rb`, 2 gives `a 2.rb`. The stem is shortened where the name would break the rules. */
 export function numberedName(name: string, number: number): string {
-  const [stem, ending] = splitName(name);
-  return within(stem, ` ${number}${ending}`);
+  const [stem, extension] = splitName(name);
+  return joinWithinLimits(stem, ` ${number}${extension}`);
 }

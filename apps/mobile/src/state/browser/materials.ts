@@ -1,6 +1,6 @@
 import { disk } from "@/lib/disk";
 import type { FileEntry } from "@/lib/files/entry";
-import { ROOT } from "@/lib/files/paths";
+import { nameOf, parentOf } from "@/lib/files/paths";
 import { byteLength, decodeText } from "@/lib/files/text";
 import { formatSize } from "@/lib/format";
 import { MAX_PAGE_BYTES } from "@/lib/pages/messages";
@@ -8,12 +8,12 @@ import { Refusal } from "@/lib/refusal";
 
 import { createFolder, importFile } from "../files/file-actions";
 import { contentsOf, fileAt } from "../files/file-index";
+import { materialsFolder$ } from "../files/followed-paths";
 
-export const MATERIALS = "Materials";
-
-/** Every file in the Materials folder, at any depth, newest first. Tracked inside a Legend selector. */
+/** Every file in the materials folder, at any depth, newest first. Tracked inside a Legend selector. */
 export function savedMaterials(): FileEntry[] {
-  return contentsOf(fileAt(MATERIALS)?.path ?? MATERIALS)
+  const path = materialsFolder$.get();
+  return contentsOf(fileAt(path)?.path ?? path)
     .filter((entry) => entry.kind !== "folder")
     .sort((a, b) => b.modifiedAt - a.modifiedAt);
 }
@@ -26,7 +26,8 @@ function checkSize(bytes: number, verb: string): void {
 /** Never replaces an earlier page of the same title. */
 export async function savePage(title: string, html: string): Promise<FileEntry> {
   checkSize(byteLength(html), "save");
-  const folder = fileAt(MATERIALS) ?? (await createFolder(ROOT, MATERIALS));
+  const path = materialsFolder$.peek();
+  const folder = fileAt(path) ?? (await createFolder(parentOf(path), nameOf(path)));
   if (folder.kind !== "folder") {
     throw new Refusal(
       `Could not save: rename the file ${folder.name}, as pages go in a folder of that name`,
@@ -37,5 +38,5 @@ export async function savePage(title: string, html: string): Promise<FileEntry> 
 
 export async function readPage(entry: FileEntry): Promise<string> {
   checkSize(entry.sizeBytes, "open");
-  return decodeText(await disk.read(entry.path)).text;
+  return decodeText(await disk.read(entry.path), "html").text;
 }

@@ -7,9 +7,9 @@ import { formatSize } from "@/lib/format";
 import type { Incoming } from "@/lib/incoming/types";
 import { Refusal } from "@/lib/refusal";
 
-import { settings$ } from "../settings/settings";
 import { contentsOf, entryFor, fileAt, fileById, updateIndex } from "./file-index";
 import { claimPath, inTurn } from "./file-turns";
+import { followMove } from "./followed-paths";
 
 /** The name itself where it is free, else the first free of `a 2.rb`, `a 3.rb`… */
 export function freeName(folder: string, name: string): string {
@@ -55,15 +55,8 @@ export function markFile(id: string, marks: Partial<Pick<FileEntry, "isTemplate"
   if (entry) record({ ...entry, ...marks });
 }
 
-/** The setting holds a path, so it follows the picture to where it went, or to nothing. */
-function redirectBackground(from: string, to: string | null): void {
-  const path = settings$.backgroundImagePath.peek();
-  if (path === null || (path !== from && !isInside(path, from))) return;
-  settings$.backgroundImagePath.set(to && movedPath(path, from, to));
-}
-
 /** Entries keep their ids, and with them their marks and drafts. */
-const relocate = (id: string, place: { folder?: string; name?: string }) =>
+export const relocate = (id: string, place: { folder?: string; name?: string }) =>
   inTurn(async () => {
     const entry = fileById(id);
     if (!entry) throw new Refusal("This file was deleted");
@@ -77,7 +70,7 @@ const relocate = (id: string, place: { folder?: string; name?: string }) =>
       return entryFor({ ...old, path, isFolder: old.kind === "folder" }, old);
     });
     updateIndex(moved);
-    redirectBackground(from, to);
+    followMove(from, to);
   });
 
 export const renameFile = (id: string, name: string) => relocate(id, { name });
@@ -90,15 +83,15 @@ export const deleteFile = (id: string) =>
     if (!entry) return;
     await disk.remove(entry.path);
     updateIndex([], [id, ...contentsOf(entry.path).map((inner) => inner.id)]);
-    redirectBackground(entry.path, null);
+    followMove(entry.path, null);
   });
 
-/** Refuses a file that is too large to edit or is not UTF-8. */
+/** Refuses a file that is too large to edit or is not text. */
 export async function readText(entry: FileEntry) {
   if (entry.sizeBytes > MAX_TEXT_BYTES) {
     throw new Refusal(
       `This file is over ${formatSize(MAX_TEXT_BYTES)}, too large to open as text.`,
     );
   }
-  return decodeText(await disk.read(entry.path));
+  return decodeText(await disk.read(entry.path), entry.kind);
 }
