@@ -11,7 +11,7 @@ const project = (platform) => {
     resolver: "react-native-reanimated/jest/resolver",
     setupFiles: [...preset.setupFiles, "<rootDir>/test/native/support/setup.ts"],
     transformIgnorePatterns: [
-      "/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@rn-primitives|@gorhom|uniwind|standard-navigation|@exodus|html-encoding-sniffer|shlex|nanotar|yaml))",
+      "/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@rn-primitives|@gorhom|uniwind|standard-navigation|@exodus|html-encoding-sniffer|shlex|yaml))",
       ...preset.transformIgnorePatterns.slice(1),
     ],
     moduleNameMapper: {
