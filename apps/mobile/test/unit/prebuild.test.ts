@@ -14,33 +14,24 @@ import { join } from "node:path";
 
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
+import { appFolder, autolinking, runExpoTool } from "./support/autolinking";
+
 const require = createRequire(import.meta.url);
 const { AndroidConfig } = require("expo/config-plugins");
 const { parse: parsePlist } = require("@expo/plist").default;
 const { XcodeProject } = require("@bacons/xcode");
 
-const app = join(import.meta.dirname, "../..");
 const INPUTS = ["app.config.ts", "package.json", "assets", "plugins", "targets"];
 
 // Inside the app's folder, so that the copy finds the installed packages. Git ignores it.
-mkdirSync(join(app, ".cache"), { recursive: true });
-const copy = mkdtempSync(join(app, ".cache/prebuild-"));
+mkdirSync(join(appFolder, ".cache"), { recursive: true });
+const copy = mkdtempSync(join(appFolder, ".cache/prebuild-"));
 const read = (path: string) => readFileSync(join(copy, path), "utf8");
 
-const run = (cwd: string, program: string, ...args: string[]) =>
-  execFileSync(process.execPath, [require.resolve(program), ...args], {
-    cwd,
-    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    stdio: "pipe",
-    encoding: "utf8",
-  });
-
-const autolinking = (command: string) =>
-  JSON.parse(run(app, "expo/bin/autolinking", command, "--platform", "android", "--json"));
-
 beforeAll(() => {
-  for (const input of INPUTS) cpSync(join(app, input), join(copy, input), { recursive: true });
-  run(copy, "expo/bin/cli", "prebuild", "--no-install");
+  for (const input of INPUTS)
+    cpSync(join(appFolder, input), join(copy, input), { recursive: true });
+  runExpoTool(copy, "expo/bin/cli", "prebuild", "--no-install");
 }, 180_000);
 afterAll(() => rmSync(copy, { recursive: true }));
 
@@ -141,9 +132,9 @@ describe("Android", () => {
 
   test("holds exactly the permissions that it uses, once its libraries' are merged in", async () => {
     type Linked = { sourceDir: string };
-    const expo: { projects?: Linked[] }[] = autolinking("resolve").modules;
+    const expo: { projects?: Linked[] }[] = autolinking("resolve", "android").modules;
     const others: { platforms: { android: Linked | null } }[] = Object.values(
-      autolinking("react-native-config").dependencies,
+      autolinking("react-native-config", "android").dependencies,
     );
     const libraries = [
       ...expo.flatMap((m) => m.projects),
@@ -183,6 +174,28 @@ describe("Android", () => {
     expect(webView("RNCWebViewManagerImpl.kt")).not.toContain("downloadFile(");
   });
 
+  test("keeps every class in a release build", () => {
+    expect(read("android/gradle.properties").match(/^android\.enableMinify.*/gm)).toEqual([
+      "android.enableMinifyInReleaseBuilds=false",
+    ]);
+  });
+
+  test("reads the file of a text/plain share, from patched source", () => {
+    const parsers = globSync(
+      join(appFolder, "../../node_modules/expo-sharing/android/**/*DataParser.kt"),
+    );
+    expect(parsers).toHaveLength(2);
+    for (const parser of parsers) {
+      expect(readFileSync(parser, "utf8")).toContain(
+        '"text/plain" && !intent.hasExtra(Intent.EXTRA_STREAM)',
+      );
+    }
+    // Otherwise Gradle takes the library's prebuilt archive, which lacks the patch.
+    expect(autolinking("resolve", "android").configuration.buildFromSource).toContain(
+      "expo-sharing",
+    );
+  });
+
   test("takes no updates from a server, and leaves out Google's scanners", async () => {
     expect((await ownManifest()).application[0]["meta-data"]).toContainEqual({
       $: { "android:name": "expo.modules.updates.ENABLED", "android:value": "false" },
@@ -191,6 +204,8 @@ describe("Android", () => {
     const properties = read("android/gradle.properties");
     expect(properties).toContain("expo.camera.barcode-scanner-enabled=false");
     expect(properties).toContain("expo.camera.document-scanner-enabled=false");
-    expect(autolinking("resolve").configuration.buildFromSource).toContain("expo-camera");
+    expect(autolinking("resolve", "android").configuration.buildFromSource).toContain(
+      "expo-camera",
+    );
   }, 60_000);
 });
