@@ -12,7 +12,7 @@ const INPUTS = [
   "pnpm-lock.yaml",
   "scripts/web-*.ts",
   "apps/mobile/*.{js,ts,json}",
-  "apps/mobile/{src,assets}/**/*",
+  "apps/mobile/{src,assets,public}/**/*",
   "packages/*/src/**/*",
   "packages/ruby-runtime/dist/version.json",
 ];

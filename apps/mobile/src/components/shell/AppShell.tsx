@@ -6,6 +6,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { FileSheets } from "@/components/files/FileSheets";
 import { SandboxHost } from "@/components/sandbox/SandboxHost";
@@ -43,31 +44,34 @@ export function AppShell() {
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <UserTheme>
-        <KeyboardProvider>
-          <BottomSheetModalProvider>
-            {files === "loaded" ? (
-              <ScreenStack />
-            ) : (
-              <Screen>
-                <EmptyState
-                  icon="warning"
-                  title="Could not read your files"
-                  message="Free some storage on this device, then try again."
-                >
-                  <Button label="Retry" variant="primary" onPress={() => setFiles("loading")} />
-                </EmptyState>
-              </Screen>
-            )}
-            <FileSheets />
-          </BottomSheetModalProvider>
-          <SandboxHost />
-          {files === "loaded" && <WatchHost />}
-          <QuestionDialog />
-          <PortalHost />
-          <Toast />
-        </KeyboardProvider>
-      </UserTheme>
+      {/* In a browser the router's own provider reports no insets. */}
+      <SafeAreaProvider>
+        <UserTheme>
+          <KeyboardProvider>
+            <BottomSheetModalProvider>
+              {files === "loaded" ? (
+                <ScreenStack />
+              ) : (
+                <Screen>
+                  <EmptyState
+                    icon="warning"
+                    title="Could not read your files"
+                    message="Free some storage on this device, then try again."
+                  >
+                    <Button label="Retry" variant="primary" onPress={() => setFiles("loading")} />
+                  </EmptyState>
+                </Screen>
+              )}
+              <FileSheets />
+            </BottomSheetModalProvider>
+            <SandboxHost />
+            {files === "loaded" && <WatchHost />}
+            <QuestionDialog />
+            <PortalHost />
+            <Toast />
+          </KeyboardProvider>
+        </UserTheme>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
