@@ -7,13 +7,13 @@ function written(...chunks: string[]): Transcript {
   const transcript = new Transcript();
   for (const chunk of chunks) {
     transcript.write("out", chunk);
-    transcript.blocks();
+    transcript.output();
   }
   return transcript;
 }
 
 const drawn = (transcript: Transcript) =>
-  transcript.blocks().map(({ spans }) => spans.map(({ text }) => text).join(""));
+  transcript.output().blocks.map(({ spans }) => spans.map(({ text }) => text).join(""));
 
 test.each([
   ["a carriage return overwrites", "10%\r100%\n", "100%\n"],
@@ -38,11 +38,11 @@ test("colours end at a reset, and each stream keeps its own", () => {
   const transcript = written("\x1b[1;31mred\x1b[0m plain \x1b[38;5;196;48;2;1;2;3mcube");
   transcript.write("err", "warning");
   expect(
-    transcript.blocks()[0].spans.map(({ text, look }) => [text, look.stream, look.pen]),
+    transcript.output().blocks[0].spans.map(({ text, look }) => [text, look.stream, look.pen]),
   ).toEqual([
     ["red", "out", { bold: true, colour: "#FF8A8A" }],
     [" plain ", "out", {}],
-    ["cube", "out", { colour: "rgb(255,0,0)", background: "rgb(1,2,3)" }],
+    ["cube", "out", { colour: "#ff0000", background: "#010203" }],
     ["warning", "err", {}],
   ]);
 });
@@ -58,9 +58,9 @@ test("a megabyte on one line is drawn in bounded blocks and copied whole", () =>
 
 test("new output leaves the full blocks above it as they were", () => {
   const transcript = written("x\n".repeat(BLOCK_ROWS * 2 + 1));
-  const before = transcript.blocks();
+  const before = transcript.output().blocks;
   transcript.write("out", "y\n");
-  const after = transcript.blocks();
+  const after = transcript.output().blocks;
   expect(after.map((block, index) => block === before[index])).toEqual([true, true, false]);
 });
 

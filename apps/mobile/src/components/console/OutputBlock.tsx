@@ -3,20 +3,21 @@ import { Text, type TextStyle } from "react-native";
 import { useColour } from "@/components/ui/use-colour";
 import { defaultCodeColours } from "@/constants/code-colours";
 import { MONO_FONT } from "@/constants/fonts";
-import type { Look } from "@/lib/console/line";
+import type { Span } from "@/lib/console/line";
+import { readableColours } from "@/lib/console/readable-colours";
 import type { Block } from "@/lib/console/transcript";
 
 export const outputLineHeight = (fontSize: number) => Math.round(fontSize * 1.4);
 
 export function OutputBlock({ block, fontSize }: { block: Block; fontSize: number }) {
   const well = useColour("well");
-  const inks = { out: defaultCodeColours.plain, err: useColour("red"), in: useColour("blue") };
+  const { plain, comment } = defaultCodeColours;
+  const inks = { out: plain, prompt: plain, err: useColour("red"), in: useColour("blue") };
 
-  function styleOf({ stream, pen }: Look): TextStyle {
-    const ink = pen.colour ?? (pen.dim ? defaultCodeColours.comment : inks[stream]);
+  function styleOf({ text, look: { stream, pen } }: Span): TextStyle {
+    const defaults = { color: pen.dim ? comment : inks[stream], backgroundColor: well };
     return {
-      color: pen.inverse ? (pen.background ?? well) : ink,
-      backgroundColor: pen.inverse ? ink : pen.background,
+      ...readableColours(text, pen, defaults),
       fontWeight: pen.bold ? "bold" : undefined,
       fontStyle: pen.italic ? "italic" : undefined,
       textDecorationLine: pen.underline ? "underline" : undefined,
@@ -29,9 +30,9 @@ export function OutputBlock({ block, fontSize }: { block: Block; fontSize: numbe
       allowFontScaling={false}
       style={{ fontFamily: MONO_FONT, fontSize, lineHeight: outputLineHeight(fontSize) }}
     >
-      {block.spans.map(({ text, look }, index) => (
-        <Text key={index} style={styleOf(look)}>
-          {text}
+      {block.spans.map((span, index) => (
+        <Text key={index} style={styleOf(span)}>
+          {span.text}
         </Text>
       ))}
     </Text>

@@ -1,4 +1,4 @@
-/** How a terminal would draw text. Colours are CSS values. */
+/** How a terminal would draw text. Colours are `#rrggbb`. */
 export type Pen = {
   colour?: string;
   background?: string;
@@ -9,14 +9,15 @@ export type Pen = {
   inverse?: boolean;
 };
 
-// Black to white, then their bright forms. Black is a grey, so that it shows on the console.
-const NAMED = (
-  "#7D8797 #FF8A8A #93E1B6 #F2C86B #7DB8FF #E0A3F5 #6FD6D6 #E6E8EC " +
-  "#9AA4B4 #FFA8A8 #B4F0CF #FFE08F #A3CEFF #EDC2FA #9BEAEA #FFFFFF"
+// Black, red, green, yellow, blue, magenta, cyan and white, then their bright forms.
+const TEXT_COLOURS = (
+  "#000000 #FF8A8A #93E1B6 #F2C86B #7DB8FF #E0A3F5 #6FD6D6 #F2F2F2 " +
+  "#A3A3A3 #FFA8A8 #B4F0CF #FFE08F #A3CEFF #EDC2FA #9BEAEA #FFFFFF"
 ).split(" ");
-const NAMED_BACKGROUNDS = "#000000 #A32626 #1C6B3F #7A5C00 #1F4FA3 #7A2E99 #116B6B #6B7280".split(
-  " ",
-);
+const BACKGROUNDS = (
+  "#000000 #B82B2B #1E8449 #D4AE1F #1F4FA3 #8E38AD #11838A #D0D0D0 " +
+  "#6E6E6E #FF7B7B #6FDD8B #FFE866 #6FA8FF #E99CFF #7FE6E6 #FFFFFF"
+).split(" ");
 
 const SWITCHES: Record<number, Pen> = {
   1: { bold: true },
@@ -32,15 +33,34 @@ const SWITCHES: Record<number, Pen> = {
   49: { background: undefined },
 };
 
-const rgb = (channels: number[]) =>
-  `rgb(${[0, 1, 2].map((at) => Math.min(channels[at] ?? 0, 255)).join(",")})`;
+function rgb([red = 0, green = 0, blue = 0]: number[]): string {
+  const digits = [red, green, blue].map((level) =>
+    Math.min(level, 255).toString(16).padStart(2, "0"),
+  );
+  return `#${digits.join("")}`;
+}
 
 /** One of xterm's 256 colours: the named ones, a 6×6×6 cube, then greys. */
-function indexed(index = 0): string {
-  if (index < 16) return NAMED[index];
+function indexed(named: string[], index = 0): string {
+  if (index < 16) return named[index];
   if (index >= 232) return rgb(Array(3).fill(8 + (index - 232) * 10));
   const levels = [36, 6, 1].map((step) => Math.floor((index - 16) / step) % 6);
   return rgb(levels.map((level) => (level ? 55 + level * 40 : 0)));
+}
+
+/** Takes what follows 38 or 48 off the list: `5;index` or `2;red;green;blue`. */
+function takeColour(codes: number[], named: string[]): string {
+  return codes.shift() === 5 ? indexed(named, codes.shift()) : rgb(codes.splice(0, 3));
+}
+
+function effectOf(code: number, following: number[]): Pen | undefined {
+  if (code >= 30 && code <= 37) return { colour: TEXT_COLOURS[code - 30] };
+  if (code >= 90 && code <= 97) return { colour: TEXT_COLOURS[code - 90 + 8] };
+  if (code >= 40 && code <= 47) return { background: BACKGROUNDS[code - 40] };
+  if (code >= 100 && code <= 107) return { background: BACKGROUNDS[code - 100 + 8] };
+  if (code === 38) return { colour: takeColour(following, TEXT_COLOURS) };
+  if (code === 48) return { background: takeColour(following, BACKGROUNDS) };
+  return SWITCHES[code];
 }
 
 /** The pen after a "select graphic rendition" sequence, `\e[…m`. */
@@ -48,16 +68,7 @@ export function restyle(pen: Pen, parameters: number[]): Pen {
   const codes = [...parameters];
   let next = pen;
   for (let code = codes.shift(); code !== undefined; code = codes.shift()) {
-    const [group, digit] = [Math.floor(code / 10), code % 10];
-    if (code === 0) next = {};
-    else if (code === 38 || code === 48) {
-      const value = codes.shift() === 5 ? indexed(codes.shift()) : rgb(codes.splice(0, 3));
-      next = { ...next, [code === 38 ? "colour" : "background"]: value };
-    } else if (digit < 8 && (group === 3 || group === 9)) {
-      next = { ...next, colour: NAMED[group === 3 ? digit : digit + 8] };
-    } else if (digit < 8 && (group === 4 || group === 10)) {
-      next = { ...next, background: NAMED_BACKGROUNDS[digit] };
-    } else next = { ...next, ...SWITCHES[code] };
+    next = code === 0 ? {} : { ...next, ...effectOf(code, codes) };
   }
   return next;
 }

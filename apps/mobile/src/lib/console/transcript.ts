@@ -1,8 +1,20 @@
-import { restyle } from "./ansi";
-import { append, overwrite, sliceSpans, widthOf, type Look, type Span, type Stream } from "./line";
+import { restyle, type Pen } from "./ansi";
+import {
+  append,
+  columnsOf,
+  overwrite,
+  sliceSpans,
+  widthOf,
+  type Look,
+  type Span,
+  type Stream,
+} from "./line";
 
 /** Consecutive rows, drawn as one item of the list. A block is never changed in place. */
 export type Block = { key: string; spans: Span[] };
+
+/** What the console draws. `columns` is the width of the widest row of standard output. */
+export type Output = { blocks: Block[]; columns: number };
 
 export const BLOCK_ROWS = 32;
 /** A longer line is stored as several rows, so that no block is too large to draw. */
@@ -11,9 +23,13 @@ const ROW_WIDTH = 400;
 const SCREEN_ROWS = 200;
 
 // oxlint-disable no-control-regex
-const PIECE = /\x1b\[([\d;?]*)([@-~])|\x1b[^[]|[\x00-\x08\x0a-\x1f]|[^\x00-\x08\x0a-\x1f]+/g;
+/** A control sequence such as `\e[2J`, another escape, a control character, or a run of text. */
+const TOKEN = /\x1b\[([\d;?]*)([@-~])|\x1b[^[]|[\x00-\x08\x0a-\x1f]|[^\x00-\x08\x0a-\x1f]+/g;
 const UNFINISHED_ESCAPE = /\x1b(\[[\d;?]{0,32})?$/;
-const SPLIT_PAIR = /^[\udc00-\udfff]/;
+const LOW_SURROGATE = /^[\udc00-\udfff]/;
+
+const parseParameters = (list: string) => list.split(";").map((number) => Number(number) || 0);
+const isText = (token: string) => token[0] >= " " || token[0] === "\t";
 
 /** What a terminal would show for a run's output: colours, `\r`, cursor movement and clearing. */
 export class Transcript {
@@ -26,38 +42,44 @@ export class Transcript {
     out: { stream: "out", pen: {} },
     err: { stream: "err", pen: {} },
     in: { stream: "in", pen: {} },
+    prompt: { stream: "prompt", pen: {} },
   };
-  private readonly unfinished: Record<Stream, string> = { out: "", err: "", in: "" };
+  /** The start of an escape sequence with which a stream's last chunk ended. */
+  private readonly unfinished: Record<Stream, string> = { out: "", err: "", in: "", prompt: "" };
+  private widestRow = 0;
   private built: Block[] = [];
   private firstChangedRow = 0;
 
   write(stream: Stream, chunk: string): void {
     const text = this.unfinished[stream] + chunk;
-    const held = (this.unfinished[stream] = UNFINISHED_ESCAPE.exec(text.slice(-40))?.[0] ?? "");
-    for (const [piece, parameters, command] of text
-      .slice(0, text.length - held.length)
-      .matchAll(PIECE)) {
-      if (command)
-        this.obey(
-          stream,
-          command,
-          parameters.split(";").map((n) => Number(n) || 0),
-        );
-      else if (piece === "\n") this.moveTo(this.row + 1, 0);
-      else if (piece === "\r") this.moveTo(this.row, 0);
-      else if (piece === "\b") this.moveTo(this.row, this.column - 1);
-      else if (piece === "\x1bc") this.clear();
-      else if (piece >= " " || piece[0] === "\t") this.print(piece, this.looks[stream]);
+    const held = UNFINISHED_ESCAPE.exec(text.slice(-40))?.[0] ?? "";
+    this.unfinished[stream] = held;
+    const complete = text.slice(0, text.length - held.length);
+    for (const [token, parameters, command] of complete.matchAll(TOKEN)) {
+      if (command) this.applySequence(stream, command, parseParameters(parameters));
+      else if (token === "\n") this.moveTo(this.row + 1, 0);
+      else if (token === "\r") this.moveTo(this.row, 0);
+      else if (token === "\b") this.moveTo(this.row, this.column - 1);
+      else if (token === "\x1bc") this.clear();
+      else if (isText(token)) this.print(token, this.looks[stream]);
     }
   }
 
+  setPen(stream: Stream, pen: Pen): void {
+    this.looks[stream] = { stream, pen };
+  }
+
+  /** Goes to a new line, unless the cursor is at the start of one. */
+  startLine(): void {
+    if (this.column > 0) this.moveTo(this.row + 1, 0);
+  }
+
   /** Only blocks whose rows have changed since the last call are new objects. */
-  blocks(): Block[] {
-    const shown = this.rows.length - (this.rows.at(-1)?.length ? 0 : 1);
-    const blocks = this.built.slice(
-      0,
-      Math.floor(Math.min(this.firstChangedRow, shown) / BLOCK_ROWS),
-    );
+  output(): Output {
+    const lastRowIsEmpty = this.rows.at(-1)?.length === 0;
+    const shown = lastRowIsEmpty ? this.rows.length - 1 : this.rows.length;
+    const unchangedBlocks = Math.floor(Math.min(this.firstChangedRow, shown) / BLOCK_ROWS);
+    const blocks = this.built.slice(0, unchangedBlocks);
     for (let from = blocks.length * BLOCK_ROWS; from < shown; from += BLOCK_ROWS) {
       blocks.push({
         key: String(from),
@@ -65,7 +87,18 @@ export class Transcript {
       });
     }
     this.firstChangedRow = shown;
-    return (this.built = blocks);
+    this.built = blocks;
+    return { blocks, columns: this.widestRow };
+  }
+
+  /** A copy that can be written to without changing this one. */
+  clone(): Transcript {
+    return Object.assign(new Transcript(), this, {
+      rows: [...this.rows],
+      continued: new Set(this.continued),
+      looks: { ...this.looks },
+      unfinished: { ...this.unfinished },
+    });
   }
 
   /** Everything shown, as plain text. */
@@ -93,21 +126,23 @@ export class Transcript {
         this.moveTo(this.row + 1, 0);
       }
       let end = at + ROW_WIDTH - this.column;
-      if (SPLIT_PAIR.test(text.charAt(end))) end++;
+      if (LOW_SURROGATE.test(text.charAt(end))) end++;
       const part = text.slice(at, end);
       this.setRow(overwrite(this.rows[this.row], this.column, part, look));
+      if (look.stream === "out") {
+        this.widestRow = Math.max(this.widestRow, this.column + columnsOf(part));
+      }
       this.column += part.length;
       at = end;
     }
   }
 
-  private obey(stream: Stream, command: string, parameters: number[]): void {
+  private applySequence(stream: Stream, command: string, parameters: number[]): void {
     const [first, second] = parameters;
     const count = Math.min(first || 1, SCREEN_ROWS);
     switch (command) {
       case "m":
-        this.looks[stream] = { stream, pen: restyle(this.looks[stream].pen, parameters) };
-        return;
+        return this.setPen(stream, restyle(this.looks[stream].pen, parameters));
       case "A":
         return this.moveTo(this.row - count, this.column);
       case "B":
@@ -144,6 +179,7 @@ export class Transcript {
   }
 
   private clear(): void {
+    this.widestRow = 0;
     this.moveTo(0, 0);
     this.eraseBelow();
   }

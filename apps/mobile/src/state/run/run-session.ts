@@ -186,7 +186,7 @@ export class RunSession {
 
   private show(stream: Stream, text: string): void {
     this.transcript.write(stream, text);
-    this.output$.set(opaqueObject({ blocks: this.transcript.blocks() }));
+    this.output$.set(opaqueObject({ blocks: this.transcript.output().blocks }));
   }
 
   private update(change: Partial<RunView>): void {
