@@ -1,6 +1,6 @@
 import "./support/replay";
-import type { RunEvent, RunFailure } from "@workbench/ruby-runtime";
-import { NO_CHANGES, ReplayRunner } from "@workbench/ruby-runtime/testing";
+import type { RunEvent } from "@workbench/ruby-runtime";
+import { ReplayRunner } from "@workbench/ruby-runtime/testing";
 import { afterEach, describe, expect, test, vi } from "vitest";
 
 import { feelResult } from "@/lib/haptics";
@@ -13,12 +13,7 @@ import type { RunSession, RunState } from "@/state/run/run-session";
 import { settings$ } from "@/state/settings/settings";
 
 import { replay } from "./support/replay";
-
-const FAILURE: RunFailure = { cause: "exception", message: "boom", status: 1, places: [] };
-const ASK: RunEvent = { type: "needInput" };
-const DONE: RunEvent = { type: "done", stopped: false, changes: NO_CHANGES };
-const ERROR: RunEvent = { type: "error", failure: FAILURE, changes: NO_CHANGES };
-const out = (text: string): RunEvent => ({ type: "out", text });
+import { ASK, DONE, ERROR, out } from "./support/run-events";
 
 const reach = (run: RunSession, state: RunState) =>
   expect.poll(() => run.view.state, { interval: 1 }).toBe(state);

@@ -1,20 +1,12 @@
 import * as Clipboard from "expo-clipboard";
 import { View } from "react-native";
 
-import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/Button";
 import { notify } from "@/state/messages/notices";
-import { isActive, runStateNames, type RunSession, type RunView } from "@/state/run/run-session";
+import { isActive, type RunSession, type RunView } from "@/state/run/run-session";
 
 import { ElapsedTime } from "./ElapsedTime";
-
-const COLOURS = {
-  running: "blue",
-  waitingInput: "amber",
-  finished: "green",
-  error: "red",
-  stopped: "muted",
-} as const;
+import { StateBadge } from "./StateBadge";
 
 async function copyOutput(session: RunSession) {
   const copied = await Clipboard.setStringAsync(session.outputText()).catch(() => false);
@@ -43,9 +35,7 @@ export function ConsoleHeader({
     <View className="min-h-12 flex-row items-center border-b border-line bg-card px-1.5">
       <IconButton label="Close console" icon="close" variant="quiet" onPress={onClose} />
       <View className="min-w-0 flex-1 flex-row flex-wrap items-center gap-x-2">
-        <Badge testID="console-state" aria-live="polite" colour={COLOURS[run.state]}>
-          {runStateNames[run.state]}
-        </Badge>
+        <StateBadge testID="console-state" state={run.state} />
         <ElapsedTime run={run} />
       </View>
       {onToggleExpanded && (

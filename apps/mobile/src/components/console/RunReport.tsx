@@ -1,3 +1,4 @@
+import { useSelector } from "@legendapp/state/react";
 import type { OpenBlock } from "@workbench/ruby-editor";
 import { router } from "expo-router";
 import { ScrollView, View } from "react-native";
@@ -6,8 +7,7 @@ import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { isReportedByRuby } from "@/lib/console/failure";
-import { joinPath, parentOf } from "@/lib/files/paths";
-import { fileAt, fileById } from "@/state/files/file-index";
+import type { ProjectRun } from "@/state/project/project-run";
 import type { RunView } from "@/state/run/run-session";
 
 export type ReportActions = {
@@ -20,8 +20,12 @@ export type ReportActions = {
 };
 
 /** The innermost line in each file of the backtrace that can be opened. */
-function jumps({ failure, fileName, request }: RunView, onJumpToLine?: (line: number) => void) {
-  const script = fileById(request.sourceFileId ?? "");
+function jumps(
+  { failure, request }: RunView,
+  project: ProjectRun,
+  onJumpToLine?: (line: number) => void,
+) {
+  const fileName = project.pathOf(request.sourceFileId ?? "");
   const places = failure?.places ?? [];
   return places
     .filter((place) => places.find(({ path }) => path === place.path) === place)
@@ -29,20 +33,21 @@ function jumps({ failure, fileName, request }: RunView, onJumpToLine?: (line: nu
       if (path === fileName) {
         return onJumpToLine ? [{ label: `Line ${line}`, go: () => onJumpToLine(line) }] : [];
       }
-      const id = script && fileAt(joinPath(parentOf(script.path), path))?.id;
+      const id = project.fileAt(path)?.id;
       const go = () => router.push({ pathname: "/editor", params: { id, line } });
       return id ? [{ label: `${path} line ${line}`, go }] : [];
     });
 }
 
-type Props = ReportActions & { run: RunView; onRetry: () => void };
+type Props = ReportActions & { run: RunView; project: ProjectRun; onRetry: () => void };
 
 /** What the app adds to Ruby's output: why the run failed, where, and what to try. */
-export function RunReport({ run, onJumpToLine, openBlock, onRepair, onRetry }: Props) {
-  const { failure, notes } = run;
+export function RunReport({ run, project, onJumpToLine, openBlock, onRepair, onRetry }: Props) {
+  const { failure } = run;
+  const notes = useSelector(project.notes$);
   const message = failure && !isReportedByRuby(failure) && failure.message;
   const advice = failure?.help ? [failure.help, ...notes] : notes;
-  const chips = jumps(run, onJumpToLine);
+  const chips = jumps(run, project, onJumpToLine);
   if (failure && openBlock && onJumpToLine) {
     const line = openBlock.row + 1;
     chips.unshift({

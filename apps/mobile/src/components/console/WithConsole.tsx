@@ -1,12 +1,13 @@
 import { useSelector } from "@legendapp/state/react";
-import { useEffect, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useLandscape } from "@/components/ui/use-landscape";
-import { closeConsole, shownRun } from "@/state/run/console";
+import { shownRun } from "@/state/run/console";
 import type { RunView } from "@/state/run/run-session";
 
 import { Console, type ConsoleActions } from "./Console";
+import { useConsoleHost } from "./use-console-host";
 
 /** The run that this owner's console shows, if it is open. */
 export const useShownRun = (owner: string): RunView | null =>
@@ -16,13 +17,19 @@ type Props = ConsoleActions & { owner: string; children: ReactNode };
 
 /** Puts the console of the owner's run under a screen's content, or beside it in landscape. */
 export function WithConsole({ owner, children, ...actions }: Props) {
-  const session = useSelector(() => shownRun(owner));
+  const session = useConsoleHost(owner);
   const landscape = useLandscape();
-  useEffect(() => () => closeConsole(owner), [owner]);
   return (
     <View className={landscape ? "flex-1 flex-row" : "flex-1"}>
       <View className="min-h-14 min-w-0 flex-1 overflow-hidden">{children}</View>
-      {session && <Console session={session} owner={owner} beside={landscape} {...actions} />}
+      {session && (
+        <Console
+          session={session}
+          owner={owner}
+          placement={landscape ? "beside" : "below"}
+          {...actions}
+        />
+      )}
     </View>
   );
 }

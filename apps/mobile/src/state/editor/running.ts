@@ -25,7 +25,7 @@ async function start(session: EditorSession, what: Pick<RunRequest, "code" | "se
   const { state } = session.view;
   if (!failure || state.document !== document) return;
   const { cause, places, message } = failure;
-  const { fileName } = run.view;
+  const fileName = run.project.pathOf(fileId);
   const line = places.find(({ path }) => path === fileName)?.line;
   const fileDoesNotParse =
     cause === "syntax" && !what.selectionLine && places[0]?.path === fileName;

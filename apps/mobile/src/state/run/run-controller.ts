@@ -1,10 +1,11 @@
 import { observable, opaqueObject } from "@legendapp/state";
-import type { FolderChanges, RubyRunner } from "@workbench/ruby-runtime";
+import type { RubyRunner } from "@workbench/ruby-runtime";
 
-import { fileById } from "../files/file-index";
+import { explain } from "@/lib/refusal";
+
 import { notify } from "../messages/notices";
 import { ask } from "../messages/questions";
-import { copyFolder, keepWrites, offerDeletions, type FolderCopy } from "../project/script-folder";
+import { prepareRun } from "../project/project-run";
 import { isActive, RunSession, type RunRequest } from "./run-session";
 
 /** Starts runs on a runner, one at a time. */
@@ -13,7 +14,6 @@ export class RunController {
   readonly latest$ = observable(opaqueObject<{ run?: RunSession }>({}));
   private readonly runner: RubyRunner;
   private starting = false;
-  private writesKept: Promise<void> = Promise.resolve();
 
   constructor(runner: RubyRunner) {
     this.runner = runner;
@@ -31,16 +31,13 @@ export class RunController {
     this.starting = true;
     try {
       if (!(await this.makeWay())) return null;
-      await this.writesKept;
-      const script = fileById(request.sourceFileId ?? "");
-      const copy = script && (await copyFolder(script, request.code));
-      const run = new RunSession(this.runner, request, script?.name ?? "main.rb");
-      if (copy) this.keepFilesOf(run, copy);
+      await this.latest$.peek().run?.project.stored();
+      const run = new RunSession(this.runner, request, await prepareRun(request));
       this.latest$.set(opaqueObject({ run }));
-      run.begin({ files: copy?.files, folders: copy?.folders });
+      run.begin();
       return run;
-    } catch {
-      notify("Could not read the script's folder", "error");
+    } catch (error) {
+      notify(explain(error, "Could not read the script's folder"), "error");
       return null;
     } finally {
       this.starting = false;
@@ -53,24 +50,12 @@ export class RunController {
     if (!active) return true;
     const agreed = await ask({
       title: "Stop the current run?",
-      message: "Only one script can run at a time.",
+      message: `${active.name} has not ended, and only one script can run at a time.`,
       choices: [{ label: "Stop and run" }],
     });
     if (!agreed) return false;
     active.stop();
     await active.result;
     return true;
-  }
-
-  private keepFilesOf(run: RunSession, copy: FolderCopy): void {
-    async function bringBack(changes: FolderChanges): Promise<void> {
-      run.addNotes(await keepWrites(copy, changes));
-      offerDeletions(copy, changes).catch(() => notify("Could not delete", "error"));
-    }
-    if (copy.note) run.addNotes([copy.note]);
-    run.subscribe((event) => {
-      if (event.type === "done" || event.type === "error")
-        this.writesKept = bringBack(event.changes);
-    });
   }
 }

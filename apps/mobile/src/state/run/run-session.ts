@@ -1,18 +1,18 @@
 import { observable, opaqueObject } from "@legendapp/state";
-import type { RubyRunner, RunEvent, RunFailure, RunOptions } from "@workbench/ruby-runtime";
+import type { RubyRunner, RunEvent, RunFailure } from "@workbench/ruby-runtime";
 
 import type { Stream } from "@/lib/console/line";
 import { Transcript, type Block } from "@/lib/console/transcript";
 import { newId } from "@/lib/ids";
 
-export type RunRequest = {
+import { fileById } from "../files/file-index";
+import type { ProjectRequest, ProjectRun } from "../project/project-run";
+
+export type RunRequest = ProjectRequest & {
   /** Names the screen whose console shows the run. Without one, no console opens. */
   owner?: string;
-  code: string;
-  /** The saved script that the code comes from. Other code gets an empty folder and saves nothing. */
-  sourceFileId?: string;
-  /** For a selection: the line on which it starts. A selection that prints nothing shows its value. */
-  selectionLine?: number;
+  /** What the run bar calls code that has no file. */
+  name?: string;
   /** All of the script's input. After these lines `gets` returns nil, so the run never waits. */
   input?: string[];
 };
@@ -31,7 +31,6 @@ export const runStateNames = {
 /** Everything about a run but its output, as one value. */
 export type RunView = {
   request: RunRequest;
-  fileName: string;
   state: RunState;
   /** Null while Ruby is still loading. */
   startedAt: number | null;
@@ -39,8 +38,6 @@ export type RunView = {
   /** The script has read input, and has not been told that there is no more. */
   takesInput: boolean;
   failure: RunFailure | null;
-  /** What the app has to say about the run, such as files that it could not save. */
-  notes: string[];
 };
 
 export type RunResult = {
@@ -55,11 +52,14 @@ export const isActive = (run: RunView | null | undefined) => run?.endedAt === nu
 /** One run of a script: its state, its output and events, its input, and its result. */
 export class RunSession {
   readonly id = newId();
+  readonly request: RunRequest;
+  readonly project: ProjectRun;
   readonly view$;
   /** Opaque, so that Legend does not compare every block. */
   readonly output$ = observable(opaqueObject({ blocks: [] as Block[] }));
   /** Resolves when the run has ended, and never rejects. */
   readonly result: Promise<RunResult>;
+  stopRequested = false;
   private resolveResult!: (result: RunResult) => void;
   private readonly runner: RubyRunner;
   private readonly listeners = new Set<(event: RunEvent) => void>();
@@ -69,20 +69,20 @@ export class RunSession {
   private readonly typedAhead: string[];
   private unsubscribe?: () => void;
 
-  constructor(runner: RubyRunner, request: RunRequest, fileName: string) {
+  constructor(runner: RubyRunner, request: RunRequest, project: ProjectRun) {
     this.runner = runner;
+    this.request = request;
+    this.project = project;
     this.typedAhead = [...(request.input ?? [])];
     this.result = new Promise((resolve) => (this.resolveResult = resolve));
     this.view$ = observable(
       opaqueObject<RunView>({
         request,
-        fileName,
         state: "running",
         startedAt: null,
         endedAt: null,
         takesInput: false,
         failure: null,
-        notes: [],
       }),
     );
   }
@@ -91,13 +91,16 @@ export class RunSession {
     return this.view$.peek();
   }
 
+  get name(): string {
+    return this.request.name ?? fileById(this.request.sourceFileId ?? "")?.name ?? "main.rb";
+  }
+
   /** Hands the code to the runner, which must be idle. The controller calls it once. */
-  begin(options: RunOptions): void {
-    const { request, fileName } = this.view;
+  begin(): void {
+    const { request } = this;
     this.unsubscribe = this.runner.subscribe((event) => this.receive(event));
     this.runner.run(request.code, {
-      ...options,
-      fileName,
+      ...this.project.options,
       firstLine: request.selectionLine,
       showValue: request.selectionLine !== undefined,
     });
@@ -129,11 +132,9 @@ export class RunSession {
 
   /** Does nothing once the run has ended, so it can never stop a later run. */
   stop(): void {
-    if (isActive(this.view)) this.runner.stop();
-  }
-
-  addNotes(notes: string[]): void {
-    this.update({ notes: [...this.view.notes, ...notes] });
+    if (!isActive(this.view)) return;
+    this.stopRequested = true;
+    this.runner.stop();
   }
 
   /** What the console shows, as plain text. */
@@ -142,6 +143,7 @@ export class RunSession {
   }
 
   private receive(event: RunEvent): void {
+    this.project.receive(event);
     this.apply(event);
     for (const listener of this.listeners) listener(event);
   }
@@ -160,9 +162,9 @@ export class RunSession {
       case "inputCancelled":
         return this.update({ state: "running" });
       case "done":
-        return this.end(event.stopped ? "stopped" : "finished", null);
+        return void this.end(event.stopped ? "stopped" : "finished", null);
       case "error":
-        return this.end("error", event.failure);
+        return void this.end("error", event.failure);
     }
   }
 
@@ -173,8 +175,9 @@ export class RunSession {
     else if (this.view.request.input) this.endInput();
   }
 
-  private end(state: EndState, failure: RunFailure | null): void {
+  private async end(state: EndState, failure: RunFailure | null): Promise<void> {
     this.unsubscribe?.();
+    await this.project.stored();
     this.update({ state, failure, endedAt: Date.now(), takesInput: false });
     this.resolveResult({ state, failure, stdout: this.stdout });
   }
