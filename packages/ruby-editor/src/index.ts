@@ -1,7 +1,9 @@
 // Text. Offsets and columns are UTF-16 units; rows count from zero.
-export { mapOffset, type Change, type Span } from "./text/change.ts";
+export { changesBetween, type TextVersion } from "./text/change-log.ts";
+export { mapOffset, type Change, type ChangeSet, type Span } from "./text/change.ts";
 export { TextDocument, type Position } from "./text/document.ts";
 export type { EditKind } from "./text/history.ts";
+export { lineSpan, mapMarks, mapRow } from "./text/marks.ts";
 export { hasLongLine, sameText } from "./text/queries.ts";
 export { caretAt, selectionSpan, type Selection } from "./text/selection.ts";
 

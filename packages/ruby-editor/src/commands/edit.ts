@@ -1,4 +1,5 @@
-import { mapOffset, type Change, type Span } from "../text/change.ts";
+import { logChanges } from "../text/change-log.ts";
+import { mapOffset, type Change, type ChangeSet, type Span } from "../text/change.ts";
 import type { TextDocument } from "../text/document.ts";
 import { remember, type EditKind } from "../text/history.ts";
 import { caretAt, selectionSpan, type Selection } from "../text/selection.ts";
@@ -11,8 +12,7 @@ import {
 
 /** An edit as a value. */
 export interface Edit {
-  /** In order and not overlapping, all in offsets of the text before the edit. */
-  readonly changes: readonly Change[];
+  readonly changes: ChangeSet;
   /** In offsets of the text after the edit. Left out, the selection follows its text. */
   readonly selection?: Selection;
   /** How it joins the undo step before it. Left out, it is a step of its own. */
@@ -22,19 +22,18 @@ export interface Edit {
 export function applyEdit(state: EditorState, edit: Edit): EditorState {
   const { changes, kind = "single" } = edit;
   if (changes.length === 0) return state;
-  const change = merge(state.document, changes);
-  const { document, syntax, revert } = applyChange(state, change);
+  const { text, revert } = applyChanges(state, changes);
+  const { document } = text;
   const { anchor, head } = edit.selection ?? {
     anchor: mapOffset(state.selection.anchor, changes, "after"),
     head: mapOffset(state.selection.head, changes, "after"),
   };
   const selection = { anchor: document.clamp(anchor), head: document.clamp(head) };
   const cursor = { selection: state.selection, closers: state.closers };
-  const changed = revert.insert !== change.insert;
+  const changed = changes.some(({ insert }, index) => insert !== revert[index].insert);
   return {
     ...state,
-    document: changed ? document : state.document,
-    syntax: changed ? syntax : state.syntax,
+    ...(changed && text),
     selection,
     closers: closersAround(mapClosers(state.closers, changes), selection),
     goalColumn: null,
@@ -67,18 +66,30 @@ export function replaceSelection(state: EditorState, text: string, kind?: EditKi
   return replaceRange(state, selectionSpan(state.selection), text, { kind });
 }
 
-/** The text and tokens after a change, and the change that reverts it. */
-export function applyChange(before: Pick<EditorState, "document" | "syntax">, change: Change) {
-  const { from, to, insert } = change;
+type Text = Pick<EditorState, "document" | "changeLog" | "syntax">;
+
+/** The text and its tokens after `changes`, and the changes that revert them. */
+export function applyChanges(before: Text, changes: ChangeSet): { text: Text; revert: ChangeSet } {
   const old = before.document;
-  const document = old.replace(change);
-  const syntax = before.syntax.edited(document, old.positionAt(from).row, old.positionAt(to).row);
-  const revert: Change = { from, to: from + insert.length, insert: old.slice(from, to) };
-  return { document, syntax, revert };
+  const merged = merge(old, changes);
+  const document = old.replace(merged);
+  const rowAt = (offset: number) => old.positionAt(offset).row;
+  const syntax = before.syntax.edited(document, rowAt(merged.from), rowAt(merged.to));
+  const text = { document, syntax, changeLog: logChanges(before, changes) };
+  return { text, revert: invert(old, changes) };
+}
+
+function invert(document: TextDocument, changes: ChangeSet): ChangeSet {
+  let shift = 0;
+  return changes.map(({ from, to, insert }) => {
+    const start = from + shift;
+    shift += insert.length - (to - from);
+    return { from: start, to: start + insert.length, insert: document.slice(from, to) };
+  });
 }
 
 /** One change for many, so that editing every line of a file costs one pass. */
-function merge(document: TextDocument, changes: readonly Change[]): Change {
+function merge(document: TextDocument, changes: ChangeSet): Change {
   if (changes.length === 1) return changes[0];
   const { from } = changes[0];
   const { to } = changes[changes.length - 1];
@@ -92,10 +103,7 @@ function merge(document: TextDocument, changes: readonly Change[]): Change {
   return { from, to, insert };
 }
 
-function mapClosers(
-  closers: readonly InsertedCloser[],
-  changes: readonly Change[],
-): InsertedCloser[] {
+function mapClosers(closers: readonly InsertedCloser[], changes: ChangeSet): InsertedCloser[] {
   const touched = (at: number, length: number) =>
     changes.some(({ from, to }) => from < at + length && to > at);
   return closers

@@ -1,3 +1,4 @@
+import { lineSpan } from "../text/marks.ts";
 import { selectionSpan } from "../text/selection.ts";
 import { select, type EditorState } from "./state.ts";
 
@@ -6,9 +7,7 @@ export const caretRow = ({ document, selection }: EditorState) =>
 
 /** Puts the caret before the first word of a row. */
 export function goToRow(state: EditorState, row: number): EditorState {
-  const start = state.document.offsetAt({ row, column: 0 });
-  const line = state.document.line(state.document.positionAt(start).row);
-  return select(state, start + line.length - line.trimStart().length);
+  return select(state, lineSpan(state.document, row).from);
 }
 
 /** Selects a row. A selection that lies elsewhere grows to take it in. */

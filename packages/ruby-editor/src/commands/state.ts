@@ -1,4 +1,5 @@
 import { Syntax } from "../ruby/syntax.ts";
+import type { ChangeLog } from "../text/change-log.ts";
 import type { Change } from "../text/change.ts";
 import { TextDocument } from "../text/document.ts";
 import { closeStep, emptyHistory, type History } from "../text/history.ts";
@@ -22,6 +23,7 @@ export interface InsertedCloser {
  */
 export interface EditorState {
   readonly document: TextDocument;
+  readonly changeLog: ChangeLog | null;
   readonly syntax: Syntax;
   readonly selection: Selection;
   /** Those of the pairs around the selection, innermost first. */
@@ -44,6 +46,7 @@ export function createEditorState(text: string, options: Partial<EditorOptions> 
   const all = { ...defaultOptions, ...options };
   return {
     document,
+    changeLog: null,
     syntax: Syntax.of(document, all.language),
     selection: caretAt(0),
     closers: [],

@@ -1,34 +1,35 @@
-import type { Change } from "../text/change.ts";
-import { applyChange } from "./edit.ts";
+import type { ChangeSet } from "../text/change.ts";
+import { applyChanges } from "./edit.ts";
 import type { EditorState } from "./state.ts";
 
 export const canUndo = (state: EditorState): boolean => state.history.undo !== null;
 export const canRedo = (state: EditorState): boolean => state.history.redo !== null;
 
-export const undo = (state: EditorState): EditorState => travel(state, "undo", "redo");
-export const redo = (state: EditorState): EditorState => travel(state, "redo", "undo");
+export const undo = (state: EditorState): EditorState => popStep(state, "undo", "redo");
+export const redo = (state: EditorState): EditorState => popStep(state, "redo", "undo");
 
-function travel(state: EditorState, source: "undo" | "redo", target: "undo" | "redo"): EditorState {
+type Stack = "undo" | "redo";
+
+/** Applies the newest step of one stack, and pushes its reverse on the other. */
+function popStep(state: EditorState, source: Stack, target: Stack): EditorState {
   const { history, selection, closers } = state;
   const step = history[source];
   if (!step) return state;
-  let { document, syntax } = state;
-  const reverts: Change[] = [];
-  for (const change of step.changes) {
-    const applied = applyChange({ document, syntax }, change);
-    ({ document, syntax } = applied);
-    reverts.unshift(applied.revert);
+  let next = state;
+  const reverts: ChangeSet[] = [];
+  for (const changes of step.edits) {
+    const { text, revert } = applyChanges(next, changes);
+    next = { ...next, ...text };
+    reverts.unshift(revert);
   }
   return {
-    ...state,
-    document,
-    syntax,
+    ...next,
     ...step.cursor,
     goalColumn: null,
     history: {
       ...history,
       [source]: step.next,
-      [target]: { changes: reverts, cursor: { selection, closers }, next: history[target] },
+      [target]: { edits: reverts, cursor: { selection, closers }, next: history[target] },
       last: "single",
     },
   };

@@ -1,4 +1,4 @@
-export { difference } from "./infer-edit.ts";
+export { difference } from "../text/difference.ts";
 export {
   columnAt,
   gridMetrics,

@@ -1,31 +1,6 @@
 import type { Change } from "../text/change.ts";
+import { difference } from "../text/difference.ts";
 import type { Snapshot } from "./snapshot.ts";
-
-/**
- * The smallest single change that turns `before` into `after`, on code-point boundaries.
- * `maxHead` and `maxTail` cap how much may count as unchanged at either side.
- */
-export function difference(
-  before: string,
-  after: string,
-  maxHead = Infinity,
-  maxTail = Infinity,
-): Change {
-  const shorter = Math.min(before.length, after.length);
-  const tailLimit = Math.min(shorter, maxTail);
-  let tail = 0;
-  while (tail < tailLimit && before[before.length - tail - 1] === after[after.length - tail - 1]) {
-    tail++;
-  }
-  if (tail > 0 && isLowSurrogate(before, before.length - tail)) tail--;
-
-  const headLimit = Math.min(shorter - tail, maxHead);
-  let from = 0;
-  while (from < headLimit && before[from] === after[from]) from++;
-  if (from > 0 && isLowSurrogate(before, from)) from--;
-
-  return { from, to: before.length - tail, insert: after.slice(from, after.length - tail) };
-}
 
 /** One account of a change event: the input held `base`, and then `change` was made to it. */
 export interface Reading<Base extends Snapshot> {
@@ -66,8 +41,4 @@ function surprise({ base, change, atCaret }: Reading<Snapshot>, backspacePressed
   if (!atCaret) return 1.5 + to - from + insert.length;
   const size = Math.max(1, base.selection.from - from + insert.length);
   return size + (backspacePressed === (insert === "") ? 0 : 0.5);
-}
-
-function isLowSurrogate(text: string, index: number): boolean {
-  return (text.charCodeAt(index) & 0xfc00) === 0xdc00;
 }

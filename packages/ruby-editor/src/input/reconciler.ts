@@ -1,6 +1,7 @@
 import { select, type EditorState } from "../commands/state.ts";
 import { mapOffset, type Span } from "../text/change.ts";
-import { difference, readChange } from "./infer-edit.ts";
+import { difference } from "../text/difference.ts";
+import { readChange } from "./infer-edit.ts";
 import { replay, wholeText } from "./replay.ts";
 import { rowsToHold, sliceOfRows, type Slice } from "./slice.ts";
 import { sameSpan, spanBetween, type InputPlatform, type Snapshot } from "./snapshot.ts";

@@ -1,8 +1,9 @@
 import { applyEdit, replaceRange, replaceSelection } from "../commands/edit.ts";
 import { normaliseLineBreaks, select, type EditorState } from "../commands/state.ts";
 import { pressBackspace, typeText } from "../commands/typing.ts";
+import { difference } from "../text/difference.ts";
 import { selectionSpan } from "../text/selection.ts";
-import { difference, type Reading } from "./infer-edit.ts";
+import type { Reading } from "./infer-edit.ts";
 import { keyBehindSubstitution } from "./punctuation.ts";
 import type { Slice } from "./slice.ts";
 import type { Snapshot } from "./snapshot.ts";

@@ -9,15 +9,14 @@ export interface Change extends Span {
   readonly insert: string;
 }
 
+/** The changes of one edit: in order, not overlapping, and in offsets of the text before it. */
+export type ChangeSet = readonly Change[];
+
 /**
- * Where `offset` ends up after `changes`, which are in order and do not overlap.
+ * Where `offset` ends up after `changes`.
  * `side` says whether it stays before or goes after text inserted exactly there.
  */
-export function mapOffset(
-  offset: number,
-  changes: readonly Change[],
-  side: "before" | "after",
-): number {
+export function mapOffset(offset: number, changes: ChangeSet, side: "before" | "after"): number {
   let shift = 0;
   for (const { from, to, insert } of changes) {
     if (offset < from || (offset === from && side === "before")) break;

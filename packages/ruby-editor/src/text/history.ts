@@ -1,9 +1,9 @@
-import type { Change } from "./change.ts";
+import type { ChangeSet } from "./change.ts";
 
 /** One undo or redo. `Cursor` is whatever the editor restores along with the text. */
 export interface Step<Cursor> {
   /** Applied in order, each to the result of the one before. */
-  readonly changes: readonly Change[];
+  readonly edits: readonly ChangeSet[];
   readonly cursor: Cursor;
   readonly next: Step<Cursor> | null;
 }
@@ -26,21 +26,21 @@ export const emptyHistory: History<never> = { undo: null, redo: null, last: "sin
 /** Bounds what one undo takes back when a key is held down. */
 const LONGEST_STEP = 200;
 
-/** Adds an edit, given the change that reverts it and the cursor before it. */
+/** Adds an edit, given the changes that revert it and the cursor before it. */
 export function remember<Cursor>(
   { undo, last }: History<Cursor>,
-  revert: Change,
+  revert: ChangeSet,
   cursor: Cursor,
   kind: EditKind,
 ): History<Cursor> {
-  if (undo && joins(last, kind, undo.changes.length)) {
+  if (undo && joins(last, kind, undo.edits.length)) {
     return {
-      undo: { ...undo, changes: [revert, ...undo.changes] },
+      undo: { ...undo, edits: [revert, ...undo.edits] },
       redo: null,
       last: kind === "correction" ? last : kind,
     };
   }
-  return { undo: { changes: [revert], cursor, next: undo }, redo: null, last: kind };
+  return { undo: { edits: [revert], cursor, next: undo }, redo: null, last: kind };
 }
 
 export function closeStep<Cursor>(history: History<Cursor>): History<Cursor> {
