@@ -7,6 +7,8 @@ import { adapter } from "@/components/editor/surface/input-adapter";
 import { PLAIN_FORMAT } from "@/lib/files/text";
 import { EditorSession } from "@/state/editor/session";
 
+jest.mock("expo-router", () => ({ useIsFocused: () => true }));
+
 test("the phone's input is set up for code, and a correction sets its text and caret", async () => {
   const write = jest.spyOn(adapter, "write").mockImplementation(() => {});
   const state = createEditorState("");
@@ -30,7 +32,7 @@ test("the phone's input is set up for code, and a correction sets its text and c
   for (const prop of ["children", "selection", "maxLength"])
     expect(input().props[prop]).toBeUndefined();
   const { color, height, lineHeight } = StyleSheet.flatten(input().props.style);
-  expect(color).toBe("transparent");
+  expect(color).toBe("#FFFFFF00");
   expect(height).toBeGreaterThan(4 * lineHeight);
 
   await fireEvent(input(), "keyPress", { nativeEvent: { key: "(" } });

@@ -50,6 +50,12 @@ export class InputReconciler {
     this.apply(this.state);
   }
 
+  /** The input is gone, so the next `rendered` is the first write to a new one. */
+  forgetInput(): void {
+    this.bases = [];
+    this.echo = this.beforeMove = this.beforeSpaceDeleted = null;
+  }
+
   /** A change that did not come from the input: a command, a completion, undo. */
   apply(state: EditorState): void {
     this.echo = this.beforeMove = this.beforeSpaceDeleted = null;

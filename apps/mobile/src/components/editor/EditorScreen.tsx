@@ -1,37 +1,26 @@
 import { useLocalSearchParams } from "expo-router";
+import { useLayoutEffect } from "react";
 
-import { EmptyState } from "@/components/ui/EmptyState";
-import { BackButton, Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
-import type { FileEntry } from "@/lib/files/entry";
+import { countEditorScreen } from "@/state/editor/show-file";
+import { selectTab } from "@/state/editor/tabs";
 import { useFile } from "@/state/files/file-index";
 
-import { Editor } from "./Editor";
-import { useSession } from "./use-session";
+import { FileEditor } from "./FileEditor";
+import { NoEditor } from "./NoEditor";
+import { useLeaveGuard } from "./use-leave-guard";
 
-function NoEditor({ title, reason }: { title: string; reason?: string }) {
-  return (
-    <>
-      <Header title={title} left={<BackButton />} />
-      {reason && <EmptyState icon="warning" title="Cannot edit this file" message={reason} />}
-    </>
-  );
-}
-
-function FileEditor({ file, line }: { file: FileEntry; line: number }) {
-  const { session, refusal } = useSession(file);
-  if (!session) return <NoEditor title={file.name} reason={refusal} />;
-  return <Editor session={session} file={file} line={line} />;
-}
-
-/** The route's `id` names the file. With `line`, counted from 1, it opens there. */
+/** The route's `id` names the file whose tab is shown. Get here with `showFile`. */
 export function EditorScreen() {
-  const { id, line } = useLocalSearchParams<{ id: string; line?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const file = useFile(id);
+  useLeaveGuard();
+  useLayoutEffect(() => countEditorScreen(), []);
+  useLayoutEffect(() => selectTab(id), [id]);
   return (
     <Screen>
       {file ? (
-        <FileEditor key={file.id} file={file} line={Math.floor(Number(line))} />
+        <FileEditor file={file} />
       ) : (
         <NoEditor title="Editor" reason="It is no longer in Files." />
       )}

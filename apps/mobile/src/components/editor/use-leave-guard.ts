@@ -1,28 +1,13 @@
+import { useSelector } from "@legendapp/state/react";
 import { usePreventRemove } from "expo-router";
 
-import { discardChanges, save } from "@/state/editor/file";
-import { useEditor, type EditorSession } from "@/state/editor/session";
-import { ask } from "@/state/messages/questions";
+import { settleChanges } from "@/state/editor/file";
+import { tabSessions } from "@/state/editor/tabs";
 
-/** Resolves to whether the screen may close. */
-async function settleChanges(session: EditorSession, name: string): Promise<boolean> {
-  await session.saving;
-  if (!session.view.dirty) return true;
-  session.keyboard?.hide();
-  const choice = await ask({
-    title: "Save your changes?",
-    message: `${name} has unsaved changes.`,
-    choices: [{ label: "Save" }, { label: "Discard", destructive: true }],
-    cancelLabel: "Keep editing",
-  });
-  if (choice === "Discard") discardChanges(session);
-  return choice === "Save" ? save(session) : choice === "Discard";
-}
-
-/** Asks about unsaved changes on every way out: the button, a swipe and Android's back. */
-export function useLeaveGuard(session: EditorSession, name: string): void {
-  const dirty = useEditor(session, (view) => view.dirty);
+/** Asks about every tab's unsaved changes on each way out: the button, a swipe and Android's Back. */
+export function useLeaveGuard(): void {
+  const dirty = useSelector(() => tabSessions().some((session) => session.dirty$.get()));
   usePreventRemove(dirty, ({ repeat }) => {
-    void settleChanges(session, name).then((settled) => settled && repeat());
+    void settleChanges(tabSessions()).then((settled) => settled && repeat());
   });
 }

@@ -1,41 +1,49 @@
-import { useEffect, useState } from "react";
+import { useSelector } from "@legendapp/state/react";
+import { useIsFocused } from "expo-router";
+import { useEffect, useLayoutEffect, useState } from "react";
 
 import type { FileEntry } from "@/lib/files/entry";
 import { explain } from "@/lib/refusal";
-import { keepDraft } from "@/state/editor/draft";
-import { followDisk, openSession } from "@/state/editor/file";
+import { openSession, sessionOf } from "@/state/editor/open-files";
 import { followSettings } from "@/state/editor/options";
-import type { EditorSession } from "@/state/editor/session";
+import { scratchSession, type EditorSession } from "@/state/editor/session";
+import { closeUnlessTab } from "@/state/editor/tabs";
 
-/** The file's session once it is read, or why it cannot be edited. Key the caller by the file's id. */
-export function useSession(file: FileEntry) {
-  const [first] = useState(file);
-  const [opened, setOpened] = useState<{ session?: EditorSession; refusal?: string }>({});
+type Opened = { file: FileEntry; session?: EditorSession; refusal?: string };
 
-  useEffect(() => {
-    let stops: (() => void)[] | null = [];
-    openSession(first).then(
+/**
+ * The file with its session, or with why it cannot be edited. The last file stays while the next is
+ * read, so that the console beside it stays mounted. `owner` names that console.
+ */
+export function useSession(file: FileEntry, owner: string): Opened {
+  const { id } = file;
+  const onScreen = useIsFocused();
+  const isOpen = useSelector(() => sessionOf(id) !== undefined);
+  const [opened, setOpened] = useState<Opened>({ file });
+
+  useLayoutEffect(() => {
+    if (!onScreen) return;
+    let wanted = true;
+    openSession(file).then(
       (session) => {
-        stops?.push(followSettings(session), keepDraft(session));
-        if (stops) setOpened({ session });
+        if (!wanted) return;
+        session.showRunsIn(owner);
+        setOpened({ file, session });
       },
-      (error) => setOpened({ refusal: explain(error, "This file could not be read.") }),
+      (error) => {
+        if (wanted) setOpened({ file, refusal: explain(error, "This file could not be read.") });
+      },
     );
-    return () => {
-      stops?.forEach((stop) => stop());
-      stops = null;
-    };
-  }, [first]);
-
-  const { session } = opened;
-  useEffect(() => {
-    if (!session || file === first) return;
-    followDisk(session, file).catch((error) => {
-      // What is on disk now is no text of ours to overwrite. Unsaved work still may be saved over it.
-      if (!session.view.dirty)
-        setOpened({ refusal: explain(error, "This file could not be read.") });
-    });
-  }, [session, file, first]);
+    return () => void (wanted = false);
+  }, [file, owner, onScreen, isOpen]);
+  useEffect(() => () => closeUnlessTab(id), [id]);
 
   return opened;
+}
+
+/** A session with no file, which follows the user's typing settings. */
+export function useScratchSession(): EditorSession {
+  const [session] = useState(scratchSession);
+  useEffect(() => followSettings(session), [session]);
+  return session;
 }

@@ -1,14 +1,14 @@
 import type { ColourRun, Span, TextDocument } from "@workbench/ruby-editor";
 
 /** A stretch of text with a background colour. */
-export type Mark = Span & { background: string };
+export type Mark = Span & { background?: string; underline?: string };
 
-export type Piece = ColourRun & { background?: string };
+export type Piece = ColourRun & { background?: string; underline?: string };
 
 /** The marks that touch each of `rows`, in that row's columns. */
 export function marksByRow(document: TextDocument, rows: Span, marks: readonly Mark[]) {
   const byRow = new Map<number, Mark[]>();
-  for (const { from, to, background } of marks) {
+  for (const { from, to, ...look } of marks) {
     const first = Math.max(rows.from, document.positionAt(from).row);
     const last = Math.min(rows.to - 1, document.positionAt(to).row);
     for (let row = first; row <= last; row++) {
@@ -17,7 +17,7 @@ export function marksByRow(document: TextDocument, rows: Span, marks: readonly M
       const mark = {
         from: Math.max(from, start) - start,
         to: Math.min(to, end) - start,
-        background,
+        ...look,
       };
       if (!byRow.get(row)?.push(mark)) byRow.set(row, [mark]);
     }
@@ -34,8 +34,13 @@ export function markRuns(runs: readonly ColourRun[], marks: readonly Mark[]): Pi
     const end = start + text.length;
     let from = start;
     for (const to of [...edges.filter((edge) => edge > start && edge < end), end]) {
-      const background = marks.find((mark) => mark.from <= from && to <= mark.to)?.background;
-      pieces.push({ kind, text: text.slice(from - start, to - start), background });
+      const covering = marks.filter((mark) => mark.from <= from && to <= mark.to);
+      pieces.push({
+        kind,
+        text: text.slice(from - start, to - start),
+        background: covering.find((mark) => mark.background)?.background,
+        underline: covering.find((mark) => mark.underline)?.underline,
+      });
       from = to;
     }
     start = end;

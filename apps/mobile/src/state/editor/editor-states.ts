@@ -11,6 +11,10 @@ const editorStateSchema = z.object({
   searchQuery: z.string().catch(""),
   /** The unsaved text, while `dirty`. */
   draft: z.string().nullable(),
+  /** The fingerprint of the file's text when the draft was stored. The first release stored none. */
+  savedFingerprint: z.string().nullable().catch(null),
+  /** The file had already changed under the draft by then. */
+  conflict: z.boolean().catch(false),
 });
 
 export type StoredEditorState = z.infer<typeof editorStateSchema>;

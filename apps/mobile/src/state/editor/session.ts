@@ -1,18 +1,30 @@
 import { observable, opaqueObject } from "@legendapp/state";
 import { useSelector } from "@legendapp/state/react";
 import {
+  applyEdit,
+  caretAt,
+  caretRow,
+  changesBetween,
+  createEditorState,
   findMatches,
   hasLongLine,
+  mapMarks,
+  moveCaret,
   offerRepair,
+  replaceSelection,
   sameText,
+  type ChangeSet,
   type Command,
+  type Direction,
   type EditorState,
   type OpenBlock,
   type RepairOffer,
   type Span,
   type TextDocument,
+  type TextVersion,
 } from "@workbench/ruby-editor";
 import {
+  difference,
   InputReconciler,
   type InputPlatform,
   type Slice,
@@ -20,9 +32,14 @@ import {
 } from "@workbench/ruby-editor/input";
 import { Platform } from "react-native";
 
-import type { TextFormat } from "@/lib/files/text";
+import { forgetTap } from "@/lib/double-tap";
+import { PLAIN_FORMAT, type TextFormat } from "@/lib/files/text";
+
+import { moveMarks, NO_MARKS, type Mark, type MarkKind, type Marks } from "./marks";
 
 export const inputPlatform = Platform.OS as InputPlatform;
+
+export const EDITOR_CONSOLE = "editor";
 
 /** Everything that the editor's screen shows, as one value. */
 export type EditorView = {
@@ -31,6 +48,8 @@ export type EditorView = {
   /** The text as it is on disk. */
   saved: TextDocument;
   dirty: boolean;
+  /** Something else wrote to the file while this text was unsaved. */
+  conflict: boolean;
   /** The input shows its own uncoloured, wrapped text: by choice, or for a very long line. */
   plain: boolean;
   plainChosen: boolean;
@@ -38,6 +57,7 @@ export type EditorView = {
   /** Null while the search bar is closed. */
   query: string | null;
   matches: readonly Span[];
+  marks: Marks;
   /** These two describe one version of the text, and go when it is edited. */
   error: { row: number; message: string; openBlock?: OpenBlock } | null;
   repair: RepairOffer | null;
@@ -45,42 +65,64 @@ export type EditorView = {
 
 type Settable = Pick<
   EditorView,
-  "saved" | "plainChosen" | "focused" | "query" | "error" | "repair"
+  "saved" | "conflict" | "marks" | "plainChosen" | "focused" | "query" | "error" | "repair"
 >;
+
+/** The keys that mean something else in a field, such as a prompt, than in a file. */
+export type FieldKeys = {
+  /** Return was pressed. True takes the text and empties the field; false breaks the line. */
+  onSubmit: (text: string) => boolean;
+  /** Up was pressed on the first line, or down on the last. */
+  onRecall?: (direction: "up" | "down") => void;
+};
+
+/** Return, perhaps with the word that a keyboard hands over along with it. */
+const RETURN_KEY = /^(\w*)\n$/;
 
 /** One open file: its text, the input that edits it, and what is shown around them. */
 export class EditorSession {
+  /** Empty for a session with no file. */
   readonly fileId: string;
+  /** The text as it was read from disk. */
+  readonly firstVersion: TextVersion;
   /** Names the console that shows this file's runs. */
-  readonly owner: string;
+  owner = EDITOR_CONSOLE;
   readonly view$;
+  /** For those who need not hear of every key. */
+  readonly dirty$ = observable(false);
   /** The view a frame late, for work that must never delay a typed character. */
   readonly painted$;
   format: TextFormat;
   scrollY = 0;
-  /** The save that is under way, if any. */
-  saving: Promise<unknown> = Promise.resolve();
-  /** Set while an input is mounted. */
+  /** The end of the queue of saves and reads, which run one at a time. It never rejects. */
+  diskWork: Promise<unknown> = Promise.resolve();
+  /** Set while the session's input is on screen. */
   keyboard: { show(): void; hide(): void } | null = null;
+  /** Takes the taps on line numbers, which otherwise select lines. */
+  onLineTap: ((row: number) => void) | null = null;
+  private fieldKeys: FieldKeys | null = null;
+  private readonly editListeners = new Set<(edits: ChangeSet[]) => void>();
   private readonly input: InputReconciler;
   private awaitsPaint = false;
 
   constructor(fileId: string, state: EditorState, saved: TextDocument, format: TextFormat) {
     this.fileId = fileId;
-    this.owner = `editor/${fileId}`;
+    this.firstVersion = { document: saved, changeLog: null };
     this.format = format;
-    this.input = new InputReconciler(state, inputPlatform);
+    this.input = new InputReconciler(state, inputPlatform, fileId === "");
     this.view$ = observable(
       opaqueObject<EditorView>({
         state,
         slice: this.input.slice,
         saved,
-        dirty: false,
+        dirty: !sameText(state.document, saved),
+        conflict: false,
         plain: false,
         plainChosen: false,
         focused: false,
         query: null,
         matches: [],
+        marks: NO_MARKS,
         error: null,
         repair: null,
       }),
@@ -93,19 +135,60 @@ export class EditorSession {
     return this.view$.peek();
   }
 
+  get onScreen(): boolean {
+    return this.keyboard !== null;
+  }
+
+  /** Publishes the input's present state with these changes, and all that follows from both. */
   set(changes: Partial<Settable>): void {
     const before = this.view;
-    const { document } = this.input.state;
+    const { state } = this.input;
+    const { document } = state;
     const edited = document !== before.state.document;
-    const view = { ...before, ...(edited && { error: null, repair: null }), ...changes };
-    const plain = view.plainChosen || hasLongLine(document);
-    if (plain !== before.plain) this.input.restart(plain);
-    const { state, slice } = this.input;
-    const searchAgain = edited || view.query !== before.query;
-    const matches = searchAgain ? findMatches(document, view.query ?? "") : view.matches;
-    const dirty = edited || !before.dirty || changes.saved ? !sameText(document, view.saved) : true;
-    this.view$.set(opaqueObject({ ...view, state, slice, plain, matches, dirty }));
+    const afterEdit = edited && {
+      error: null,
+      repair: null,
+      marks: moveMarks(before.marks, before.state, state),
+    };
+    const view = { ...before, ...afterEdit, ...changes, state };
+
+    view.plain = view.plainChosen || hasLongLine(document);
+    if (view.plain !== before.plain) this.input.restart(view.plain || this.fileId === "");
+    view.slice = this.input.slice;
+    if (edited || view.query !== before.query)
+      view.matches = findMatches(document, view.query ?? "");
+    if (edited || view.saved !== before.saved) view.dirty = !sameText(document, view.saved);
+    if (!view.dirty) view.conflict = false;
+
+    this.view$.set(opaqueObject(view));
+    this.dirty$.set(view.dirty);
+    if (edited)
+      this.editListeners.forEach((listener) => listener(changesBetween(before.state, state)));
     this.followAfterPaint();
+  }
+
+  /** Calls `listener` after each change of the text, until the returned function is called. */
+  onEdit(listener: (edits: ChangeSet[]) => void): () => void {
+    this.editListeners.add(listener);
+    return () => void this.editListeners.delete(listener);
+  }
+
+  /** Replaces the marks of one kind. Their offsets are in the text `asOf`, by default the present. */
+  setMarks(kind: MarkKind, marks: readonly Mark[], asOf: TextVersion = this.view.state): void {
+    const moved = mapMarks(marks, changesBetween(asOf, this.view.state));
+    this.set({ marks: { ...this.view.marks, [kind]: moved } });
+  }
+
+  /** Gives `handler` the taps on line numbers, until the returned function is called. */
+  interceptLineTaps(handler: (row: number) => void): () => void {
+    this.onLineTap = handler;
+    return () => void (this.onLineTap = null);
+  }
+
+  /** Makes the session a field, until the returned function is called. */
+  interceptKeys(keys: FieldKeys): () => void {
+    this.fieldKeys = keys;
+    return () => void (this.fieldKeys = null);
   }
 
   private followAfterPaint(): void {
@@ -125,7 +208,7 @@ export class EditorSession {
   }
 
   /** A change of options, which leaves the text and the caret alone. */
-  configure(change: Command, plainChosen: boolean): void {
+  configure(change: Command, plainChosen = this.view.plainChosen): void {
     this.input.configure(change);
     this.set({ plainChosen });
   }
@@ -133,7 +216,40 @@ export class EditorSession {
   /** A command from a key of ours, which brings up the keyboard as a key of its own would. */
   press(command: Command): void {
     this.dispatch(command);
-    this.keyboard?.show();
+    this.focus();
+  }
+
+  /** An arrow key of ours. */
+  pressArrow(direction: Direction): void {
+    if (this.recall(direction)) this.focus();
+    else this.press((state) => moveCaret(state, direction));
+  }
+
+  /** Passes an arrow that would leave a field's text to its `onRecall`. Returns whether it did. */
+  recall(direction: Direction): boolean {
+    const onRecall = this.fieldKeys?.onRecall;
+    if (!onRecall || direction === "left" || direction === "right") return false;
+    const { state } = this.view;
+    const edgeRow = direction === "up" ? 0 : state.document.lineCount - 1;
+    if (caretRow(state) !== edgeRow) return false;
+    onRecall(direction);
+    return true;
+  }
+
+  /** Brings up the keyboard, now or as soon as the session is on screen. */
+  focus(): void {
+    if (this.keyboard) this.keyboard.show();
+    else this.set({ focused: true });
+  }
+
+  /** An edit that undo can take back. The caret goes to the end, or with `keepCaret` stays with its text. */
+  replaceText(text: string, { keepCaret = false } = {}): void {
+    this.dispatch((state) =>
+      applyEdit(state, {
+        changes: [difference(state.document.toString(), text)],
+        selection: keepCaret ? undefined : caretAt(text.length),
+      }),
+    );
   }
 
   keyPressed(key: string): void {
@@ -141,11 +257,23 @@ export class EditorSession {
   }
 
   changed(after: Snapshot, pasted?: boolean): void {
-    const { length } = this.input.changed(after, pasted);
+    forgetTap();
+    const before = this.input.state;
+    const inserted = this.input.changed(after, pasted);
+    if (this.submit(before, inserted)) return this.replaceText("");
     const { state } = this.input;
     const to = state.selection.head;
-    const repair = length > 1 && offerRepair(state, { from: Math.max(0, to - length), to });
+    const from = Math.max(0, to - inserted.length);
+    const repair = inserted.length > 1 && offerRepair(state, { from, to });
     this.set(repair ? { repair } : {});
+  }
+
+  /** If the key was a field's Return, offers the text without it. Returns whether that was taken. */
+  private submit(before: EditorState, inserted: string): boolean {
+    const word = RETURN_KEY.exec(inserted)?.[1];
+    if (!this.fieldKeys || word === undefined) return false;
+    const entry = word === "" ? before : replaceSelection(before, word);
+    return this.fieldKeys.onSubmit(entry.document.toString());
   }
 
   selected(selection: Span, text?: string): void {
@@ -164,6 +292,22 @@ export class EditorSession {
   attach(keyboard: EditorSession["keyboard"]): void {
     this.keyboard = keyboard;
   }
+
+  /** The input left the screen. The next one starts from nothing. */
+  detach(): void {
+    this.keyboard = null;
+    this.input.forgetInput();
+  }
+
+  showRunsIn(owner: string): void {
+    this.owner = owner;
+  }
+}
+
+/** An empty Ruby session with no file. */
+export function scratchSession(): EditorSession {
+  const state = createEditorState("");
+  return new EditorSession("", state, state.document, PLAIN_FORMAT);
 }
 
 /** Renders again when the picked part of the session's view changes. */

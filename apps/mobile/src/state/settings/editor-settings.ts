@@ -28,6 +28,7 @@ export const editorSettingsShape = {
     pipes: on,
     interpolation: on,
   }),
+  predictSymbolsOn: on,
   autoEndOn: off,
   plainEditorOn: off,
   codeKeyboardOn: off,

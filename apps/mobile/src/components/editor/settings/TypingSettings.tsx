@@ -12,7 +12,13 @@ import { settings$ } from "@/state/settings/settings";
 import { PairSwitches } from "./PairSwitches";
 
 type SwitchProps = Omit<ComponentProps<typeof SwitchRow>, "value" | "onChange"> & {
-  setting: "completionOn" | "pairSymbolsOn" | "autoEndOn" | "plainEditorOn" | "codeKeyboardOn";
+  setting:
+    | "completionOn"
+    | "pairSymbolsOn"
+    | "predictSymbolsOn"
+    | "autoEndOn"
+    | "plainEditorOn"
+    | "codeKeyboardOn";
 };
 
 function SettingSwitch({ setting, ...row }: SwitchProps) {
@@ -55,6 +61,12 @@ export function TypingSettings({ label, preview, colours }: Props) {
         />
         <PairSwitches disabled={!pairsOn} />
       </View>
+      <SettingSwitch
+        setting="predictSymbolsOn"
+        icon="counter"
+        title="Predict symbols"
+        subtitle="Suggest symbols, and add spaces"
+      />
       <SettingSwitch
         setting="autoEndOn"
         icon="endOfInput"

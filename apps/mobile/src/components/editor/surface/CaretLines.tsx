@@ -26,7 +26,7 @@ export function CaretLines({
   laidOut,
   onCaretMoved,
 }: Props) {
-  const { state, slice, error } = useEditor(session, (view) => view);
+  const { state, slice, error, marks } = useEditor(session, (view) => view);
 
   // A file opens where it was left, so only a later slice or font size moves to the caret.
   const revealed = useRef({ slice, fontSize });
@@ -41,6 +41,22 @@ export function CaretLines({
   return (
     <>
       <Band row={caretRow(state)} pitch={pitch} colour={TINTS.caretLine} />
+      {marks.step.map(({ from }) => (
+        <Band
+          key={from}
+          row={state.document.positionAt(from).row}
+          pitch={pitch}
+          colour={TINTS.stepLine}
+        />
+      ))}
+      {marks.error.map(({ from }) => (
+        <Band
+          key={from}
+          row={state.document.positionAt(from).row}
+          pitch={pitch}
+          colour={TINTS.errorLine}
+        />
+      ))}
       {error && <Band row={error.row} pitch={pitch} colour={TINTS.errorLine} />}
     </>
   );

@@ -1,5 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
-import { useEffect, useLayoutEffect, useRef } from "react";
+import { useIsFocused } from "expo-router";
+import { useLayoutEffect, useRef } from "react";
 import { Platform, TextInput, type TextInputProps, type TextStyle } from "react-native";
 
 import { useColour } from "@/components/ui/use-colour";
@@ -32,45 +33,62 @@ const CODE_KEYBOARD = Platform.select({
   android: "visible-password",
 } as const);
 
-type Props = { session: EditorSession; style: TextStyle; plain?: boolean };
+type Props = {
+  session: EditorSession;
+  style: TextStyle;
+  wraps?: boolean;
+  scrolls?: boolean;
+  label?: string;
+  testID?: string;
+};
 
 /** The source of keys, caret and selection handles. It has no children and no `selection` prop. */
-export function CodeInput({ session, style, plain = false }: Props) {
+export function CodeInput({
+  session,
+  style,
+  wraps = false,
+  scrolls = false,
+  label = "Code",
+  testID = "editor-input",
+}: Props) {
   const slice = useEditor(session, (view) => view.slice);
   const ref = useRef<Input>(null);
   const caretColour = useColour("blue");
   const codeKeyboard = useSelector(settings$.codeKeyboardOn);
 
+  // A screen under this one may show the same session, and only one input can be in step with it.
+  const onScreen = useIsFocused();
+
   // `setSelection` carries the event count of the last render, so only here is it not stale.
   useLayoutEffect(() => {
-    if (session.rendered(slice) && ref.current) adapter.write(ref.current, slice);
-  }, [session, slice]);
+    if (onScreen && session.rendered(slice) && ref.current) adapter.write(ref.current, slice);
+  }, [session, slice, onScreen]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const input = ref.current;
-    if (!input) return;
+    if (!input || !onScreen) return;
     session.attach({ show: () => adapter.focus(input), hide: () => input.blur() });
-    // The input that this one replaces had the keyboard.
+    // The keyboard was asked for, or the input that this one replaces had it.
     if (session.view.focused) adapter.focus(input);
     const stopListening = adapter.listen(input, session);
     return () => {
       stopListening();
-      session.attach(null);
+      session.detach();
     };
-  }, [session]);
+  }, [session, onScreen]);
 
   return (
     <TextInput
       ref={ref}
-      testID="editor-input"
-      aria-label="Code"
+      testID={testID}
+      aria-label={label}
       {...FOR_CODE}
       {...adapter.props(session, slice.text, caretColour)}
       keyboardType={codeKeyboard ? CODE_KEYBOARD : undefined}
-      scrollEnabled={plain}
+      scrollEnabled={scrolls}
       onFocus={() => session.set({ focused: true })}
       onBlur={() => session.set({ focused: false })}
-      style={[style, adapter.inputStyle(caretColour, plain)]}
+      style={[style, adapter.inputStyle(caretColour, wraps)]}
     />
   );
 }

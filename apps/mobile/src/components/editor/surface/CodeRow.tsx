@@ -24,10 +24,20 @@ function Row({ text, tokens, marks = [], theme, style }: Props) {
       style={[style, { color: theme.plain }]}
     >
       {markRuns(colourRuns(text, tokens), marks).map((piece, index) =>
-        piece.kind === "plain" && !piece.background ? (
+        piece.kind === "plain" && !piece.background && !piece.underline ? (
           piece.text
         ) : (
-          <Text key={index} style={{ color: theme[piece.kind], backgroundColor: piece.background }}>
+          <Text
+            key={index}
+            style={{
+              color: theme[piece.kind],
+              backgroundColor: piece.background,
+              ...(piece.underline && {
+                textDecorationLine: "underline",
+                textDecorationColor: piece.underline,
+              }),
+            }}
+          >
             {piece.text}
           </Text>
         ),

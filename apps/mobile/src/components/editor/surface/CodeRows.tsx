@@ -55,7 +55,10 @@ export function CodeRows({ session, rows, metrics, width }: Props) {
     () => ({ ...codeStyle(fontSize, lineHeight), height: pitch }),
     [fontSize, lineHeight, pitch],
   );
-  const marks = marksByRow(document, rows, marksIn(view, rows));
+  const marks = marksByRow(document, rows, [
+    ...marksIn(view, rows),
+    ...view.marks.problem.map(({ from, to }) => ({ from, to, underline: TINTS.problem })),
+  ]);
   const keys = keysFor(document.lines(rows.from, rows.to), caretRow(view.state) - rows.from);
   const top = INSET.top + rows.from * pitch;
   return (

@@ -7,7 +7,7 @@ import { useEditor, type EditorSession } from "@/state/editor/session";
 import { settings$ } from "@/state/settings/settings";
 
 import { CaretLines } from "./CaretLines";
-import { codeStyle, INSET } from "./code-style";
+import { codeStyle, INSET, INVISIBLE } from "./code-style";
 import { CodeInput } from "./CodeInput";
 import { CodeRows } from "./CodeRows";
 import { FontRuler, useMetrics } from "./FontRuler";
@@ -33,7 +33,9 @@ export function CodeSurface({ session }: { session: EditorSession }) {
   const firstHeld = useEditor(session, ({ slice }) => slice.rows.from);
   const endHeld = useEditor(session, ({ slice }) => slice.rows.to);
   const currentRow = useEditor(session, ({ state }) => caretRow(state));
-  const errorRow = useEditor(session, ({ error }) => error?.row);
+  const errorRow = useEditor(session, ({ error, marks, state }) =>
+    marks.error.length > 0 ? state.document.positionAt(marks.error[0].from).row : error?.row,
+  );
   const fontSize = useSelector(settings$.fontSize);
   const [metrics, onMeasure] = useMetrics(fontSize);
   const { pitch, advance } = metrics;
@@ -95,7 +97,7 @@ export function CodeSurface({ session }: { session: EditorSession }) {
                 session={session}
                 style={{
                   ...codeStyle(fontSize, metrics.lineHeight),
-                  color: "transparent",
+                  color: INVISIBLE,
                   position: "absolute",
                   top: sliceTop,
                   left: INSET.left,

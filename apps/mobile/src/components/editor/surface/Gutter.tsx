@@ -48,8 +48,9 @@ export function Gutter({ session, width, from, to, caretRow, errorRow, metrics }
   const red = useColour("red");
   const selectAt = (_x: number, y: number) => {
     const row = Math.max(0, Math.floor((y - INSET.top) / metrics.pitch));
-    if (row < session.view.state.document.lineCount)
-      session.dispatch((state) => selectRow(state, row));
+    if (row >= session.view.state.document.lineCount) return;
+    if (session.onLineTap) session.onLineTap(row);
+    else session.dispatch((state) => selectRow(state, row));
   };
   return (
     <TapArea style={{ width }} onTap={selectAt}>

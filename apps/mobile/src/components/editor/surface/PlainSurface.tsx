@@ -11,5 +11,5 @@ export function PlainSurface({ session }: { session: EditorSession }) {
   const fontSize = useSelector(settings$.fontSize);
   const color = useSelector(settings$.theme.plain);
   const style = { ...codeStyle(fontSize), color, flex: 1, padding: 12 };
-  return <CodeInput plain session={session} style={style} />;
+  return <CodeInput wraps scrolls session={session} style={style} />;
 }

@@ -13,7 +13,7 @@ export type InputAdapter = {
   clipStyle: ViewStyle;
   /** For a view whose changes need not lay out or paint its neighbours again. */
   layerStyle: ViewStyle;
-  inputStyle(caretColour: string, plain: boolean): TextStyle;
+  inputStyle(caretColour: string, wraps: boolean): TextStyle;
   /** The props that give the input its text and caret colour, and pass its events to the session. */
   props(session: EditorSession, text: string, caretColour: string): TextInputProps;
   /** Listens for events that no prop reports. Returns how to stop. */

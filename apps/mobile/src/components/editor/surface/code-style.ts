@@ -7,9 +7,14 @@ import { adapter } from "./input-adapter";
 /** Space between the text and the edges of the code well. */
 export const INSET = { top: 6, left: 6 };
 
+/** Not `transparent`, which is colour 0: on Android that means "not set", and draws black text. */
+export const INVISIBLE = "#FFFFFF00";
+
 export const TINTS = {
   caretLine: "#FFFFFF0D",
   errorLine: "#F8717129",
+  stepLine: "#5FA7FF33",
+  problem: "#F87171",
   pair: "#FFFFFF2E",
   match: "#F2B84B33",
   currentMatch: "#F2B84B73",

@@ -1,6 +1,8 @@
 import { difference, spanBetween } from "@workbench/ruby-editor/input";
 import { Platform, type TextInputChangeEvent } from "react-native";
 
+import { showKeyboard } from "@/lib/show-keyboard";
+
 import type { InputAdapter } from "./adapter-contract";
 
 /** iOS's selection events carry the text as well, which React Native's types leave out. */
@@ -36,5 +38,5 @@ export const adapter: InputAdapter = {
   }),
   listen: () => () => {},
   write: (input, { selection }) => input.setSelection(selection.from, selection.to),
-  focus: (input) => input.focus(),
+  focus: showKeyboard,
 };

@@ -31,6 +31,7 @@ function setText(area: HTMLTextAreaElement, text: string): void {
   if (area.value !== text) area.value = text;
 }
 
+const VERTICAL_ARROWS: Record<string, "up" | "down"> = { ArrowUp: "up", ArrowDown: "down" };
 const HISTORY = { historyUndo: undo, historyRedo: redo } as const;
 
 export const adapter: InputAdapter = {
@@ -38,11 +39,11 @@ export const adapter: InputAdapter = {
   // Unlike hidden overflow, this cannot be scrolled by the browser's own search for the caret.
   clipStyle: { overflow: "clip" } as unknown as ViewStyle,
   layerStyle: { contain: "content" } as ViewStyle,
-  inputStyle: (caretColor, plain) =>
+  inputStyle: (caretColor, wraps) =>
     ({
       caretColor,
       outlineStyle: "none",
-      ...(!plain && { whiteSpace: "pre", overflow: "hidden" }),
+      ...(!wraps && { whiteSpace: "pre", overflow: "hidden" }),
     }) as unknown as TextStyle,
   props: (session) => ({
     onKeyPress: ({ nativeEvent }) => session.keyPressed(nativeEvent.key),
@@ -71,6 +72,13 @@ export const adapter: InputAdapter = {
       session.dispatch(HISTORY[event.inputType as keyof typeof HISTORY]);
     };
     area.addEventListener("beforeinput", travelOurHistory, { signal });
+    const recall = (event: KeyboardEvent) => {
+      const direction = VERTICAL_ARROWS[event.key];
+      if (!direction || event.shiftKey || event.isComposing) return;
+      session.selected(selectionOf(area), area.value);
+      if (session.recall(direction)) event.preventDefault();
+    };
+    area.addEventListener("keydown", recall, { signal });
     return () => listeners.abort();
   },
   // With `value`, React would put unchanged text back after our caret, which then jumps to the end.
