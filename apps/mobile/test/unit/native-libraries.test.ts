@@ -19,6 +19,7 @@ type Review = {
 /** Before you add a library here or change a version, follow docs/native-libraries.md. */
 const REVIEWED: Record<string, Review> = {
   "@react-native-community/netinfo": { version: "12.0.1" },
+  "@react-native-community/slider": { version: "5.2.1" },
   expo: { version: "58.1.0" },
   "expo-media-library": { version: "58.0.14", only: "ios" },
   "react-native-blob-util": { version: "0.25.1", neverCalled: { ios: ["emitExpiredEvent"] } },
