@@ -8,12 +8,13 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { RunBar } from "@/components/console/RunBar";
 import { FileSheets } from "@/components/files/FileSheets";
 import { SandboxHost } from "@/components/sandbox/SandboxHost";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QuestionDialog } from "@/components/ui/QuestionDialog";
-import { Screen } from "@/components/ui/Screen";
+import { Screen, ScreenBanner } from "@/components/ui/Screen";
 import { Toast } from "@/components/ui/Toast";
 import { MONO_FONT } from "@/constants/fonts";
 import { loadIndex } from "@/state/files/file-index";
@@ -50,7 +51,9 @@ export function AppShell() {
           <KeyboardProvider>
             <BottomSheetModalProvider>
               {files === "loaded" ? (
-                <ScreenStack />
+                <ScreenBanner value={<RunBar />}>
+                  <ScreenStack />
+                </ScreenBanner>
               ) : (
                 <Screen>
                   <EmptyState

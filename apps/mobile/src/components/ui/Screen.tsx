@@ -1,9 +1,17 @@
-import type { ReactNode } from "react";
+import { useIsFocused } from "expo-router";
+import { createContext, use, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Backdrop } from "./backdrop/Backdrop";
+
+/** What the shell shows at the top of whichever screen is in front. */
+export const ScreenBanner = createContext<ReactNode>(null);
+
+function WhileFocused({ children }: { children: ReactNode }) {
+  return useIsFocused() ? children : null;
+}
 
 type Props = {
   /** The tab bar, not the screen, keeps clear of the home bar. */
@@ -15,6 +23,7 @@ type Props = {
 export function Screen({ inTabs, children }: Props) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const paddingBottom = inTabs ? 0 : bottom;
+  const banner = use(ScreenBanner);
   return (
     <View
       className="flex-1 bg-page"
@@ -22,6 +31,7 @@ export function Screen({ inTabs, children }: Props) {
     >
       <Backdrop />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {banner && <WhileFocused>{banner}</WhileFocused>}
         {children}
       </KeyboardAvoidingView>
     </View>
