@@ -9,7 +9,8 @@ import {
 } from "node:fs";
 import { join } from "node:path";
 
-import { FolderRoom, type FolderChanges, type ScriptFile } from "../src/index.ts";
+import type { FolderChanges, ScriptFile } from "../node/index.ts";
+import { FolderRoom } from "../src/index.ts";
 
 const SKIPPED = new Set([".git", "node_modules"]);
 

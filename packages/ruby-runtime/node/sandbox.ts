@@ -3,7 +3,6 @@ import { pathToFileURL } from "node:url";
 
 import { buildDist, DIST } from "../build/dist.ts";
 import { SandboxRunner } from "../src/index.ts";
-import { readFromPage } from "../src/messages.ts";
 import type { Engine, EngineName, EngineOptions } from "./engine.ts";
 
 export type SandboxOptions = {
@@ -34,8 +33,6 @@ export async function openSandbox(options: SandboxOptions = {}): Promise<Sandbox
     timeZone: options.timeZone,
     onLost: () => runner.frameLost(),
     onMessage(text) {
-      const message = readFromPage(text);
-      if (message?.type === "unavailable") console.error(message.reason);
       options.onMessage?.(text);
       runner.receive(text);
     },

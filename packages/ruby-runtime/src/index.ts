@@ -1,5 +1,6 @@
 export type * from "./contract.ts";
 export { FolderRoom } from "./folder-room.ts";
+export { KEYS } from "./keys.ts";
 export {
   FOLDER_LIMIT_BYTES,
   FOLDER_LIMIT_FILES,

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { runScript } from "../node/index.ts";
-import { NO_CHANGES, ReplayRunner } from "../src/testing/replay-runner.ts";
+import { ReplayRunner } from "../src/testing/replay-runner.ts";
 
 test("each request for input gets the next line, and then the end of input", async () => {
   const runner = new ReplayRunner([
@@ -9,7 +9,7 @@ test("each request for input gets the next line, and then the end of input", asy
     { type: "needInput" },
     { type: "err", text: "again\n" },
     { type: "needInput" },
-    { type: "done", stopped: false, changes: NO_CHANGES },
+    { type: "done", stopped: false },
   ]);
   const result = await runScript(runner, "code", { fileName: "a.rb", input: ["Ada"] });
   expect(result).toMatchObject({ state: "finished", stdout: "Name: ", stderr: "again\n" });

@@ -1,12 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
-import {
-  FOLDER_LIMIT_BYTES,
-  OUTPUT_LIMIT_BYTES,
-  type RunEvent,
-  SandboxRunner,
-  TIME_LIMIT_MS,
-} from "../src/index.ts";
+import { OUTPUT_LIMIT_BYTES, type RunEvent, SandboxRunner, TIME_LIMIT_MS } from "../src/index.ts";
 import type { ToPage } from "../src/messages.ts";
 
 const HOUR_MS = 3_600_000;
@@ -17,9 +11,19 @@ let posted: ToPage[];
 const reload = vi.fn<() => void>();
 
 const pageSays = (type: string, more = {}) =>
-  runner.receive(JSON.stringify({ type, run: posted.at(-1)?.run, ...more }));
+  runner.receive(
+    JSON.stringify({ type, run: posted.findLast((message) => "run" in message)?.run, ...more }),
+  );
 const write = (text: string) => pageSays("output", { chunks: [{ type: "out", text }] });
 const failureCause = () => events.find((event) => event.type === "error")?.failure.cause;
+
+const end = (kind: string, more = {}) =>
+  pageSays("ended", { outcome: { kind }, report: "", keptVm: false, memoryBytes: 0, ...more });
+
+function runOutOfTime(remainingMs: number): void {
+  vi.advanceTimersByTime(remainingMs);
+  if (posted.at(-1)?.type === "stop") end("stopped");
+}
 
 function start(): void {
   runner.run("loop {}");
@@ -41,24 +45,23 @@ test("only execution counts toward the time limit", () => {
   vi.advanceTimersByTime(TIME_LIMIT_MS);
   pageSays("started");
   vi.advanceTimersByTime(10_000);
-  pageSays("needInput");
+  pageSays("needInput", { lastSerial: 0 });
   vi.advanceTimersByTime(HOUR_MS);
   runner.sendInput("a");
   runner.setSuspended(true);
   vi.advanceTimersByTime(HOUR_MS);
   runner.setSuspended(false);
-  vi.advanceTimersByTime(TIME_LIMIT_MS - 10_001);
+  runOutOfTime(TIME_LIMIT_MS - 10_001);
   expect(failureCause()).toBeUndefined();
-  vi.advanceTimersByTime(1);
+  runOutOfTime(1);
   expect(failureCause()).toBe("timeout");
-  expect(posted.at(-1)).toEqual({ type: "stop", run: 1 });
 });
 
 test("the clock runs again when a script gives up waiting for input", () => {
   start();
-  pageSays("needInput");
+  pageSays("needInput", { lastSerial: 0 });
   pageSays("inputCancelled");
-  vi.advanceTimersByTime(TIME_LIMIT_MS);
+  runOutOfTime(TIME_LIMIT_MS);
   expect(failureCause()).toBe("timeout");
 });
 
@@ -67,7 +70,7 @@ test("output ends at the limit, between characters, with one notice and then the
   const kept = "a".repeat(OUTPUT_LIMIT_BYTES - 7) + "😀";
   write(`${kept}😀`);
   write("more");
-  pageSays("ended", { report: "boom\n", memoryBytes: 0 });
+  end("exit", { report: "boom\n" });
   expect(events.slice(1, -1)).toEqual([
     { type: "out", text: kept },
     { type: "err", text: "\n[Output truncated at 1 MB]\n" },
@@ -90,8 +93,8 @@ test.each([
 ])("a page that answers Stop ($answers) is reloaded $reloads times", ({ answers, reloads }) => {
   start();
   runner.stop();
-  if (answers) pageSays("halted");
-  vi.advanceTimersByTime(2000);
+  if (answers) end("stopped");
+  vi.advanceTimersByTime(5000);
   expect(reload).toHaveBeenCalledTimes(reloads);
 });
 
@@ -111,24 +114,71 @@ test("a page that never starts the script is unavailable", () => {
   expect(failureCause()).toBe("unavailable");
 });
 
-test("a folder over the limit is refused before anything runs", () => {
-  runner.run("1", { files: [{ path: "big", bytes: new Uint8Array(FOLDER_LIMIT_BYTES + 1) }] });
-  expect(events).toMatchObject([{ failure: { message: expect.stringContaining("16 MB") } }]);
-  expect(posted).toEqual([]);
+test("a page whose worker will not start is loaded again once, unnoticed", () => {
+  runner.run("puts 2");
+  pageSays("unavailable", { reason: "The worker did not start", runsWasm: true });
+  expect([events, reload.mock.calls.length]).toEqual([[], 1]);
+  pageSays("loaded");
+  expect(posted.map(({ type }) => type)).toEqual(["run", "run"]);
+  pageSays("unavailable", { reason: "The worker did not start", runsWasm: true });
+  expect(failureCause()).toBe("unavailable");
 });
 
-test("the page cannot report a file outside the script's folder", () => {
+test("a WebView that refuses wasm gives the reason and what to do", () => {
+  runner.run("1");
+  pageSays("unavailable", { reason: "CompileError: refused", runsWasm: false });
+  expect(events).toMatchObject([
+    { type: "err", text: "CompileError: refused\n" },
+    { failure: { message: "Runtime unavailable", help: expect.stringContaining("update") } },
+  ]);
+});
+
+test("a request for input that crosses with a key does not stop the clock", () => {
+  start();
+  runner.sendKey("a");
+  pageSays("needInput", { lastSerial: 0 });
+  expect(events).toEqual([{ type: "started" }]);
+  runOutOfTime(TIME_LIMIT_MS);
+  expect(failureCause()).toBe("timeout");
+});
+
+test.each([
+  [0, "a loop that never ends"],
+  [TIME_LIMIT_MS - 100, "sleep"],
+])("a time-out after %d ms of sleep has its line, and speaks of %s", (sleptMs, advice) => {
+  start();
+  vi.advanceTimersByTime(TIME_LIMIT_MS);
+  const places = [{ path: "main.rb", line: 3 }];
+  pageSays("interrupted", { places, sleptMs });
+  end("stopped");
+  expect(events.at(-1)).toMatchObject({
+    failure: { places, help: expect.stringContaining(advice) },
+  });
+});
+
+test("each entry has the whole time and output limit, and an idle prompt has none", () => {
+  start();
+  write("a".repeat(OUTPUT_LIMIT_BYTES + 1));
+  vi.advanceTimersByTime(TIME_LIMIT_MS - 1);
+  end("exit", { keptVm: true });
+  vi.advanceTimersByTime(HOUR_MS);
+  runner.evaluate("loop {}");
+  write("shown");
+  vi.advanceTimersByTime(TIME_LIMIT_MS - 1);
+  expect(posted.at(-1)?.type).toBe("evaluate");
+  runOutOfTime(1);
+  expect(events.slice(-2)).toMatchObject([
+    { text: "shown" },
+    { type: "answer", answer: { failure: { cause: "timeout" } }, scope: undefined },
+  ]);
+});
+
+test("the page cannot report a file outside the project", () => {
   start();
   for (const path of ["../out.txt", "/out.txt", "in.txt"]) {
-    pageSays("folder", { removed: [], folders: [], files: [{ path, base64: "" }] });
+    const change = { id: 1, kind: "file", path, moved: false, base64: "", part: 0, parts: 1 };
+    pageSays("changesPiece", { piece: [change] });
   }
-  runner.stop();
-  expect(events.at(-1)).toMatchObject({ changes: { written: [{ path: "in.txt" }] } });
-});
-
-test("a selection does not replace the file that it is part of", () => {
-  runner.run("code", { fileName: "a.rb", firstLine: 3 });
-  pageSays("folder", { removed: [], folders: [], files: [{ path: "a.rb", base64: "" }] });
-  runner.stop();
-  expect(events).toMatchObject([{ type: "err" }, { changes: { written: [] } }]);
+  pageSays("changesComplete");
+  expect(events.at(-1)).toMatchObject({ changes: [{ path: "in.txt" }] });
 });

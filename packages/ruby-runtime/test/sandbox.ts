@@ -1,8 +1,8 @@
 import { afterAll, beforeAll } from "vitest";
 
 import { openSandbox, runScript } from "../node/index.ts";
-import type { Sandbox, SandboxOptions, ScriptOptions } from "../node/index.ts";
-import type { RunEvent, ScriptFile } from "../src/index.ts";
+import type { Sandbox, SandboxOptions, ScriptFile, ScriptOptions } from "../node/index.ts";
+import type { RunEvent } from "../src/index.ts";
 
 /** A real sandbox for the tests of the surrounding `describe`. */
 export function useSandbox(options: SandboxOptions = {}) {

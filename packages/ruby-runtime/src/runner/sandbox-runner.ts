@@ -1,87 +1,116 @@
-import { fromByteArray } from "base64-js";
-
-import type { RubyRunner, RunEvent, RunFailure, RunOptions, SandboxFrame } from "../contract.ts";
-import { FOLDER_LIMIT_BYTES, FOLDER_LIMIT_FILES, TIME_LIMIT_MS } from "../limits.ts";
-import { type FromPage, readFromPage, type ToPage } from "../messages.ts";
-import { Countdown } from "./countdown.ts";
-import { FOLDER_TOO_LARGE, FRAME_LOST, TIMED_OUT, UNAVAILABLE } from "./failures.ts";
-import { FolderLedger } from "./folder-ledger.ts";
-import { OutputCap } from "./output-cap.ts";
+import type { Answer, ConsoleSize, RubyRunner, RunFailure } from "../contract.ts";
+import type { RunOptions, SandboxFrame } from "../contract.ts";
+import { TIME_LIMIT_MS } from "../limits.ts";
+import { type FromPage, type MessageOf, readFromPage, type ToPage } from "../messages.ts";
+import { RubyParser } from "../parser/ruby-parser.ts";
+import { ProjectLink } from "../project/project-link.ts";
+import { unpackRecording } from "../recording.ts";
+import { FRAME_LOST, timedOut, UNAVAILABLE, WEB_VIEW_UNFIT } from "./failures.ts";
+import { Job } from "./job.ts";
+import { Listeners } from "./listeners.ts";
+import { PageLink } from "./page-link.ts";
 
 const LOAD_LIMIT_MS = 60_000;
-const HALT_LIMIT_MS = 1500;
+/** The page ends a stopped script well within this. If it stays silent, it is replaced. */
+const STOP_LIMIT_MS = 3000;
 
-type Run = {
-  id: number;
-  phase: "loading" | "running" | "waiting";
-  /** Everything said to the page before `started`, to say again to a page that loads later. */
-  opening: ToPage[];
-  clock: Countdown;
-  output: OutputCap;
-  folder: FolderLedger;
-  /** For a selection: its file, of which the script's copy holds only the selected part. */
-  partialFile?: string;
-};
+type Ending = { outcome: Answer } & Partial<
+  Pick<MessageOf<"ended">, "keptVm" | "scope" | "recording">
+>;
+
+const STOPPED: Ending = { outcome: { kind: "stopped" } };
+const failed = (failure: RunFailure): Ending => ({ outcome: { kind: "error", failure } });
 
 /** Runs scripts in the sandbox page. The limits and the run's state live here, out of Ruby's reach. */
 export class SandboxRunner implements RubyRunner {
-  private readonly frame: SandboxFrame;
-  private readonly listeners = new Set<(event: RunEvent) => void>();
-  private page: "loading" | "ready" | "lost" = "loading";
-  /** Stopped runs that the page has not answered for. One that it ignores gets it replaced. */
-  private readonly halting = new Map<number, Countdown>();
-  private active?: Run;
+  readonly parser: RubyParser;
+  private readonly page: PageLink;
+  private readonly project: ProjectLink;
+  private readonly listeners = new Listeners();
+  readonly subscribe = this.listeners.subscribe;
+  private readonly emit = this.listeners.emit;
+  private request = { code: "", options: {} as RunOptions, mayRetry: false };
+  private script?: Job;
+  private entry?: Job;
+  /** The last script has ended, and its VM waits for entries. */
+  private keptVm = false;
   private lastId = 0;
+  private lastSerial = 0;
+  private launches = 0;
   private suspended = false;
+  private size: ConsoleSize = { rows: 24, columns: 80 };
 
   constructor(frame: SandboxFrame) {
-    this.frame = frame;
+    this.page = new PageLink(frame);
+    this.project = new ProjectLink({ post: this.page.post, emit: this.emit });
+    this.parser = new RubyParser((request) => {
+      if (this.page.state === "lost") this.page.reload();
+      this.page.post(request);
+    });
   }
 
   run(code: string, options: RunOptions = {}): void {
+    if (this.active?.phase === "stopping") this.end(this.active, STOPPED);
     if (this.active) throw new Error("A script is already running");
-    const { fileName = "main.rb", firstLine = 1, files = [], folders = [] } = options;
-    const run: Run = {
-      id: ++this.lastId,
-      phase: "loading",
-      opening: [],
-      clock: new Countdown(LOAD_LIMIT_MS, () => this.frameLost()),
-      output: new OutputCap(),
-      folder: new FolderLedger(files, folders),
-      partialFile: options.firstLine === undefined ? undefined : fileName,
-    };
-    this.active = run;
-    const size = files.reduce((sum, file) => sum + file.bytes.length, 0);
-    if (size > FOLDER_LIMIT_BYTES || files.length > FOLDER_LIMIT_FILES) {
-      return this.end(run, FOLDER_TOO_LARGE);
-    }
-    this.syncClocks();
-    this.tell(run, {
-      type: "run",
-      run: run.id,
-      code: "\n".repeat(Math.max(0, firstLine - 1)) + code,
-      fileName,
-      showValue: options.showValue ?? false,
-      files: files.map(({ path, bytes }) => ({ path, base64: fromByteArray(bytes) })),
-      folders,
-    });
-    if (this.page === "lost") this.reload();
+    this.script = new Job(++this.lastId, this.suspended);
+    this.script.limit(LOAD_LIMIT_MS, () => this.frameLost());
+    this.request = { code, options, mayRetry: this.page.state === "ready" };
+    this.keptVm = false;
+    if (this.page.state === "ready") void this.launch(this.script);
+    else if (this.page.state === "lost") this.page.reload();
   }
 
   sendInput(line: string | null): void {
-    const run = this.active;
-    if (!run) return;
-    if (run.phase === "waiting") this.enter(run, "running");
-    this.tell(run, { type: "input", run: run.id, line });
+    if (line === null) this.resume();
+    this.giveInput({ type: "input", line });
+  }
+
+  sendKey(key: string): void {
+    this.giveInput({ type: "key", key });
   }
 
   stop(): void {
-    if (this.active) this.halt(this.active, "stopped");
+    const job = this.active;
+    if (!job || job.phase === "stopping") return;
+    if (job.phase === "loading") {
+      this.page.post({ type: "freeVm" });
+      return this.end(job, STOPPED);
+    }
+    this.page.post({ type: "stop", run: job.id });
+    job.enter("stopping");
+    this.awaitStop(job);
   }
 
-  subscribe(listener: (event: RunEvent) => void): () => void {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+  evaluate(code: string): void {
+    if (this.active && this.active.phase !== "paused") throw new Error("Ruby is busy");
+    const entry = new Job(++this.lastId, this.suspended);
+    this.entry = entry;
+    if (!this.script && !this.keptVm) {
+      return queueMicrotask(() => this.end(entry, failed(FRAME_LOST)));
+    }
+    this.begin(entry);
+    this.page.post({ type: "evaluate", run: entry.id, code });
+  }
+
+  resume(): void {
+    const script = this.active;
+    if (script?.phase !== "paused") return;
+    script.enter("running");
+    this.page.post({ type: "resume", run: script.id });
+  }
+
+  closePrompt(): void {
+    if (!this.keptVm) return;
+    this.keptVm = false;
+    // An entry that still runs may have files to report, so its end frees the VM.
+    if (this.entry) this.stop();
+    else this.page.post({ type: "freeVm" });
+  }
+
+  setConsoleSize(size: ConsoleSize): void {
+    this.size = size;
+    if (this.script) this.tell(this.script, { type: "resize", size });
+    else if (this.keptVm) this.page.post({ type: "resize", size });
   }
 
   /** Takes a message from the page. Anything else is ignored. */
@@ -89,113 +118,170 @@ export class SandboxRunner implements RubyRunner {
     const message = readFromPage(text);
     if (!message) return;
     if (message.type === "loaded") return this.pageLoaded();
-    if (message.type === "halted") {
-      this.halting.get(message.run)?.setRunning(false);
-      this.halting.delete(message.run);
-    } else if (message.run === this.active?.id) this.advance(this.active, message);
+    if (message.type === "parsed") return this.parser.receive(message);
+    const job = this.active;
+    if (message.run !== job?.id) return;
+    if (job.phase === "stopping") this.awaitStop(job);
+    this.advance(job, message);
   }
 
   /** The WebView died or failed to load. The next run loads it again. */
-  frameLost(): void {
-    this.resetPage("lost");
-    const run = this.active;
-    if (run) this.end(run, run.phase === "loading" ? UNAVAILABLE : FRAME_LOST);
+  frameLost(failure = this.active?.phase === "loading" ? UNAVAILABLE : FRAME_LOST): void {
+    this.page.state = "lost";
+    this.parser.giveUp();
+    this.loseVm(failed(failure));
   }
 
   /** No limit counts down while the app is suspended. */
   setSuspended(suspended: boolean): void {
     this.suspended = suspended;
-    this.syncClocks();
+    this.script?.setSuspended(suspended);
+    this.entry?.setSuspended(suspended);
+    if (suspended && this.active) this.page.post({ type: "reportFiles" });
   }
 
-  private advance(run: Run, message: FromPage): void {
+  /** While a paused script has an entry, input and Stop go to the entry. */
+  private get active(): Job | undefined {
+    return this.entry ?? this.script;
+  }
+
+  /** Sends the files that the page lacks, and then the script. */
+  private async launch(script: Job): Promise<void> {
+    const { code, options } = this.request;
+    const launch = ++this.launches;
+    const sending = this.project.send(options);
+    const project = sending instanceof Promise ? await sending : sending;
+    if (launch !== this.launches || script.phase !== "loading") return;
+    this.page.post({
+      type: "run",
+      run: script.id,
+      code: "\n".repeat(Math.max(0, (options.firstLine ?? 1) - 1)) + code,
+      project,
+      showValue: options.showValue ?? false,
+      stopWhenInputEnds: options.stopWhenInputEnds ?? false,
+      allowPrompt: options.allowPrompt ?? false,
+      record: options.record ?? false,
+      size: this.size,
+    });
+  }
+
+  private advance(job: Job, message: Extract<FromPage, { run: number }>): void {
     switch (message.type) {
       case "unavailable":
-        return this.frameLost();
+        return this.pageFailed(message);
       case "started":
-        run.opening = [];
-        run.clock.setRunning(false);
-        run.clock = new Countdown(TIME_LIMIT_MS, () => this.halt(run, TIMED_OUT));
-        this.enter(run, "running");
+        this.begin(job);
+        for (const early of job.early) this.page.post(early);
         return this.emit({ type: "started" });
       case "output":
-        for (const chunk of message.chunks.flatMap((each) => run.output.admit(each))) {
-          if (this.active === run) this.emit(chunk);
+        for (const chunk of message.chunks.flatMap((each) => job.output.admit(each))) {
+          if (this.active === job) this.emit(chunk);
         }
         return;
+      case "inputMode":
+        return this.emit({ type: "inputMode", mode: message.mode });
       case "needInput":
+        if (message.question) this.emit({ type: "out", text: message.question });
+        if (message.lastSerial < job.lastSerial) return;
+        job.enter("waiting");
+        if (job.phase === "waiting") this.emit({ type: "needInput" });
+        return;
       case "inputCancelled":
-        this.enter(run, message.type === "needInput" ? "waiting" : "running");
-        return this.emit({ type: message.type });
-      case "folder":
-        return run.folder.record(message);
+        job.enter("running");
+        if (job.phase === "running") this.emit({ type: "inputCancelled" });
+        return;
+      case "paused":
+        job.enter("paused");
+        if (job.phase === "paused") this.emit({ type: "paused", scope: message.scope });
+        return;
+      case "interrupted":
+        job.interruption = message;
+        return;
       case "ended":
         if (message.report) this.emit({ type: "err", text: message.report });
-        return this.end(run, message.failure ?? "finished");
+        return this.end(job, message);
+      default:
+        return this.project.receive(message);
     }
+  }
+
+  private begin(job: Job): void {
+    job.enter("running");
+    job.limit(TIME_LIMIT_MS, () => {
+      job.timedOut = true;
+      this.stop();
+    });
+  }
+
+  private giveInput(typed: { type: "input"; line: string | null } | { type: "key"; key: string }) {
+    const job = this.active;
+    if (!job || job.phase === "paused") return;
+    if (job.phase === "waiting") job.enter("running");
+    job.lastSerial = ++this.lastSerial;
+    this.tell(job, { ...typed, run: job.id, serial: job.lastSerial });
+  }
+
+  private awaitStop(job: Job): void {
+    job.limit(STOP_LIMIT_MS, () => {
+      this.page.reload();
+      this.loseVm(STOPPED);
+    });
+  }
+
+  private end(job: Job, ending: Ending): void {
+    if (job !== this.active) return;
+    job.enter("over");
+    const { outcome } =
+      job.timedOut && ending.outcome.kind === "stopped"
+        ? failed(timedOut(job.interruption, job === this.script && !!this.request.options.record))
+        : ending;
+    if (job === this.entry) this.endEntry({ ...ending, outcome });
+    else this.endScript({ ...ending, outcome });
+  }
+
+  private endEntry({ outcome, keptVm = false, scope }: Ending): void {
+    const pausedScript = this.script;
+    const wasClosed = !pausedScript && !this.keptVm;
+    if (wasClosed) this.page.post({ type: "freeVm" });
+    this.entry = undefined;
+    this.keptVm &&= keptVm;
+    this.emit({ type: "answer", answer: outcome, scope: wasClosed ? undefined : scope });
+    if (pausedScript && !keptVm) this.end(pausedScript, { outcome });
+  }
+
+  private endScript({ outcome, keptVm = false, recording }: Ending): void {
+    this.script = undefined;
+    this.keptVm = keptVm;
+    const result = { canPrompt: keptVm, recording: recording && unpackRecording(recording) };
+    if (outcome.kind === "error") this.emit({ type: "error", failure: outcome.failure, ...result });
+    else this.emit({ type: "done", stopped: outcome.kind === "stopped", ...result });
+  }
+
+  private loseVm(ending: Ending): void {
+    this.keptVm = false;
+    if (this.active) this.end(this.active, ending);
   }
 
   private pageLoaded(): void {
-    this.resetPage("ready");
-    const run = this.active;
-    if (run?.phase === "loading") for (const message of run.opening) this.post(message);
-    else if (run) this.end(run, FRAME_LOST);
+    this.page.state = "ready";
+    this.project.pageReset();
+    this.parser.pageLoaded();
+    if (this.script?.phase === "loading") void this.launch(this.script);
+    else this.loseVm(failed(FRAME_LOST));
   }
 
-  private halt(run: Run, outcome: RunFailure | "stopped"): void {
-    if (this.page === "ready") {
-      this.halting.set(run.id, new Countdown(HALT_LIMIT_MS, () => this.reload()));
-      this.post({ type: "stop", run: run.id });
+  /** A page that worked before may have lost its blobs, as when WebKit's network process ends. */
+  private pageFailed({ reason, runsWasm }: MessageOf<"unavailable">): void {
+    if (runsWasm && this.request.mayRetry && this.script?.phase === "loading") {
+      this.request.mayRetry = false;
+      return this.page.reload();
     }
-    this.end(run, outcome);
+    this.emit({ type: "err", text: `${reason}\n` });
+    this.frameLost(runsWasm ? undefined : WEB_VIEW_UNFIT);
   }
 
-  private end(run: Run, outcome: RunFailure | "finished" | "stopped"): void {
-    if (this.active !== run) return;
-    run.clock.setRunning(false);
-    this.active = undefined;
-    this.syncClocks();
-    const changes = run.folder.changes();
-    const partial = changes.written.findIndex(({ path }) => path === run.partialFile);
-    if (partial >= 0) {
-      changes.written.splice(partial, 1);
-      this.emit({ type: "err", text: "[A selection cannot change its own file]\n" });
-    }
-    if (typeof outcome === "object") this.emit({ type: "error", failure: outcome, changes });
-    else this.emit({ type: "done", stopped: outcome === "stopped", changes });
-  }
-
-  private reload(): void {
-    this.resetPage("loading");
-    this.frame.reload();
-  }
-
-  private resetPage(state: typeof this.page): void {
-    this.page = state;
-    for (const countdown of this.halting.values()) countdown.setRunning(false);
-    this.halting.clear();
-  }
-
-  private enter(run: Run, phase: Run["phase"]): void {
-    run.phase = phase;
-    this.syncClocks();
-  }
-
-  private syncClocks(): void {
-    this.active?.clock.setRunning(!this.suspended && this.active.phase !== "waiting");
-    for (const countdown of this.halting.values()) countdown.setRunning(!this.suspended);
-  }
-
-  private tell(run: Run, message: ToPage): void {
-    if (run.phase === "loading") run.opening.push(message);
-    if (this.page === "ready") this.post(message);
-  }
-
-  private post(message: ToPage): void {
-    this.frame.post(JSON.stringify(message));
-  }
-
-  private emit(event: RunEvent): void {
-    for (const listener of Array.from(this.listeners)) listener(event);
+  private tell(job: Job, message: ToPage): void {
+    if (job.phase === "loading") job.early.push(message);
+    else this.page.post(message);
   }
 }

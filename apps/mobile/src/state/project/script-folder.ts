@@ -100,7 +100,7 @@ export async function keepWrites(copy: FolderCopy, changes: FolderChanges): Prom
 
 /** Asks before deleting in Files what the script deleted from its copy. */
 export async function offerDeletions(copy: FolderCopy, { deleted }: FolderChanges): Promise<void> {
-  const paths = deleted.filter((path) => untouched(copy, path));
+  const paths = deleted.filter((path: string) => untouched(copy, path));
   if (paths.length === 0) return;
   const agreed = await ask({
     title: `The script deleted ${listed(paths)}`,
