@@ -57,13 +57,13 @@ test("a damaged file gets a message", async ({ app }) => {
 
 test("text is previewed as text, and what has no preview can be shared", async ({ app }) => {
   await importFiles(app, {
-    Gemfile: 'gem "rake"',
+    "app.conf": "a = 1",
     "notes.md": "\uFEFF<b>é</b>\r\n",
     "help.chm": "ITSF",
     "essay.doc": "x",
     "tool.exe": Uint8Array.of(0x4d, 0x5a, 0, 0xff),
   });
-  await view(app, "Gemfile", () => expect(app.part("text-preview")).toHaveText('gem "rake"'));
+  await view(app, "app.conf", () => expect(app.part("text-preview")).toHaveText("a = 1"));
   for (const name of ["help.chm", "essay.doc", "tool.exe"]) {
     await view(app, name, async () => {
       await expect(app.text("Preview not supported, share to open")).toBeVisible();

@@ -1,3 +1,5 @@
+import { zipSync } from "fflate";
+
 import { expect, test } from "./support/app.ts";
 import {
   act,
@@ -51,6 +53,27 @@ test("a marked file is a template, through a rename, a move and a restart", asyn
   await app.button("Back").click();
   await app.newFile("b.rb", undefined, "START.rb");
   await expect(app.part("editor-input")).toHaveValue("# mine\n");
+});
+
+test("a new file takes its template's extension, and Ruby's other names open in the editor", async ({
+  app,
+}) => {
+  await importFiles(app, { "page.html": "<p>", Gemfile: "gem", "big.html": " ".repeat(2.4e6) });
+  await app.button("Actions for page.html").click();
+  await app.toggle("Template").click();
+  await app.button("Close").click();
+  await app.button("New file").click();
+  await sheet(app).getByRole("button", { name: "page.html" }).click();
+  await submitName(app, "page2");
+  await expect(app.part("editor-input")).toHaveValue("<p>");
+  await app.button("Back").click();
+  await expectNames(app, ["big.html", "Gemfile", "page.html", "page2.html"]);
+  await row(app, "Gemfile").click();
+  await expect(app.part("editor-input")).toHaveValue("gem");
+  await app.button("Back").click();
+  await row(app, "big.html").click();
+  await expect(app.button("More")).toBeVisible();
+  await expect(app.button("Edit")).toBeHidden();
 });
 
 test("folders rename with their contents, refuse a clash, and count before deleting", async ({
@@ -123,7 +146,7 @@ test("import from the clipboard", async ({ app, page, context }) => {
   expect(`${await bytesOf(app, "pasted.rb")}`).toBe("puts 'é'\n");
 });
 
-test("a script with a BOM, CRLF and no final newline runs, and saves as it came", async ({
+test("a script with a BOM, CRLF and no final newline is shared and saved as it came", async ({
   app,
   page,
 }) => {
@@ -133,6 +156,10 @@ test("a script with a BOM, CRLF and no final newline runs, and saves as it came"
   await expect(app.part("editor-input")).toHaveValue('name = "Zoë"\nputs name.length');
   await app.part("editor-input").press("Control+End");
   await page.keyboard.type("*7");
+  await page.goto("/files");
+  await expect(row(app, "A.RB")).toContainText("Unsaved");
+  expect(await bytesOf(app, "A.RB")).toEqual(Buffer.from(`${saved}*7`));
+  await row(app, "A.RB").click();
   await app.button("Save").click();
   await app.button("Run").click();
   await app.expectState("Finished", 60_000);
@@ -154,4 +181,31 @@ test("a sheet that is left before it has slid in does not stay behind", async ({
   });
   await expect(app.part("qr-code")).toBeVisible();
   await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("among many folders the list keeps its place, and a sheet's main button stays in view", async ({
+  app,
+  page,
+}) => {
+  const folders = Array.from({ length: 40 }, (_, at) => [`f${at + 1}/`, new Uint8Array()]);
+  await importFiles(app, { "many.zip": zipSync(Object.fromEntries(folders)) });
+  await row(app, "many.zip").click();
+  await app.button("Extract").click();
+  await row(app, "many").click();
+  await row(app, "f3").hover();
+  await page.mouse.wheel(0, 5000);
+  await row(app, "f38").click();
+  await app.button("Back").click();
+  await expect(row(app, "f38")).toBeInViewport();
+
+  await act(app, "f39", "Move");
+  await sheet(app).getByRole("button", { name: "f38" }).click();
+  await app.button("Up to many").click();
+  await expect(sheet(app).getByRole("button", { name: "f38" })).toBeInViewport();
+  await expect(app.button("Move here")).toBeInViewport({ ratio: 1 });
+  await app.button("Close").click();
+
+  await page.setViewportSize({ width: 844, height: 200 });
+  await app.button("New file").click();
+  await expect(app.button("Create")).toBeInViewport({ ratio: 1 });
 });

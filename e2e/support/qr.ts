@@ -16,7 +16,7 @@ export async function decodeQr(page: Page, png: Buffer): Promise<string | null> 
   const shades = Buffer.from(grey, "base64");
   const pixels = new Uint8ClampedArray(shades.length * 4).map((_, at) => shades[at >> 2]);
   const code = jsQR(pixels, width, height, { inversionAttempts: "dontInvert" });
-  return code && Buffer.from(code.binaryData).toString();
+  return code && new TextDecoder().decode(Uint8Array.from(code.binaryData));
 }
 
 /** Scans the code that is drawn on screen, from a screenshot. */

@@ -2,10 +2,9 @@ import { globSync, readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { join } from "node:path";
 
+import { browserScripts } from "./browser-scripts.mts";
 import { compileLesson } from "./compile-lesson.mts";
-import { answerRequest } from "./scripts/answer-request.mts";
 import { watchExamples } from "./scripts/watch-examples.mts";
-import { watchLinks } from "./scripts/watch-links.mts";
 
 const FONT = "@expo-google-fonts/geist-mono/400Regular/GeistMono_400Regular.ttf";
 
@@ -21,9 +20,8 @@ export function contents(lessonFolder: string) {
     "lesson-style": fontFace + readFileSync(join(import.meta.dirname, "lesson.css"), "utf8"),
     // Hermes cannot give a function's source, so it is taken here. Each must be self-contained.
     "page-scripts": {
-      answerRequest: String(answerRequest),
+      ...browserScripts,
       watchExamples: String(watchExamples),
-      watchLinks: String(watchLinks),
     },
   };
 }

@@ -10,8 +10,9 @@ export function watchLinks(): void {
   }
 
   addEventListener("click", (event) => {
-    const anchor = (event.target as Element).closest?.("a[href]");
-    if (!(anchor instanceof HTMLAnchorElement) || event.defaultPrevented) return;
+    // The event's own target stops at a shadow root.
+    const anchor = event.composedPath().find((target) => target instanceof HTMLAnchorElement);
+    if (!anchor?.hasAttribute("href") || event.defaultPrevented) return;
     event.preventDefault();
     const [address, fragment] = anchor.href.split("#");
     const isHere = address === "" || address === withoutFragment(document.baseURI);

@@ -11,6 +11,7 @@ import { createFile } from "@/state/files/file-actions";
 import { allFiles } from "@/state/files/file-index";
 import { startRun } from "@/state/run/run";
 import { settings$ } from "@/state/settings/settings";
+import { showTab } from "@/state/settings/tabs";
 
 import { bytesOf, emptyFiles } from "./support/files";
 import { webViewCommands } from "./support/web-view";
@@ -29,7 +30,10 @@ const connect = (isConnected: boolean) =>
   act(() =>
     DeviceEventEmitter.emit("netInfo.networkStatusDidChange", { type: "wifi", isConnected }),
   );
-const paths = () => allFiles().map(({ path }) => path);
+const paths = () =>
+  allFiles()
+    .map(({ path }) => path)
+    .sort();
 
 /** The request in the script that was injected last. */
 function lastRequest() {
@@ -148,6 +152,32 @@ test.each([
   expect(screen.getByRole("button", { name: "Save page" })).toBeDisabled();
   await press("Retry");
   expect(view().props.source).toEqual({ uri: `${SITE}two` });
+});
+
+test("an HTTP error is explained only where its page is blank", async () => {
+  await openSite();
+  await fireEvent(view(), "load");
+  await post({ blank: true });
+  await fireEvent(view(), "httpError", { nativeEvent: { statusCode: 500 } });
+  await fireEvent(view(), "load");
+  expect(webViewCommands.injectJavaScript.mock.calls).toEqual([
+    [`(${scripts.reportBlank})();true`],
+  ]);
+  expect(screen.queryByText("Could not open this page")).toBeNull();
+  const nativeEvent = { description: "net::ERR_HTTP_RESPONSE_CODE_FAILURE" };
+  if (Platform.OS === "ios") await post({ blank: true });
+  else await fireEvent(view(), "error", { preventDefault() {}, nativeEvent });
+  expect(screen.getByText(/^The site answered with error 500/)).toBeTruthy();
+});
+
+test("the Browser points only to a tab that is shown", async () => {
+  await render(<Browser first={{ kind: "start" }} />);
+  expect(screen.getByText(/offline in Learn\.$/)).toBeTruthy();
+  await act(() => showTab("learn", false));
+  expect(screen.getByText(/offline in Files\.$/)).toBeTruthy();
+  await connect(false);
+  expect(screen.getByText("Saved pages still open in Files.")).toBeTruthy();
+  await connect(true);
 });
 
 test("the connection is known without calling any address", async () => {

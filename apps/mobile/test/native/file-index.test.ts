@@ -3,9 +3,11 @@ import { z } from "zod";
 
 import { disk } from "@/lib/disk";
 import { recordTable } from "@/lib/records";
+import { savedMaterials, savePage } from "@/state/browser/materials";
 import { editorStates } from "@/state/editor/editor-states";
 import * as files from "@/state/files/file-actions";
 import { allFiles, fileAt, fileById, loadIndex } from "@/state/files/file-index";
+import { identifyFile } from "@/state/files/file-kinds";
 import { settings$ } from "@/state/settings/settings";
 
 import { bytesOf, emptyFiles } from "./support/files";
@@ -123,4 +125,45 @@ test("a rename that fails half way leaves the file under its old name", async ()
   await expect(files.renameFile(id, "A.rb")).rejects.toThrow("EIO");
   await loadIndex();
   expect(allFiles()).toMatchObject([{ id, path: "a.rb" }]);
+});
+
+test("a folder's date follows what is added, saved, moved or deleted below it", async () => {
+  const outer = await files.createFolder("", "outer");
+  await files.createFolder("outer", "inner");
+  const script = await create("", "a.rb");
+  let now = Date.now();
+  jest.spyOn(Date, "now").mockImplementation(() => now);
+  for (const change of [
+    () => create("outer/inner", "b.rb"),
+    () => files.moveFile(script.id, "outer/inner"),
+    () => files.saveFile(script.id, bytesOf("p 1")),
+    () => files.deleteFile(script.id),
+  ]) {
+    now += 60_000;
+    await change();
+    expect(fileById(outer.id)?.modifiedAt).toBe(now);
+    await loadIndex();
+    expect(fileById(outer.id)?.modifiedAt).toBe(now);
+  }
+});
+
+test("saved materials follow their folder's new name", async () => {
+  await savePage("One", "1");
+  await files.renameFile(fileAt("Materials")!.id, "Reading");
+  await savePage("Two", "2");
+  expect(
+    savedMaterials()
+      .map(({ path }) => path)
+      .sort(),
+  ).toEqual(["Reading/One.html", "Reading/Two.html"]);
+});
+
+test.each([
+  ["#!/usr/bin/env ruby\nputs 1", "ruby"],
+  ["Buy milk", "text"],
+  ["\0\x01", "other"],
+])("a file called shop that holds %j is %s, also after a restart", async (contents, kind) => {
+  const { id } = await identifyFile(await files.createFile("", "shop", bytesOf(contents)));
+  await loadIndex();
+  expect(fileById(id)?.kind).toBe(kind);
 });

@@ -85,15 +85,19 @@ describe("a share from another app", () => {
     );
   });
 
-  test("brings a file under its own name", async () => {
-    const uri = await outsideFile("my é.rb");
-    // Android calls a Ruby file "text", and gives its name only once it is resolved.
-    const android = { shareType: "text", value: "content://provider/42" } as const;
+  test.each([
+    ["my é.rb", "text/x-ruby"],
+    ["my é.rb", "text/plain"],
+    ["notes.txt", "text/plain"],
+  ])("brings %s, sent as %s, under its own name", async (name, mimeType) => {
+    const uri = await outsideFile(name);
+    // Android calls such a file "text", and gives its name only once it is resolved.
+    const android = { shareType: "text", value: "content://provider/42", mimeType } as const;
     const resolved = {
       ...android,
       contentUri: uri,
-      originalName: "my é.rb",
-      contentMimeType: null,
+      originalName: name,
+      contentMimeType: mimeType,
       contentSize: null,
       contentType: "text" as const,
     };
@@ -102,7 +106,7 @@ describe("a share from another app", () => {
       .mockReturnValue([Platform.OS === "ios" ? { shareType: "file", value: uri } : android]);
     jest.mocked(Sharing.getResolvedSharedPayloadsAsync).mockResolvedValue([resolved]);
     await importDelivery("", await receiveShares());
-    expect(await bytesAt("my é.rb")).toEqual([...SAVED]);
+    expect(await bytesAt(name)).toEqual([...SAVED]);
     expect(Sharing.clearSharedPayloads).toHaveBeenCalledTimes(1);
   });
 

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
 
-import { addressFor, ONLY_WEB } from "@/lib/pages/address";
+import { addressFor, ONLY_WEB, titleFromAddress } from "@/lib/pages/address";
 import { ANSWER_LIMIT_MS, PageReader } from "@/lib/pages/page-reader";
 
 describe("the address bar", () => {
@@ -79,4 +79,12 @@ describe("a request to a page", () => {
     answer("late");
     await expect(result).rejects.toThrow("did not answer");
   });
+});
+
+test.each([
+  ["https://example.org/", "example.org"],
+  ["https://example.org/ruby/loops.html?a=1#b", "example.org ruby loops"],
+  ["http://localhost:4567/caf%C3%A9/Q&A/100%", "localhost café Q&A 100%"],
+])("an untitled page at %s is called %s", (address, title) => {
+  expect(titleFromAddress(address)).toBe(title);
 });

@@ -48,6 +48,21 @@ describe("archives as people make them", () => {
     expect(Object.keys(seen.files)).toEqual(["lib/café.rb"]);
   });
 
+  test.each([
+    ["表示.txt in Shift-JIS", "955c8ea62e747874", []],
+    ["表/ソ in Shift-JIS", "955c2f835c", ["ò_"]],
+    ["許功蓋 in Big5", "b35ca55cbb5c", []],
+    ["資料\\a in Shift-JIS", "8e9197bf5c61", ["Äæù┐"]],
+    ["café\\a in code page 437", "636166825c61", ["café"]],
+  ])("%s gives one file", async (_name, hex, folders) => {
+    const placeholder = "X".repeat(hex.length / 2);
+    const zip = zipOf({ [placeholder]: "1" });
+    zip.write(hex, zip.lastIndexOf(placeholder), "hex");
+    const { seen, result } = extraction(zip);
+    expect((await result).files).toHaveLength(1);
+    expect(seen.folders).toEqual(folders);
+  });
+
   test("a Unicode path field outranks the plain name", async () => {
     const extra = { 0x7075: Buffer.from("\x01crc!урок.rb") };
     expect(await extracted(zipOf({ "____.rb": "1" }, { extra }))).toEqual({ "урок.rb": "1" });

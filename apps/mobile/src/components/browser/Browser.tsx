@@ -28,7 +28,7 @@ export function Browser({ first, fileHeader, exit }: Props) {
   const { view, browser } = useBrowser(first);
   const { place, status } = browser;
   const uri = place.kind === "site" ? place.uri : "";
-  const actions = usePageActions(view, owner, `${browser.visit} ${uri}`);
+  const actions = usePageActions(view, owner, { visit: browser.visit, uri });
   const offline = !useOnline() && place.kind !== "file";
   const run = useShownRun(owner);
   const repair = run?.failure && repairPaste(run.request.code);

@@ -7,14 +7,13 @@ import { Text } from "@/components/ui/Text";
 import { checkOnline } from "@/lib/connection";
 import { notify } from "@/state/messages/notices";
 
+import { useSavedPagesPlace } from "./use-saved-pages-place";
+
 export function NoConnection({ onRetry }: { onRetry: () => void }) {
+  const place = useSavedPagesPlace();
   const retry = async () => ((await checkOnline()) ? onRetry() : notify("Still offline"));
   return (
-    <EmptyState
-      icon="offline"
-      title="No connection"
-      message="Lessons and saved pages still open in Learn."
-    >
+    <EmptyState icon="offline" title="No connection" message={`Saved pages still open${place}.`}>
       <Button label="Retry" onPress={retry} />
     </EmptyState>
   );

@@ -3,8 +3,8 @@ import { WebView, type WebViewNavigation } from "react-native-webview";
 
 import scripts from "@/generated/page-scripts.generated.json";
 import { isWebAddress } from "@/lib/pages/address";
-import { linkSchema, readMessage } from "@/lib/pages/messages";
-import { UNREACHABLE, type PageViewProps } from "@/lib/pages/view";
+import { blankSchema, linkSchema, readMessage } from "@/lib/pages/messages";
+import { httpFailure, UNREACHABLE, type PageViewProps } from "@/lib/pages/view";
 import { notify } from "@/state/messages/notices";
 
 // The library hands any address outside this list to another app, without asking the user.
@@ -17,6 +17,8 @@ export function PageView(props: PageViewProps) {
   const { ref, title, source, background, onMessage, onStatus, onLink } = props;
   const view = useRef<WebView<object>>(null);
   const [uri, setUri] = useState("uri" in source ? source.uri : undefined);
+  /** The error status of the page that is loading, and of the one that has loaded. */
+  const httpError = useRef<{ loading?: number; loaded?: number }>({});
 
   useImperativeHandle(ref, () => ({
     ask: (request) =>
@@ -41,14 +43,32 @@ export function PageView(props: PageViewProps) {
     return false;
   }
 
+  const fail = (failure: string) => onStatus({ progress: 1, failure });
+
   function receive(message: string): void {
     const link = uri ? undefined : readMessage(linkSchema, message)?.link;
-    if (link === undefined) onMessage(message);
-    else onLink?.(link);
+    const status = httpError.current.loaded;
+    if (link !== undefined) onLink?.(link);
+    else if (status && readMessage(blankSchema, message)) fail(httpFailure(status));
+    else onMessage(message);
   }
 
-  const lost = () =>
-    onStatus({ progress: 1, failure: "The system closed this page to free memory." });
+  /** A site's own error page is shown. Only a blank one needs the app's words. */
+  function checkErrorPage(): void {
+    const status = httpError.current.loading;
+    httpError.current = { loaded: status };
+    if (status) view.current?.injectJavaScript(`(${scripts.reportBlank})();true`);
+  }
+
+  function explainError(description: string): string {
+    const { loading, loaded } = httpError.current;
+    const status = loading ?? loaded;
+    // Android reports a blank error page as a failed load.
+    if (status && description.includes("ERR_HTTP_RESPONSE_CODE")) return httpFailure(status);
+    return description && !description.startsWith("net::") ? description : UNREACHABLE;
+  }
+
+  const lost = () => fail("The system closed this page to free memory.");
 
   return (
     <WebView<object>
@@ -60,6 +80,7 @@ export function PageView(props: PageViewProps) {
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={mayLoad}
       onOpenWindow={(event) => onLink?.(event.nativeEvent.targetUrl)}
+      injectedJavaScriptBeforeContentLoaded={uri && `(${scripts.noteShadowRoots})();true`}
       injectedJavaScript={uri ? undefined : `(${scripts.watchLinks})();true`}
       onMessage={(event) => receive(event.nativeEvent.data)}
       onLoadProgress={(event) => onStatus({ progress: event.nativeEvent.progress })}
@@ -69,10 +90,10 @@ export function PageView(props: PageViewProps) {
       onError={(event) => {
         // Keeps the library's own error view away.
         event.preventDefault();
-        const { description } = event.nativeEvent;
-        const isPlain = description && !description.startsWith("net::");
-        onStatus({ progress: 1, failure: isPlain ? description : UNREACHABLE });
+        fail(explainError(event.nativeEvent.description));
       }}
+      onHttpError={(event) => (httpError.current = { loading: event.nativeEvent.statusCode })}
+      onLoad={checkErrorPage}
       renderLoading={() => <></>}
       onContentProcessDidTerminate={lost}
       onRenderProcessGone={lost}

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 
-import { fetchPage, frameDocument } from "@/lib/pages/frame-document";
+import { fetchPage } from "@/lib/pages/fetch-page.web";
+import { frameDocument } from "@/lib/pages/frame-document";
 import { linkSchema, readMessage } from "@/lib/pages/messages";
 import { UNREACHABLE, type PageViewProps } from "@/lib/pages/view";
 
@@ -28,7 +29,8 @@ export function PageView(props: PageViewProps) {
       (page) => {
         if (stop.signal.aborted) return;
         setSite(page);
-        report({ uri: page.uri, progress: 0.7, unreadable: page.html === null });
+        const { html: fetched, ...status } = page;
+        report({ ...status, progress: 0.7, unreadable: fetched === null });
       },
       () => stop.signal.aborted || report({ progress: 1, failure: UNREACHABLE }),
     );

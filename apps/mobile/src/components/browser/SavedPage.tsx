@@ -13,7 +13,7 @@ export function SavedPage({ id, ...page }: Omit<PageViewProps, "source"> & { id:
   const [html, setHtml] = useState<string>();
   const fail = useEffectEvent((failure: string) => page.onStatus({ progress: 1, failure }));
   useEffect(() => {
-    if (!entry) return fail("This file was deleted.");
+    if (!entry) return;
     let current = true;
     readPage(entry).then(
       (text) => current && setHtml(text),

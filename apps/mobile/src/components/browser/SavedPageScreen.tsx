@@ -1,21 +1,24 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { editFile } from "@/components/files/open-file";
+import { useShownFile } from "@/components/files/use-shown-file";
 import { IconButton } from "@/components/ui/Button";
 import { BackButton, Header } from "@/components/ui/Header";
+import { MissingFile } from "@/components/ui/MissingFile";
 import { Screen } from "@/components/ui/Screen";
+import { isEditable } from "@/lib/files/entry";
 import { showFileSheet } from "@/state/files/file-browsing";
-import { useFile } from "@/state/files/file-index";
 
 import { Browser } from "./Browser";
 
 /** An HTML file in a Browser of its own, so that it opens while the Browser tab is hidden. */
 export function SavedPageScreen() {
-  const { id = "" } = useLocalSearchParams<{ id?: string }>();
-  const entry = useFile(id);
-  const actions = entry && (
+  const entry = useShownFile();
+  if (!entry) return <MissingFile title="Page" />;
+  const { id } = entry;
+  const actions = (
     <>
-      <IconButton label="Edit" icon="rename" onPress={() => editFile(entry)} />
+      {isEditable(entry) && (
+        <IconButton label="Edit" icon="rename" onPress={() => editFile(entry)} />
+      )}
       <IconButton label="More" icon="more" onPress={() => showFileSheet("actions", id)} />
     </>
   );
@@ -25,7 +28,7 @@ export function SavedPageScreen() {
         key={id}
         first={{ kind: "file", id }}
         exit={<BackButton />}
-        fileHeader={<Header title={entry?.name ?? "Page"} left={<BackButton />} right={actions} />}
+        fileHeader={<Header title={entry.name} left={<BackButton />} right={actions} />}
       />
     </Screen>
   );

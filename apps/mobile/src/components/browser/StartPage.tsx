@@ -5,7 +5,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 
-const SHELVES = [
+import { useSavedPagesPlace } from "./use-saved-pages-place";
+
+const SITE_GROUPS = [
   {
     label: "Tutorials",
     icon: "learn",
@@ -27,6 +29,7 @@ const SHELVES = [
 ] as const;
 
 export function StartPage({ onOpen }: { onOpen: (uri: string) => void }) {
+  const place = useSavedPagesPlace();
   return (
     <ScrollView
       contentContainerClassName="w-full max-w-[680px] gap-5 self-center p-4"
@@ -34,10 +37,9 @@ export function StartPage({ onOpen }: { onOpen: (uri: string) => void }) {
       keyboardDismissMode="on-drag"
     >
       <Text variant="note">
-        Select code on a page and tap Run as Ruby to try it. Save a page to read it offline, in
-        Learn.
+        Select code on a page and tap Run as Ruby to try it. Save a page to read it offline{place}.
       </Text>
-      {SHELVES.map(({ label, icon, sites }) => (
+      {SITE_GROUPS.map(({ label, icon, sites }) => (
         <Group key={label} label={label}>
           {sites.map(([title, uri]) => (
             <Row

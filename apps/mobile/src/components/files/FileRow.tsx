@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import type { FileEntry } from "@/lib/files/entry";
 import { counted, formatSize } from "@/lib/format";
+import { hasUnsavedText } from "@/state/editor/open-files";
 import { showFileSheet } from "@/state/files/file-browsing";
 import { childrenOf } from "@/state/files/file-index";
 import { identifyFile } from "@/state/files/file-kinds";
@@ -22,6 +23,7 @@ export function FileRow({ entry }: { entry: FileEntry }) {
       ? counted(childrenOf(entry.path).length, "item")
       : formatSize(entry.sizeBytes),
   );
+  const unsaved = useSelector(() => hasUnsavedText(entry.id));
   const showActions = () => showFileSheet("actions", entry.id);
   return (
     <Row
@@ -30,8 +32,9 @@ export function FileRow({ entry }: { entry: FileEntry }) {
       title={entry.name}
       meta={`${size} · ${formatDate(entry.modifiedAt)}`}
       mark={
-        (entry.isTemplate || entry.onWatch) && (
+        (unsaved || entry.isTemplate || entry.onWatch) && (
           <View className="-mr-3 items-end gap-0.5">
+            {unsaved && <Badge colour="amber">Unsaved</Badge>}
             {entry.isTemplate && <Badge colour="blue">Template</Badge>}
             {entry.onWatch && <Badge colour="green">On watch</Badge>}
           </View>

@@ -1,5 +1,4 @@
 import { useSelector } from "@legendapp/state/react";
-import { launchImageLibraryAsync } from "expo-image-picker";
 import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -8,40 +7,27 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { kindOf } from "@/lib/files/kinds";
 import { parentOf } from "@/lib/files/paths";
-import { explain, Refusal } from "@/lib/refusal";
-import { importFile } from "@/state/files/file-actions";
+import { explain } from "@/lib/refusal";
 import { useFiles } from "@/state/files/file-index";
 import { notify } from "@/state/messages/notices";
 import { backgroundImage } from "@/state/settings/appearance";
-import { settings$ } from "@/state/settings/settings";
+import { importPhoto, setBackgroundImage } from "@/state/settings/background-image";
 
 const PAGE_OF_IMAGES = 20;
 
-/** The system's picker needs no permission. Its copy is temporary, so the photo goes into Files. */
-async function pickPhoto(): Promise<string | undefined> {
-  const photo = (await launchImageLibraryAsync({ mediaTypes: "images" })).assets?.[0];
-  if (!photo) return undefined;
-  const name = photo.fileName ?? `Background.${photo.uri.split(".").at(-1)}`;
-  if (kindOf(name) !== "image") throw new Refusal("Choose a JPEG, PNG, HEIC, WebP or GIF image");
-  return (await importFile("", { name, uri: photo.uri })).path;
-}
+const showFailure = (error: unknown) => notify(explain(error, "Could not save"), "error");
 
 function ImageSheet({ current, onClose }: { current?: string; onClose: () => void }) {
   const images = useFiles()
     .filter((entry) => entry.kind === "image")
     .sort((a, b) => b.modifiedAt - a.modifiedAt);
   const [shown, setShown] = useState(PAGE_OF_IMAGES);
-  const choose = (path: string | null) => {
-    settings$.backgroundImagePath.set(path);
-    onClose();
-  };
-  const fromPhotos = () =>
-    pickPhoto().then(
-      (path) => path && choose(path),
-      (error) => notify(explain(error, "Could not save"), "error"),
-    );
+  const choose = (path: string | null) => setBackgroundImage(path).then(onClose, showFailure);
+  async function fromPhotos() {
+    const path = await importPhoto().catch(showFailure);
+    if (path) await choose(path);
+  }
   return (
     <Sheet title="Background image" onClose={onClose}>
       <Group>

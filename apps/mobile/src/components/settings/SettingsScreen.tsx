@@ -1,21 +1,18 @@
-import { useSelector } from "@legendapp/state/react";
 import { ScrollView, View } from "react-native";
 
 import { EditorSettings } from "@/components/editor/EditorSettings";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
-import { SwitchRow } from "@/components/ui/SwitchRow";
-import { settings$ } from "@/state/settings/settings";
 
 import { AppearanceSettings } from "./AppearanceSettings";
 import { CounterRow } from "./CounterRow";
 import { LightRow } from "./LightRow";
 import { TabSettings } from "./TabSettings";
+import { VoiceRow } from "./VoiceRow";
 import { WatchSettings } from "./WatchSettings";
 
 export function SettingsScreen() {
-  const voiceOn = useSelector(settings$.voiceOn);
   return (
     <Screen inTabs>
       <Header title="Settings" subtitle="Kept on this device" />
@@ -26,13 +23,7 @@ export function SettingsScreen() {
           <EditorSettings />
           <TabSettings />
           <Group label="Running">
-            <SwitchRow
-              icon="voice"
-              title="Execution voice"
-              subtitle="Says “Finished” or “Error”"
-              value={voiceOn}
-              onChange={(on) => settings$.voiceOn.set(on)}
-            />
+            <VoiceRow />
           </Group>
           <Group label="Tools">
             <CounterRow />

@@ -3,35 +3,22 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { classes } from "@/components/ui/class-names";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
 import { useLandscape } from "@/components/ui/use-landscape";
 import { fitName, splitName } from "@/lib/files/names";
 import { qrPng } from "@/lib/share/qr";
-import { saveImage, shareImage, type ShareSubject } from "@/state/share/sharing";
-import { useText } from "@/state/share/use-text";
+import { saveImage, shareImage } from "@/state/share/sharing";
 
 import { QrCode } from "./QrCode";
-import { ShareInstead } from "./ShareInstead";
 
 const MAX_SIDE = 520;
 
-/** The code of a subject that is short enough, with the ways to pass it on. */
-export function QrPanel({ subject }: { subject: ShareSubject }) {
-  const { text, error } = useText(subject);
+/** The code of a text that is short enough, with the ways to pass it on. */
+export function QrPanel({ name, text }: { name: string; text: string }) {
   const landscape = useLandscape();
   const [room, setRoom] = useState(0);
-  if (error) {
-    return <ShareInstead subject={subject} title="A QR code holds only text" message={error} />;
-  }
-  if (text === undefined) return null;
-  if (text === "") {
-    return (
-      <EmptyState icon="qr" title="Nothing to put in a QR code" message="Write something first." />
-    );
-  }
   const image = () => ({
-    name: fitName(`${splitName(subject.name)[0]} QR.png`),
+    name: fitName(`${splitName(name)[0]} QR.png`),
     bytes: qrPng(text),
   });
   return (
@@ -43,7 +30,7 @@ export function QrPanel({ subject }: { subject: ShareSubject }) {
         }
       >
         <View className="absolute">
-          {room > 0 && <QrCode text={text} name={subject.name} room={room} />}
+          {room > 0 && <QrCode text={text} name={name} room={room} />}
         </View>
       </View>
       <View className={classes("justify-center gap-2", landscape && "w-64")}>

@@ -1,7 +1,8 @@
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";
-import { shareAsFile, type ShareSubject } from "@/state/share/sharing";
+import { shareAsFile } from "@/state/share/sharing";
+import type { ShareSubject } from "@/state/share/subject";
 
 type Props = { subject: ShareSubject; title: string; message?: string; icon?: IconName };
 

@@ -1,7 +1,7 @@
 import { opaqueObject } from "@legendapp/state";
 import { router } from "expo-router";
 
-import { qrSubject$, type ShareSubject } from "@/state/share/sharing";
+import { qrSubject$, type ShareSubject } from "@/state/share/subject";
 
 export function showQr(subject: ShareSubject): void {
   qrSubject$.set(opaqueObject({ subject }));

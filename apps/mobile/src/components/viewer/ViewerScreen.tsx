@@ -1,5 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-
+import { useShownFile } from "@/components/files/use-shown-file";
 import { showQr } from "@/components/share/show-qr";
 import { IconButton } from "@/components/ui/Button";
 import { BackButton, Header } from "@/components/ui/Header";
@@ -7,12 +6,11 @@ import { MissingFile } from "@/components/ui/MissingFile";
 import { Screen } from "@/components/ui/Screen";
 import { formatSize } from "@/lib/format";
 import { showFileSheet } from "@/state/files/file-browsing";
-import { useFile } from "@/state/files/file-index";
 
 import { Preview } from "./Preview";
 
 export function ViewerScreen() {
-  const entry = useFile(useLocalSearchParams<{ id: string }>().id);
+  const entry = useShownFile();
   if (!entry) return <MissingFile title="Viewer" />;
   return (
     <Screen>

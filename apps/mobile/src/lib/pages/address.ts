@@ -31,3 +31,12 @@ export function addressFor(typed: string): string {
   const isSite = DOMAIN.test(host) && (port || rest?.startsWith("/") || COMMON_ENDING.test(host));
   return isSite ? checked(`https://${text}`) : SEARCH + encodeURIComponent(text);
 }
+
+/** What to call a page that has no title: `https://a.org/ruby/loops.html` gives `a.org ruby loops`. */
+export function titleFromAddress(address: string): string {
+  const { hostname, pathname } = new URL(address);
+  const path = pathname.replace(/\.html?$/i, "");
+  // As a query's value, a broken escape such as `100%` decodes without an error.
+  const decoded = new URLSearchParams(`path=${path.replaceAll("&", "%26")}`).get("path");
+  return `${hostname}${decoded}`.replaceAll("/", " ").trim();
+}

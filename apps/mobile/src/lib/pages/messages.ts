@@ -10,6 +10,8 @@ export type PageAnswer = z.infer<typeof answerSchema>;
 
 export const linkSchema = z.object({ link: z.string() });
 
+export const blankSchema = z.object({ blank: z.literal(true) });
+
 /** A page can send anything at any time. Whatever does not fit the schema is dropped. */
 export function readMessage<T>(schema: z.ZodType<T>, message: unknown): T | undefined {
   if (typeof message !== "string") return undefined;

@@ -45,3 +45,6 @@ export type PageViewProps = {
 };
 
 export const UNREACHABLE = "The site did not answer. Check the address and your connection.";
+
+export const httpFailure = (status: number) =>
+  `The site answered with error ${status}. ${status < 500 ? "Check the address." : "Try again later."}`;

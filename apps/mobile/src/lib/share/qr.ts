@@ -2,13 +2,15 @@ import CRC32 from "crc-32";
 import { zlibSync } from "fflate";
 import { create } from "qrcode";
 
+import { BOM } from "@/lib/files/text";
+
 export const MAX_QR_BYTES = 2000;
 /** The white border that a scanner needs, in modules. */
 export const QUIET_ZONE = 4;
 
-/** One segment of UTF-8: a scanner guesses the encoding of each segment by itself. */
+/** One segment of UTF-8. A scanner guesses each segment's encoding, unless a BOM tells it. */
 export function qrContent(text: string) {
-  const data = new TextEncoder().encode(text);
+  const data = new TextEncoder().encode(/[\u0080-\uFFFF]/.test(text) ? BOM + text : text);
   // On a screen, larger modules help a long code more than stronger error correction does.
   const level: "L" | "M" = data.length > 500 ? "L" : "M";
   return { segments: [{ mode: "byte" as const, data }], level };

@@ -1,4 +1,5 @@
 import { MAX_ITEMS, refusals } from "./limits";
+import { decodeName } from "./names";
 import { fieldsOf, type Source } from "./source";
 
 // fflate's streaming reader finds entries by searching for signatures, so it misreads a stored
@@ -25,19 +26,6 @@ const LOCAL_BYTES = 30;
 const MAX_COMMENT_BYTES = 0xffff;
 /** Stands in a 32-bit field whose value is in the Zip64 extra field. */
 const IN_ZIP64 = 0xffffffff;
-
-/** The upper half of code page 437, which ZIP prescribes for names that are not UTF-8. */
-const CP437 =
-  "ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ¢£¥₧ƒáíóúñÑªº¿⌐¬½¼¡«»░▒▓│┤╡╢╖╕╣║╗╝╜╛┐└┴┬├─┼╞╟╚╔╩╦╠═╬╧╨╤╥╙╘╒╓╫╪┘┌█▄▌▐▀αßΓπΣσµτΦΘΩδ∞φε∩≡±≥≤⌠⌡÷≈°∙·√ⁿ²■\u00A0";
-
-/** macOS writes UTF-8 without setting the flag for it, so the bytes decide. */
-function decodeName(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    return Array.from(bytes, (byte) => CP437[byte - 128] ?? String.fromCharCode(byte)).join("");
-  }
-}
 
 function extraField(extras: Uint8Array, id: number): Uint8Array | undefined {
   const { u16 } = fieldsOf(extras);

@@ -33,7 +33,7 @@ export async function savePage(title: string, html: string): Promise<FileEntry> 
       `Could not save: rename the file ${folder.name}, as pages go in a folder of that name`,
     );
   }
-  return importFile(folder.path, { name: `${title.trim() || "Page"}.html`, text: html });
+  return importFile(folder.path, { name: `${title.replace(/\s+/g, " ")}.html`, text: html });
 }
 
 export async function readPage(entry: FileEntry): Promise<string> {

@@ -105,7 +105,9 @@ export function entryFor(item: DiskItem, known?: FileEntry): FileEntry {
   // iOS can list a name in another Unicode form than it was given.
   const path = item.path.normalize("NFC");
   const name = nameOf(path);
-  const modifiedAt = item.modifiedAt || known?.modifiedAt || Date.now();
+  // A folder's date is the index's own: see `dateFoldersAbove`.
+  const onDisk = item.isFolder && known ? undefined : item.modifiedAt;
+  const modifiedAt = onDisk || known?.modifiedAt || Date.now();
   return {
     id: known?.id ?? newId(),
     path,

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { explain } from "@/lib/refusal";
 
-import { textOf, type ShareSubject } from "./sharing";
+import { textOf, type ShareSubject } from "./subject";
 
 type Reading = { text?: string; error?: string };
 
