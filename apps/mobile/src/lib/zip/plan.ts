@@ -18,7 +18,7 @@ export type Plan = {
 const CLUTTER = /^(__MACOSX|\.DS_Store|\._.*|Thumbs\.db|desktop\.ini)$/;
 
 /** PowerShell puts `\` between names, so it separates them here too. */
-function namesIn(path: string): string[] {
+export function namesIn(path: string): string[] {
   const names = path.split(/[/\\]/);
   if (/^([/\\]|[a-z]:)/i.test(path) || names.includes("..")) throw refusals.escapes(path);
   if (names.length > MAX_DEPTH + 1) throw refusals.tooDeep();
