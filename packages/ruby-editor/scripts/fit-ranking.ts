@@ -2,13 +2,12 @@
 import { globSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { fieldAt } from "../src/completion/ranking/field.ts";
-import { habitReader } from "../src/completion/ranking/habits.ts";
+import { candidatesAt } from "../src/completion/ranking/candidates.ts";
 import { PREFIX } from "../src/completion/ranking/match.ts";
-import { TRAIT_COUNT } from "../src/completion/ranking/traits.ts";
-import { countHabits } from "./ranking/count-habits.ts";
+import { usageTable } from "../src/completion/ranking/usage-counts.ts";
+import { countUsage } from "./ranking/count-usage.ts";
 import { fitWeights, type Example } from "./ranking/fit-weights.ts";
-import { siteOf, wordsOf } from "./ranking/words.ts";
+import { contextOf, wordsOf } from "./ranking/words.ts";
 import { sample } from "./sample.ts";
 
 const FILES_PER_PROJECT = 450;
@@ -30,34 +29,34 @@ const projects = process.argv.slice(2).map((folder) => {
 if (projects.length < 4)
   throw new Error("Name at least four folders, each with one project's Ruby files.");
 
-// Each project's examples are weighed with the habits of the others, as a user's code will be.
-const { pack } = countHabits(projects);
+// Each project's examples are weighed with the usage of the others, as a user's code will be.
+const { pack } = countUsage(projects);
 const examples = new Map<string, Example[]>();
 for (const [project, texts] of projects.entries()) {
-  const habitIn = habitReader(pack(project));
+  const usageFor = usageTable(pack(project));
   for (const [seed, text] of texts.entries()) {
     for (const [nth, word] of sample(wordsOf(text), EXAMPLES_PER_FILE, seed).entries()) {
-      const site = siteOf(text, word, word.afterDot ? nth % 2 : nth % 8 === 0 ? 0 : 1);
-      if (!site) continue;
-      const { entries, situation, readTraits } = fieldAt(site, habitIn);
+      const context = contextOf(text, word, word.afterDot ? nth % 2 : nth % 8 === 0 ? 0 : 1);
+      if (!context) continue;
+      const { entries, situation, extractFeatures } = candidatesAt(context, usageFor);
       const candidates = entries
         .filter(({ quality }) => quality === PREFIX)
         .map(({ candidate }) => candidate);
       const wanted = candidates.findIndex(({ label }) => label === word.text);
       if (wanted < 0) continue;
-      const traits = candidates.map((candidate) => {
-        const pairs: number[] = [];
-        readTraits(candidate, (trait, value) => pairs.push(trait, value));
+      const features = candidates.map((candidate) => {
+        const pairs: [string, number][] = [];
+        extractFeatures(candidate, (feature, value) => pairs.push([feature, value]));
         return pairs;
       });
       if (!examples.has(situation)) examples.set(situation, []);
-      examples.get(situation)?.push({ traits, wanted });
+      examples.get(situation)?.push({ features, wanted });
     }
   }
 }
 
 const weights = Object.fromEntries(
-  [...examples].map(([situation, all]) => [situation, fitWeights(all, TRAIT_COUNT)]),
+  [...examples].map(([situation, all]) => [situation, fitWeights(all)]),
 );
 const lines = (table: object) =>
   Object.entries(table)
@@ -66,7 +65,7 @@ const lines = (table: object) =>
 writeFileSync(
   join(import.meta.dirname, "../src/completion/ranking/model.generated.ts"),
   `// Written by scripts/fit-ranking.ts.
-export const WEIGHTS: Record<string, readonly number[]> = {\n${lines(weights)}};
-export const HABITS: Record<string, string> = {\n${lines(pack())}};\n`,
+export const WEIGHTS: Record<string, Record<string, number>> = {\n${lines(weights)}};
+export const USAGE_COUNTS: Record<string, string> = {\n${lines(pack())}};\n`,
 );
 console.table([...examples].map(([situation, { length }]) => ({ situation, examples: length })));

@@ -6,5 +6,9 @@ export function seededRandom(seed: number): () => number {
 /** A seeded sample of at most `size` items, in their original order. */
 export function sample<Item>(items: readonly Item[], size: number, seed: number): Item[] {
   const random = seededRandom(seed);
-  return items.filter((_, index) => random() * (items.length - index) < size && size--);
+  const chosen: Item[] = [];
+  for (const [index, item] of items.entries()) {
+    if (random() * (items.length - index) < size - chosen.length) chosen.push(item);
+  }
+  return chosen;
 }

@@ -1,6 +1,6 @@
-/** One choice. Each candidate's traits are index, value, index, value… */
+/** One choice: the features of each candidate, and which candidate was written. */
 export interface Example {
-  traits: number[][];
+  features: [name: string, value: number][][];
   wanted: number;
 }
 
@@ -10,26 +10,28 @@ const RATE = 0.15;
 const STRIDE = 7919;
 
 /** The weights under which a softmax over the candidates best predicts the wanted one, by AdaGrad. */
-export function fitWeights(examples: readonly Example[], traitCount: number): number[] {
-  const weights = new Float64Array(traitCount);
-  const squares = new Float64Array(traitCount).fill(1);
+export function fitWeights(examples: readonly Example[]): Record<string, number> {
+  const weights = new Map<string, number>();
+  const squares = new Map<string, number>();
   for (let step = 0; step < PASSES * examples.length; step++) {
-    const { traits, wanted } = examples[(step * STRIDE) % examples.length];
-    const odds = traits.map((pairs) => {
-      let score = 0;
-      for (let at = 0; at < pairs.length; at += 2) score += weights[pairs[at]] * pairs[at + 1];
-      return Math.exp(score);
-    });
+    const { features, wanted } = examples[(step * STRIDE) % examples.length];
+    const odds = features.map((pairs) =>
+      Math.exp(pairs.reduce((score, [name, value]) => score + (weights.get(name) ?? 0) * value, 0)),
+    );
     const total = odds.reduce((sum, value) => sum + value);
-    const slope = new Float64Array(traitCount);
-    for (const [index, pairs] of traits.entries()) {
+    const gradient = new Map<string, number>();
+    for (const [index, pairs] of features.entries()) {
       const error = Number(index === wanted) - odds[index] / total;
-      for (let at = 0; at < pairs.length; at += 2) slope[pairs[at]] += error * pairs[at + 1];
+      for (const [name, value] of pairs)
+        gradient.set(name, (gradient.get(name) ?? 0) + error * value);
     }
-    for (const [trait, value] of slope.entries()) {
-      squares[trait] += value ** 2;
-      weights[trait] += (RATE * value) / Math.sqrt(squares[trait]);
+    for (const [name, slope] of gradient) {
+      const square = (squares.get(name) ?? 1) + slope ** 2;
+      squares.set(name, square);
+      weights.set(name, (weights.get(name) ?? 0) + (RATE * slope) / Math.sqrt(square));
     }
   }
-  return [...weights].map((weight) => Number(weight.toFixed(2)));
+  return Object.fromEntries(
+    [...weights].map(([name, weight]) => [name, Number(weight.toFixed(2))]),
+  );
 }

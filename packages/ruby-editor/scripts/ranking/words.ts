@@ -1,4 +1,4 @@
-import { siteAt } from "../../src/completion/site.ts";
+import { contextAt } from "../../src/completion/context.ts";
 import { createEditorState, select, tokenize } from "../../src/index.ts";
 
 export interface Word {
@@ -25,8 +25,8 @@ export function wordsOf(source: string): Word[] {
   return words;
 }
 
-/** The site as it was when the file had been typed up to `letters` into the word. */
-export function siteOf(source: string, word: Word, letters: number) {
+/** The context as it was when the file had been typed up to `letters` into the word. */
+export function contextOf(source: string, word: Word, letters: number) {
   const typed = source.slice(0, word.at + letters);
-  return siteAt(select(createEditorState(typed), typed.length));
+  return contextAt(select(createEditorState(typed), typed.length));
 }

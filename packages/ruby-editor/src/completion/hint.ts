@@ -2,13 +2,20 @@ import type { EditorState } from "../commands/state.ts";
 import { everydayMethods, type CoreMethod } from "./core/core-table.ts";
 import { asReceiver, describeType, readType } from "./core/ruby-type.ts";
 import { coreMethodOf, definitionOf } from "./inference/calls.ts";
-import { createReader } from "./inference/expression.ts";
-import type { Call } from "./inference/reader.ts";
-import { NOWHERE, Outline, placeAt, rowOf, type Found, type Place } from "./outline/outline.ts";
+import { createInferrer } from "./inference/expression.ts";
+import type { Call } from "./inference/inferrer.ts";
+import {
+  NOWHERE,
+  Outline,
+  placeAt,
+  rowOf,
+  type LocatedUse,
+  type Place,
+} from "./outline/outline.ts";
 import { closerOf, openerOf } from "./outline/walk.ts";
 
-/** The most pieces before the caret that are searched for the call. */
-const FURTHEST = 60;
+/** The most tokens before the caret that are searched for the call. */
+const MAX_TOKENS_BACK = 60;
 
 function coreSignature(method: CoreMethod, { receiver }: Call): string {
   const { name, parameters, block } = method;
@@ -30,19 +37,19 @@ function ownSignature(
   { document }: EditorState,
   outline: Outline,
   name: string,
-  { use, place }: Found,
+  { use, place }: LocatedUse,
 ) {
-  const list = outline.piece(place + 1);
+  const list = outline.token(place + 1);
   if (use.role === "attribute" || list.role === "break" || list.text === "=") return name;
   const text = document.line(rowOf(place)).slice(list.from);
   if (!list.opens) return `${name}(${text.replace(/\s*[;#].*/, "")})`;
   const closer = closerOf(outline, place + 1);
   const onLine = rowOf(closer) === rowOf(place);
-  return name + (onLine ? text.slice(0, outline.piece(closer).from - list.from + 1) : `${text}…)`);
+  return name + (onLine ? text.slice(0, outline.token(closer).from - list.from + 1) : `${text}…)`);
 }
 
 function signatureAt(state: EditorState, outline: Outline, place: Place): string | undefined {
-  const { call } = createReader(outline).chainEndingAt(place);
+  const { call } = createInferrer(outline).chainEndingAt(place);
   if (call?.place !== place) return undefined;
   const definition = definitionOf(outline, call);
   if (definition && (call.name !== "new" || call.receiver))
@@ -59,16 +66,16 @@ export function hintFor(state: EditorState): string | undefined {
     return undefined;
   const { row, column } = document.positionAt(selection.head);
   const outline = new Outline(state, row);
-  const written = outline.line(row).pieces.filter(({ from }) => from < column).length;
+  const written = outline.line(row).tokens.filter(({ from }) => from < column).length;
   let follower: Place = NOWHERE;
   let at = outline.previous(placeAt(row, written));
-  for (let left = FURTHEST; left > 0 && at !== NOWHERE; left--) {
-    const { role, closes } = outline.piece(at);
+  for (let left = MAX_TOKENS_BACK; left > 0 && at !== NOWHERE; left--) {
+    const { role, closes } = outline.token(at);
     if (role === "break" || role === "modifier") break;
     if (closes) at = openerOf(outline, closes, at);
     else if (role === "call" || role === "name") {
-      const next = outline.piece(follower);
-      const isOpen = next.opens && !outline.piece(closerOf(outline, follower)).closes;
+      const next = outline.token(follower);
+      const isOpen = next.opens && !outline.token(closerOf(outline, follower)).closes;
       const encloses =
         next.opens && (isOpen || closerOf(outline, follower) >= placeAt(row, written));
       const takesArguments = next.spaced && next.kind !== "operator" && next.role !== "dot";

@@ -1,5 +1,5 @@
+import type { CompletionContext } from "./context.ts";
 import type { RubyType } from "./core/ruby-type.ts";
-import type { Site } from "./site.ts";
 import type { Suggestion } from "./suggestion.ts";
 
 type Snippet = { label: string; expansion: [string, string] };
@@ -31,13 +31,13 @@ function blockSnippet(word: string, receiver: RubyType | undefined): Snippet | u
 /** The whole construct that `word` starts, where the rest of the line is free for it. */
 export function snippetFor(
   word: string,
-  site: Site,
+  context: CompletionContext,
   receiver: RubyType | undefined,
 ): Suggestion | undefined {
-  if (!site.endsLine) return undefined;
+  if (!context.endsLine) return undefined;
   const snippet =
-    site.slot === "member"
+    context.slot === "member"
       ? blockSnippet(word, receiver)
-      : site.slot === "statement" && CONSTRUCTS.get(word);
-  return snippet ? { ...snippet, kind: "snippet", span: site.span } : undefined;
+      : context.slot === "statement" && CONSTRUCTS.get(word);
+  return snippet ? { ...snippet, kind: "snippet", span: context.span } : undefined;
 }

@@ -7,13 +7,13 @@ type CoreCandidate = Candidate & Pick<CoreMethod, "library">;
 /** The libraries that the file requires, and "" for what needs none. */
 export function loadedLibraries(outline: Outline): Set<string> {
   const named = outline.usesOf("require").map(({ place }) => {
-    const quote = outline.piece(place + 1).text === "(" ? place + 2 : place + 1;
-    return outline.piece(quote + 1).text;
+    const quote = outline.token(place + 1).text === "(" ? place + 2 : place + 1;
+    return outline.token(quote + 1).text;
   });
   return new Set(["", ...named.filter((name) => LIBRARIES.includes(name))]);
 }
 
-const shelves = new Map<string, CoreCandidate[]>();
+const candidateCache = new Map<string, CoreCandidate[]>();
 
 /** The named methods of a core type, or of an unknown one, that start with `initial`. */
 export function coreCandidates(
@@ -21,12 +21,12 @@ export function coreCandidates(
   initial: string,
 ): readonly CoreCandidate[] {
   const key = `${type} ${initial}`;
-  let shelf = shelves.get(key);
-  if (!shelf) {
-    shelf = [...(type === undefined ? everydayMethods() : coreMethods(type)).values()]
+  let candidates = candidateCache.get(key);
+  if (!candidates) {
+    candidates = [...(type === undefined ? everydayMethods() : coreMethods(type)).values()]
       .filter(({ name }) => /^[a-z]\w*[?!]?$/i.test(name) && name.toLowerCase().startsWith(initial))
       .map(({ name, library }) => ({ label: name, kind: "method", source: "core", library }));
-    shelves.set(key, shelf);
+    candidateCache.set(key, candidates);
   }
-  return shelf;
+  return candidates;
 }

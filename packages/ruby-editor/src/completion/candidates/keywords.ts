@@ -1,33 +1,40 @@
 import { lacksEnd } from "../../commands/auto-end.ts";
 import { clauses } from "../../ruby/keywords.ts";
-import { innermost, isClassBody, isGate } from "../outline/uses.ts";
-import type { Site } from "../site.ts";
+import type { CompletionContext } from "../context.ts";
+import { innermost, isClassBody, isDefinitionBody } from "../outline/uses.ts";
 
 const VALUES = ["true", "false", "nil", "self"];
 const FOLLOWERS = ["do", "if", "unless", "and", "or", "while", "until", "then", "in"];
 const OPENERS = ["if", "unless", "while", "until", "case", "for", "begin"];
 
 /** Whether the caret's line could be the `end` that the construct around it still needs. */
-function needsEnd({ slot, before: { frame }, state, row, place, outline }: Site): boolean {
+function needsEnd({
+  slot,
+  before: { frame },
+  state,
+  row,
+  place,
+  outline,
+}: CompletionContext): boolean {
   if (slot !== "statement" || frame?.closer !== "end") return false;
-  return outline.piece(place - 1).text === ";" || lacksEnd(state, row, frame, row + 1);
+  return outline.token(place - 1).text === ";" || lacksEnd(state, row, frame, row + 1);
 }
 
 /** The keywords that Ruby allows at the caret. */
-export function keywordsAt(site: Site): string[] {
-  const { slot, previous, typed } = site;
-  const { frame, expecting } = site.before;
-  const closing = "end".startsWith(typed) && needsEnd(site) ? ["end"] : [];
+export function keywordsAt(context: CompletionContext): string[] {
+  const { slot, previous, typed } = context;
+  const { frame, expecting } = context.before;
+  const closing = "end".startsWith(typed) && needsEnd(context) ? ["end"] : [];
   if (slot === "follower") return FOLLOWERS;
   if (slot === "definition") return previous.role === "dot" ? [] : ["self"];
   if (slot !== "statement" && slot !== "value") return [];
 
-  const gate = innermost(frame, isGate);
-  const inMethod = gate?.kind === "def";
+  const definition = innermost(frame, isDefinitionBody);
+  const inMethod = definition?.kind === "def";
   const inLoop = innermost(frame, ({ kind }) => /^(while|until|for|do|block)$/.test(kind));
   const words = [...VALUES, ...(inMethod ? ["yield", "super"] : [])];
   const jumps = [
-    ...(gate && isClassBody(gate) ? [] : ["return"]),
+    ...(definition && isClassBody(definition) ? [] : ["return"]),
     ...(inLoop ? ["break", "next"] : []),
   ];
   if (slot === "value") {

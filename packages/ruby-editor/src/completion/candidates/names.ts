@@ -1,36 +1,39 @@
 import { keywordRules } from "../../ruby/keywords.ts";
+import { initialOf, type CompletionContext } from "../context.ts";
 import { CLASS_BODY, coreConstants, FUNCTIONS, libraryOf } from "../core/core-table.ts";
-import { belongsTo, classAround, lineageOf } from "../outline/classes.ts";
-import type { Found } from "../outline/outline.ts";
-import { declaresMethod } from "../outline/page.ts";
+import { declaresMethod } from "../outline/chunk-summary.ts";
+import { belongsTo, classAround, ancestryOf } from "../outline/classes.ts";
+import type { LocatedUse } from "../outline/outline.ts";
 import { declaresLocal, Scope } from "../outline/scope.ts";
-import { innermost, isClassBody, isGate } from "../outline/uses.ts";
-import { initialOf, type Site } from "../site.ts";
+import { innermost, isClassBody, isDefinitionBody } from "../outline/uses.ts";
 import type { Candidate, Source } from "./candidate.ts";
 import { coreCandidates, loadedLibraries } from "./core.ts";
 import { keywordsAt } from "./keywords.ts";
 import { isConstantName } from "./members.ts";
-import type { Sighting } from "./sightings.ts";
+import type { Occurrences } from "./occurrences.ts";
 
 const GLOBALS = ["$stdin", "$stdout", "$stderr"];
 
 /** What can be written without a receiver. */
-export function nameCandidates(site: Site, seen: Map<string, Sighting>): Candidate[] {
-  const keywords = keywordsAt(site).map((label): Candidate => ({
+export function nameCandidates(
+  context: CompletionContext,
+  seen: Map<string, Occurrences>,
+): Candidate[] {
+  const keywords = keywordsAt(context).map((label): Candidate => ({
     label,
     kind: "keyword",
     source: "keyword",
   }));
-  if (site.slot === "follower") return keywords;
-  const names = site.slot === "parameter" || site.slot === "definition";
+  if (context.slot === "follower") return keywords;
+  const names = context.slot === "parameter" || context.slot === "definition";
   return [
     ...keywords,
-    ...(names ? newNames(site, seen) : [...fileNames(site, seen), ...coreNames(site)]),
+    ...(names ? newNames(context, seen) : [...fileNames(context, seen), ...coreNames(context)]),
   ];
 }
 
 /** A new parameter or method is often named like something that the file has already. */
-function newNames({ slot }: Site, seen: Map<string, Sighting>): Candidate[] {
+function newNames({ slot }: CompletionContext, seen: Map<string, Occurrences>): Candidate[] {
   const kind = slot === "parameter" ? "local" : "method";
   return [...seen].flatMap(([spelling, { declarations }]) => {
     const label = spelling.replace(/^[.@:]+|:$/g, "");
@@ -40,14 +43,14 @@ function newNames({ slot }: Site, seen: Map<string, Sighting>): Candidate[] {
   });
 }
 
-function fileNames(site: Site, seen: Map<string, Sighting>): Candidate[] {
-  const { outline, place, before, typed } = site;
+function fileNames(context: CompletionContext, seen: Map<string, Occurrences>): Candidate[] {
+  const { outline, place, before, typed } = context;
   const scope = new Scope(outline, place, before.frame);
   const owner = classAround(outline, place, before.frame);
-  const lineage = owner ? lineageOf(outline, owner) : undefined;
-  const sourceOf = (declarations: Found[]): Source => {
+  const ancestry = owner ? ancestryOf(outline, owner) : undefined;
+  const sourceOf = (declarations: LocatedUse[]): Source => {
     if (declarations.length === 0) return "seen";
-    return !lineage || declarations.some((each) => belongsTo(lineage, each.place))
+    return !ancestry || declarations.some((each) => belongsTo(ancestry, each.place))
       ? "own"
       : "declared";
   };
@@ -56,7 +59,7 @@ function fileNames(site: Site, seen: Map<string, Sighting>): Candidate[] {
     if (label[0] === "." || isKeyword(label)) continue;
     const methods = declarations.filter(({ use }) => declaresMethod(use));
     if (label[0] === ":" || label.endsWith(":")) {
-      if (site.slot === "value" || label[0] === typed[0])
+      if (context.slot === "value" || label[0] === typed[0])
         found.push({ label, kind: "symbol", source: "seen" });
     } else if (label[0] === "@" || label[0] === "$")
       found.push({ label, kind: "variable", source: sourceOf(declarations) });
@@ -66,19 +69,22 @@ function fileNames(site: Site, seen: Map<string, Sighting>): Candidate[] {
       found.push({ label, kind: "local", source: "local" });
     } else if (declarations.length === 0 || methods.length > 0) {
       if (label !== "initialize") found.push({ label, kind: "method", source: sourceOf(methods) });
-    } else if (site.slot === "statement" && typed) {
+    } else if (context.slot === "statement" && typed) {
       // A local of another scope cannot be read here, but its name may be assigned again.
       found.push({ label, kind: "local", source: "seen" });
     }
   }
-  return [...found, ...markedNames(site, seen)];
+  return [...found, ...namesWithSigil(context, seen)];
 }
 
 /** `@name = name` and `attr_reader :name` repeat a name under another mark. */
-function markedNames({ typed, slot }: Site, seen: Map<string, Sighting>): Candidate[] {
+function namesWithSigil(
+  { typed, slot }: CompletionContext,
+  seen: Map<string, Occurrences>,
+): Candidate[] {
   const mark = /^[@:]/.exec(typed)?.[0];
   if (!mark) return [];
-  const repeats = ({ use }: Found) =>
+  const repeats = ({ use }: LocatedUse) =>
     use.role === "attribute" ||
     (mark === "@"
       ? slot === "statement" && declaresLocal(use)
@@ -91,13 +97,13 @@ function markedNames({ typed, slot }: Site, seen: Map<string, Sighting>): Candid
     .map(([spelling]) => ({ label: mark + spelling.replace(/^@+/, ""), kind, source: "usual" }));
 }
 
-function coreNames({ outline, before, typed, slot }: Site): Candidate[] {
+function coreNames({ outline, before, typed, slot }: CompletionContext): Candidate[] {
   if (slot === "value" && !typed) return [];
   if (typed[0] === "$")
     return GLOBALS.map((label) => ({ label, kind: "variable", source: "core" }));
   const libraries = loadedLibraries(outline);
-  const gate = innermost(before.frame, isGate);
-  const types = gate && isClassBody(gate) ? [CLASS_BODY, FUNCTIONS] : [FUNCTIONS];
+  const definition = innermost(before.frame, isDefinitionBody);
+  const types = definition && isClassBody(definition) ? [CLASS_BODY, FUNCTIONS] : [FUNCTIONS];
   const methods = types.flatMap((type) => coreCandidates(type, initialOf(typed)));
   const found: Candidate[] = methods.filter(({ library }) => libraries.has(library));
   for (const [label, type] of isConstantName(typed) ? coreConstants("Object.") : []) {

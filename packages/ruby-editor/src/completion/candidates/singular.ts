@@ -1,7 +1,7 @@
-import type { Site } from "../site.ts";
+import type { CompletionContext } from "../context.ts";
 
 /** In `cats.each do |`, the `cat` that the block's parameter is likely to be called. */
-export function singularAt({ outline, row, slot, before }: Site): string | undefined {
+export function singularAt({ outline, row, slot, before }: CompletionContext): string | undefined {
   if (slot !== "parameter" || before.frame?.kind !== "pipes") return undefined;
   const plural = outline
     .line(row)

@@ -1,11 +1,11 @@
 import { coreMethods, FUNCTIONS, isCoreType, type CoreMethod } from "../core/core-table.ts";
 import { asReceiver, readType, rubyType, type RubyType } from "../core/ruby-type.ts";
-import { belongsTo, lineageOf } from "../outline/classes.ts";
-import type { Found, Outline } from "../outline/outline.ts";
-import { declaresMethod } from "../outline/page.ts";
+import { declaresMethod } from "../outline/chunk-summary.ts";
+import { belongsTo, ancestryOf } from "../outline/classes.ts";
+import type { LocatedUse, Outline } from "../outline/outline.ts";
 import { openerOf } from "../outline/walk.ts";
+import type { Call, MaybeType, TypeInferrer } from "./inferrer.ts";
 import { bodyType } from "./literals.ts";
-import type { Call, MaybeType, Reader } from "./reader.ts";
 
 /** The receivers tried when the real one is unknown. They must agree for a result to count. */
 export const LIKELY_RECEIVERS = ["Array", "String", "Hash", "Integer", "Float", "Range"];
@@ -17,9 +17,9 @@ export function coreTypesOf(outline: Outline, type: RubyType): string[] | undefi
   const { name } = asReceiver(type);
   if (name === "Numeric") return ["Integer", "Float"];
   if (isCoreType(name)) return [name];
-  const lineage = lineageOf(outline, className(type));
-  if (!lineage || lineage.open) return undefined;
-  return [...lineage.core, "Object"].map((core) => (name.endsWith(".") ? `${core}.` : core));
+  const ancestry = ancestryOf(outline, className(type));
+  if (!ancestry || ancestry.open) return undefined;
+  return [...ancestry.core, "Object"].map((core) => (name.endsWith(".") ? `${core}.` : core));
 }
 
 export function coreMethodOf(
@@ -37,35 +37,38 @@ export function definitionOf(
 ) {
   const stem = name === "new" && receiver ? "initialize" : name;
   const definitions = outline.usesOf(stem).filter(({ use }) => declaresMethod(use));
-  if (!receiver || definitions.length === 0) return definitions[0] as Found | undefined;
-  const lineage = lineageOf(outline, className(receiver));
-  return definitions.find(({ place }) => belongsTo(lineage, place));
+  if (!receiver || definitions.length === 0) return definitions[0] as LocatedUse | undefined;
+  const ancestry = ancestryOf(outline, className(receiver));
+  return definitions.find(({ place }) => belongsTo(ancestry, place));
 }
 
-export function resultOf(reader: Reader, call: Call): MaybeType {
-  const { outline } = reader;
+export function resultOf(inferrer: TypeInferrer, call: Call): MaybeType {
+  const { outline } = inferrer;
   const { receiver, name } = call;
   const isOwnClass = receiver?.name.endsWith(".") && !isCoreType(receiver.name);
   if (receiver && isOwnClass && name === "new") return rubyType(className(receiver));
   const definition = definitionOf(outline, call);
-  if (definition) return receiver === undefined ? undefined : definedResult(reader, definition);
-  if (receiver === undefined) return agreed(name, (guess) => coreResult(reader, guess, call));
+  if (definition) return receiver === undefined ? undefined : definedResult(inferrer, definition);
+  if (receiver === undefined)
+    return commonAnswer(name, (guess) => coreResult(inferrer, guess, call));
   const method = coreMethodOf(outline, call);
-  const result = method && coreResult(reader, { method, receiver }, call);
+  const result = method && coreResult(inferrer, { method, receiver }, call);
   const builds = name === "new" && receiver && !/^(Struct|Class|Module)\.$/.test(receiver.name);
   if (!builds || result?.name === className(receiver)) return result;
   return rubyType(className(receiver));
 }
 
 /** The types of the values that a call passes to its block. */
-export function yieldedBy(reader: Reader, call: Call): MaybeType[] {
+export function yieldedBy(inferrer: TypeInferrer, call: Call): MaybeType[] {
   const yields = ({ method, receiver }: Resolved) =>
-    method.yields.split(" ").map((notation) => fill(reader, notation, receiver, call));
+    method.yields.split(" ").map((notation) => fill(inferrer, notation, receiver, call));
   if (call.receiver !== undefined) {
-    const method = coreMethodOf(reader.outline, call);
+    const method = coreMethodOf(inferrer.outline, call);
     return method ? yields({ method, receiver: call.receiver }) : [];
   }
-  const [first, second] = [0, 1].map((nth) => agreed(call.name, (guess) => yields(guess)[nth]));
+  const [first, second] = [0, 1].map((nth) =>
+    commonAnswer(call.name, (guess) => yields(guess)[nth]),
+  );
   return [first, second];
 }
 
@@ -74,7 +77,7 @@ interface Resolved {
   receiver: RubyType | null;
 }
 
-function agreed(name: string, answer: (guess: Resolved) => MaybeType): MaybeType {
+function commonAnswer(name: string, answer: (guess: Resolved) => MaybeType): MaybeType {
   if (coreMethods("Object").has(name) && !/^(to_s|inspect)$|\?$/.test(name)) return undefined;
   const answers = LIKELY_RECEIVERS.flatMap((owner) => {
     const method = coreMethods(owner).get(name);
@@ -88,20 +91,25 @@ function agreed(name: string, answer: (guess: Resolved) => MaybeType): MaybeType
   return rubyType(first.name, ...parts);
 }
 
-function definedResult(reader: Reader, { use, place }: Found): MaybeType {
-  const { outline } = reader;
+function definedResult(inferrer: TypeInferrer, { use, place }: LocatedUse): MaybeType {
+  const { outline } = inferrer;
   if (use.role === "attribute")
-    return assignedType(reader, outline.usesOf(use.stem), `@${use.stem}`);
-  const { frame } = outline.piece(place);
-  return frame ? bodyType(reader, openerOf(outline, frame, place)) : undefined;
+    return assignedType(inferrer, outline.usesOf(use.stem), `@${use.stem}`);
+  const { frame } = outline.token(place);
+  return frame ? bodyType(inferrer, openerOf(outline, frame, place)) : undefined;
 }
 
-/** The first telling value that is assigned to `spelling`. */
-export function assignedType(reader: Reader, uses: readonly Found[], spelling: string): MaybeType {
+/** The first known type other than nil that is assigned to `spelling`. */
+export function assignedType(
+  inferrer: TypeInferrer,
+  uses: readonly LocatedUse[],
+  spelling: string,
+): MaybeType {
   for (const { use, place } of uses) {
     if (use.role !== "assigned" || use.spelling !== spelling) continue;
-    if (!/^(\|\|)?=$/.test(reader.outline.piece(place + 1).text) || use.after === ",") continue;
-    const type = reader.expression(reader.outline.next(place + 1));
+    if (!/^(\|\|)?=$/.test(inferrer.outline.token(place + 1).text) || use.preceding === ",")
+      continue;
+    const type = inferrer.expression(inferrer.outline.next(place + 1));
     if (type && type.name !== "NilClass") return type;
   }
   return undefined;
@@ -109,26 +117,26 @@ export function assignedType(reader: Reader, uses: readonly Found[], spelling: s
 
 /** The method that `&:name` passes as a block. */
 function blockSymbol(outline: Outline, { argument }: Call): string | undefined {
-  if (argument === undefined || outline.piece(argument).text !== "&") return undefined;
-  return outline.piece(argument + 1).text.slice(1);
+  if (argument === undefined || outline.token(argument).text !== "&") return undefined;
+  return outline.token(argument + 1).text.slice(1);
 }
 
-function coreResult(reader: Reader, { method, receiver }: Resolved, call: Call): MaybeType {
+function coreResult(inferrer: TypeInferrer, { method, receiver }: Resolved, call: Call): MaybeType {
   const { result, resultWithArguments, resultWithBlock } = method;
-  const hasBlock = call.block !== undefined || blockSymbol(reader.outline, call) !== undefined;
+  const hasBlock = call.block !== undefined || blockSymbol(inferrer.outline, call) !== undefined;
   const plain =
     call.argument === undefined ? result || resultWithArguments : resultWithArguments || result;
   const notation = hasBlock ? resultWithBlock || plain : plain || resultWithBlock;
-  return fill(reader, notation, receiver, call, () => {
-    if (call.block !== undefined) return bodyType(reader, call.block);
-    const name = blockSymbol(reader.outline, call);
-    const element = fill(reader, method.yields.split(" ")[0], receiver, call);
-    return name ? resultOf(reader, { receiver: element, name, place: call.place }) : undefined;
+  return fill(inferrer, notation, receiver, call, () => {
+    if (call.block !== undefined) return bodyType(inferrer, call.block);
+    const name = blockSymbol(inferrer.outline, call);
+    const element = fill(inferrer, method.yields.split(" ")[0], receiver, call);
+    return name ? resultOf(inferrer, { receiver: element, name, place: call.place }) : undefined;
   });
 }
 
 function fill(
-  reader: Reader,
+  inferrer: TypeInferrer,
   notation: string,
   receiver: RubyType | null,
   { argument }: Call,
@@ -139,6 +147,6 @@ function fill(
     if (variable === "self") return self;
     if (variable === "$block") return blockResult?.();
     if (variable !== "$argument") return self?.parts[Number(variable.slice(1))];
-    return argument === undefined ? undefined : reader.expression(argument);
+    return argument === undefined ? undefined : inferrer.expression(argument);
   });
 }

@@ -1,24 +1,24 @@
 import { commonType, isNumber, rubyType } from "../core/ruby-type.ts";
 import { NOWHERE, type Outline, type Place } from "../outline/outline.ts";
-import { isBlock, type Piece } from "../outline/pieces.ts";
+import { isBlock, type CodeToken } from "../outline/tokens.ts";
 import { isAssignment } from "../outline/uses.ts";
 import { appliesTo, chainStart, itemStarts, stepOver } from "../outline/walk.ts";
 import { resultOf } from "./calls.ts";
+import type { Call, Chain, MaybeType, TypeInferrer } from "./inferrer.ts";
 import { literalType } from "./literals.ts";
-import type { Call, Chain, MaybeType, Reader } from "./reader.ts";
 import { constantType, localDeclarations, localType, selfType, variableType } from "./variables.ts";
 
-/** Chains read for one question, and how deep one may lead into another. Both end any cycle. */
-const BUDGET = 120;
-const DEEPEST = 12;
+/** Limits on the chains that one inferrer reads and on their nesting. They also end `a = b; b = a`. */
+const MAX_STEPS = 120;
+const MAX_DEPTH = 12;
 
 const COMPARISON = /^(?:[=!<>]=|===|[<>]|!~)$/;
 const UNKNOWN: Chain = { type: undefined, next: NOWHERE };
 
-export function createReader(outline: Outline): Reader {
-  let budget = BUDGET;
+export function createInferrer(outline: Outline): TypeInferrer {
+  let stepsLeft = MAX_STEPS;
   let depth = 0;
-  const reader: Reader = {
+  const inferrer: TypeInferrer = {
     outline,
     expression,
     chainEndingAt: (last) => chain(chainStart(outline, last), last),
@@ -26,24 +26,24 @@ export function createReader(outline: Outline): Reader {
 
   function expression(start: Place): MaybeType {
     let { type, next } = chain(start);
-    for (let piece = outline.piece(next); piece.kind === "operator"; piece = outline.piece(next)) {
-      if (piece.closes || piece.text === ":" || piece.text === "=>") break;
+    for (let token = outline.token(next); token.kind === "operator"; token = outline.token(next)) {
+      if (token.closes || token.text === ":" || token.text === "=>") break;
       const right = chain(outline.next(next));
-      if (piece.text === "?") return right.type?.name === "NilClass" ? undefined : right.type;
-      type = combine(type, piece, right.type);
+      if (token.text === "?") return right.type?.name === "NilClass" ? undefined : right.type;
+      type = combine(type, token, right.type);
       next = right.next;
     }
     return type;
   }
 
   function chain(start: Place, last: Place = Infinity): Chain {
-    if (start === NOWHERE || depth >= DEEPEST || budget-- <= 0) return UNKNOWN;
+    if (start === NOWHERE || depth >= MAX_DEPTH || stepsLeft-- <= 0) return UNKNOWN;
     depth++;
     let read = head(start, last);
     while (read.next !== NOWHERE && read.next <= last) {
-      const piece = outline.piece(read.next);
-      if (piece.role === "dot") read = member(read.type, outline.next(read.next), last);
-      else if (piece.opens?.kind === "brackets" && !piece.spaced) read = index(read);
+      const token = outline.token(read.next);
+      if (token.role === "dot") read = member(read.type, outline.next(read.next), last);
+      else if (token.opens?.kind === "brackets" && !token.spaced) read = index(read);
       else break;
     }
     depth--;
@@ -51,52 +51,52 @@ export function createReader(outline: Outline): Reader {
   }
 
   function head(start: Place, last: Place): Chain {
-    const piece = outline.piece(start);
-    const { kind, role, text } = piece;
-    if (role === "break" || piece.closes) return { type: undefined, next: start };
+    const token = outline.token(start);
+    const { kind, role, text } = token;
+    if (role === "break" || token.closes) return { type: undefined, next: start };
     if (text === "-" || text === "+" || text === "return") return chain(outline.next(start), last);
     if (text === "!") return { ...chain(outline.next(start), last), type: rubyType("Boolean") };
-    const isCalled = outline.piece(start + 1).text === "(" && !outline.piece(start + 1).spaced;
+    const isCalled = outline.token(start + 1).text === "(" && !outline.token(start + 1).spaced;
     if (isCalled && (role === "name" || kind === "constant")) return call(null, start, last);
     const next = stepOver(outline, start);
     if (role === "name") {
       const declarations = localDeclarations(outline, text, start);
       const isLocal = declarations.length > 0 || text === "it" || text === "_1";
       if (!isLocal) return call(null, start, last);
-      return { type: localType(reader, declarations, start), next };
+      return { type: localType(inferrer, declarations, start), next };
     }
-    if (kind === "variable") return { type: variableType(reader, text, start), next };
-    if (kind === "constant") return { type: constantType(reader, "Object.", text), next };
-    if (text === "self") return { type: selfType(outline, start, piece.frame), next };
-    return { type: literalType(reader, start), next };
+    if (kind === "variable") return { type: variableType(inferrer, text, start), next };
+    if (kind === "constant") return { type: constantType(inferrer, "Object.", text), next };
+    if (text === "self") return { type: selfType(outline, start, token.frame), next };
+    return { type: literalType(inferrer, start), next };
   }
 
   function member(receiver: MaybeType, name: Place, last: Place): Chain {
-    const { kind, role, text } = outline.piece(name);
+    const { kind, role, text } = outline.token(name);
     if (role === "call") return call(receiver, name, last);
     if (kind !== "constant") return UNKNOWN;
     return {
-      type: constantType(reader, receiver?.name ?? "", text),
+      type: constantType(inferrer, receiver?.name ?? "", text),
       next: stepOver(outline, name),
     };
   }
 
   function call(receiver: Call["receiver"], place: Place, last: Place): Chain {
-    const named = outline.piece(place);
+    const named = outline.token(place);
     let next = stepOver(outline, place);
     let argument: Place | undefined;
     let block: Place | undefined;
-    const after = outline.piece(next);
+    const after = outline.token(next);
     if (next <= last && after.opens?.kind === "parentheses" && appliesTo(after, named)) {
-      if (!outline.piece(outline.next(next)).closes) argument = outline.next(next);
+      if (!outline.token(outline.next(next)).closes) argument = outline.next(next);
       next = stepOver(outline, next);
     } else if (next <= last && startsArgument(after)) argument = next;
-    if (next <= last && isBlock(outline.piece(next).opens)) {
+    if (next <= last && isBlock(outline.token(next).opens)) {
       block = next;
       next = stepOver(outline, next);
     }
     const made: Call = { receiver, name: named.text, place, argument, block };
-    return { type: resultOf(reader, made), next, call: made };
+    return { type: resultOf(inferrer, made), next, call: made };
   }
 
   function index({ type, next: opener }: Chain): Chain {
@@ -104,25 +104,25 @@ export function createReader(outline: Outline): Reader {
     const items = itemStarts(outline, outline.next(opener));
     if (type?.name === "Array" || type?.name === "Tuple") {
       if (items.length > 1 || holdsRange(outline, items[0])) return { type, next };
-      const nth = type.name === "Tuple" && /^\d$/.exec(outline.piece(items[0]).text);
+      const nth = type.name === "Tuple" && /^\d$/.exec(outline.token(items[0]).text);
       if (nth) return { type: type.parts[Number(nth[0])], next };
     }
     const indexing = { receiver: type, name: "[]", place: opener, argument: items[0] };
-    return { type: resultOf(reader, indexing), next };
+    return { type: resultOf(inferrer, indexing), next };
   }
 
-  return reader;
+  return inferrer;
 }
 
 /** The argument of a call without parentheses, as in `line.split ","`. */
-function startsArgument({ kind, role, spaced, opens }: Piece): boolean {
+function startsArgument({ kind, role, spaced, opens }: CodeToken): boolean {
   if (!spaced || isBlock(opens) || kind === "keyword" || kind === "operator") return false;
   return role === "open" || role === "name" || role === "simple";
 }
 
 function holdsRange(outline: Outline, start: Place = NOWHERE): boolean {
   for (let at = start, left = 16; left > 0; at = stepOver(outline, at), left--) {
-    const { text, closes, role } = outline.piece(at);
+    const { text, closes, role } = outline.token(at);
     if (closes || role === "break") return false;
     if (text === ".." || text === "...") return true;
   }
@@ -130,7 +130,7 @@ function holdsRange(outline: Outline, start: Place = NOWHERE): boolean {
 }
 
 /** Operators are read left to right, which is close enough: a comparison or range stays one. */
-function combine(left: MaybeType, operator: Piece, right: MaybeType): MaybeType {
+function combine(left: MaybeType, operator: CodeToken, right: MaybeType): MaybeType {
   const { text } = operator;
   if (text === ".." || text === "...") return rubyType("Range", left ?? right);
   if (COMPARISON.test(text)) return rubyType("Boolean");

@@ -1,7 +1,7 @@
 import { commonType, rubyType } from "../core/ruby-type.ts";
 import type { Place } from "../outline/outline.ts";
 import { closerOf, itemStarts, statementStart, stepOver } from "../outline/walk.ts";
-import type { MaybeType, Reader } from "./reader.ts";
+import type { MaybeType, TypeInferrer } from "./inferrer.ts";
 
 /** The items of a list that are looked at to tell what it holds. */
 const SAMPLED_ITEMS = 4;
@@ -14,20 +14,20 @@ const WORDS: Record<string, string | undefined> = {
 };
 
 /** The type of the literal or bracketed expression at `start`. */
-export function literalType(reader: Reader, start: Place): MaybeType {
-  const { outline } = reader;
-  const { kind, text, opens } = outline.piece(start);
+export function literalType(inferrer: TypeInferrer, start: Place): MaybeType {
+  const { outline } = inferrer;
+  const { kind, text, opens } = outline.token(start);
   const items = () => itemStarts(outline, outline.next(start)).slice(0, SAMPLED_ITEMS);
-  if (opens?.kind === "parentheses") return reader.expression(outline.next(start));
+  if (opens?.kind === "parentheses") return inferrer.expression(outline.next(start));
   if (opens?.kind === "words")
     return rubyType("Array", rubyType(kind === "symbol" ? "Symbol" : "String"));
   if (opens?.kind === "brackets") {
-    const types = items().map(reader.expression);
+    const types = items().map(inferrer.expression);
     const shared = commonType(types);
     return shared || types.length !== 2 ? rubyType("Array", shared) : rubyType("Tuple", ...types);
   }
   if (opens?.kind === "hash") {
-    const pairs = items().map((item) => pairTypes(reader, item));
+    const pairs = items().map((item) => pairTypes(inferrer, item));
     return rubyType("Hash", ...[0, 1].map((side) => commonType(pairs.map((pair) => pair[side]))));
   }
   if (kind === "number") {
@@ -42,22 +42,22 @@ export function literalType(reader: Reader, start: Place): MaybeType {
   return word ? rubyType(word) : undefined;
 }
 
-function pairTypes(reader: Reader, item: Place): MaybeType[] {
-  const { outline } = reader;
+function pairTypes(inferrer: TypeInferrer, item: Place): MaybeType[] {
+  const { outline } = inferrer;
   const after = stepOver(outline, item);
-  if (outline.piece(item).role === "label") return [rubyType("Symbol"), reader.expression(after)];
-  if (outline.piece(after).text !== "=>") return [];
-  return [reader.expression(item), reader.expression(outline.next(after))];
+  if (outline.token(item).role === "label") return [rubyType("Symbol"), inferrer.expression(after)];
+  if (outline.token(after).text !== "=>") return [];
+  return [inferrer.expression(item), inferrer.expression(outline.next(after))];
 }
 
 /** The type of the last statement of the block or method that opens at `opener`. */
-export function bodyType(reader: Reader, opener: Place): MaybeType {
-  const { outline } = reader;
+export function bodyType(inferrer: TypeInferrer, opener: Place): MaybeType {
+  const { outline } = inferrer;
   const closer = closerOf(outline, opener);
-  if (outline.piece(closer).text === "=") return reader.expression(outline.next(closer));
+  if (outline.token(closer).text === "=") return inferrer.expression(outline.next(closer));
   let last = outline.previous(closer);
-  if (outline.piece(last).role === "break") last = outline.previous(last);
+  if (outline.token(last).role === "break") last = outline.previous(last);
   if (last <= opener) return undefined;
-  const type = reader.expression(statementStart(outline, last));
+  const type = inferrer.expression(statementStart(outline, last));
   return type?.name === "NilClass" ? undefined : type;
 }

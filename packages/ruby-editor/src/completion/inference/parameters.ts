@@ -1,10 +1,10 @@
 import type { Frame } from "../../ruby/nesting.ts";
 import { rubyType } from "../core/ruby-type.ts";
 import { classAround } from "../outline/classes.ts";
-import { placeAt, rowOf, type Found, type Outline, type Place } from "../outline/outline.ts";
+import { placeAt, rowOf, type LocatedUse, type Outline, type Place } from "../outline/outline.ts";
 import { innermost } from "../outline/uses.ts";
 import { itemStarts, openerOf } from "../outline/walk.ts";
-import type { MaybeType, Reader } from "./reader.ts";
+import type { MaybeType, TypeInferrer } from "./inferrer.ts";
 
 const SPLATS: Record<string, string | undefined> = { "*": "Array", "**": "Hash", "&": "Proc" };
 
@@ -13,7 +13,7 @@ export function methodAround(
   outline: Outline,
   place: Place,
   frame: Frame | null,
-): Found | undefined {
+): LocatedUse | undefined {
   const method = innermost(frame, ({ kind }) => kind === "def");
   if (!method) return undefined;
   const row = rowOf(openerOf(outline, method, place));
@@ -25,20 +25,20 @@ export function methodAround(
 
 /** Where each argument or parameter after the name at `name` starts, with or without parentheses. */
 export function listAfter(outline: Outline, name: Place): Place[] {
-  const { opens, kind, role } = outline.piece(name + 1);
+  const { opens, kind, role } = outline.token(name + 1);
   if (opens?.kind === "parentheses") return itemStarts(outline, outline.next(name + 1));
   return kind === "operator" || role === "dot" ? [] : itemStarts(outline, name + 1);
 }
 
 /** A parameter is like its default value, or else like what the file's calls pass for it. */
-export function parameterType(reader: Reader, place: Place): MaybeType {
-  const { outline } = reader;
-  const { role, text, frame } = outline.piece(place);
-  const splat = SPLATS[outline.piece(place - 1).text];
+export function parameterType(inferrer: TypeInferrer, place: Place): MaybeType {
+  const { outline } = inferrer;
+  const { role, text, frame } = outline.token(place);
+  const splat = SPLATS[outline.token(place - 1).text];
   if (splat) return rubyType(splat);
-  const hasDefault = outline.piece(place + 1).text === "=";
+  const hasDefault = outline.token(place + 1).text === "=";
   const fallback =
-    hasDefault || role === "label" ? reader.expression(place + (hasDefault ? 2 : 1)) : undefined;
+    hasDefault || role === "label" ? inferrer.expression(place + (hasDefault ? 2 : 1)) : undefined;
   if (fallback && fallback.name !== "NilClass") return fallback;
 
   const method = methodAround(outline, place, frame);
@@ -46,11 +46,11 @@ export function parameterType(reader: Reader, place: Place): MaybeType {
   const owner = method.use.stem === "initialize" ? classAround(outline, place, frame) : undefined;
   const nth = listAfter(outline, method.place).indexOf(place);
   for (const { use, place: call } of outline.usesOf(owner ? "new" : method.use.stem)) {
-    if (use.role !== "read" || (owner && use.after !== owner)) continue;
+    if (use.role !== "read" || (owner && use.preceding !== owner)) continue;
     const given = listAfter(outline, call);
-    const label = given.find((start) => outline.piece(start).text === text);
+    const label = given.find((start) => outline.token(start).text === text);
     const argument = role === "label" ? label && label + 1 : given[nth];
-    const type = argument === undefined ? undefined : reader.expression(argument);
+    const type = argument === undefined ? undefined : inferrer.expression(argument);
     if (type && type.name !== "NilClass") return type;
   }
   return undefined;

@@ -1,6 +1,6 @@
 import type { Frame } from "../../ruby/nesting.ts";
 import { isCoreType } from "../core/core-table.ts";
-import { NOWHERE, placeAt, rowOf, type Found, type Outline, type Place } from "./outline.ts";
+import { NOWHERE, placeAt, rowOf, type LocatedUse, type Outline, type Place } from "./outline.ts";
 import { innermost, isClassBody } from "./uses.ts";
 import { closerOf, openerOf } from "./walk.ts";
 
@@ -10,35 +10,35 @@ interface Body {
 }
 
 /** A class or module of the file, with all that it inherits and includes. */
-export interface Lineage {
+export interface Ancestry {
   readonly bodies: readonly Body[];
   /** The core types among its ancestors. */
   readonly core: readonly string[];
   /** Whether an ancestor is defined somewhere else, and so may add any method. */
   readonly open: boolean;
   /** Whether `module_function` or `extend self` makes its instance methods its own too. */
-  readonly callsItself: boolean;
+  readonly extendsItself: boolean;
 }
 
 /** The last name of the `A::B` that starts at `place`. */
 function constantAt(outline: Outline, place: Place): string | undefined {
   let at = place;
-  while (outline.piece(at + 1).text === "::") at += 2;
-  const { kind, text } = outline.piece(at);
+  while (outline.token(at + 1).text === "::") at += 2;
+  const { kind, text } = outline.token(at);
   return kind === "constant" ? text : undefined;
 }
 
 /** `Struct` or `Data`, if the use is the `Point` of `Point = Struct.new(:x, :y)`. */
-export function recordKind(outline: Outline, { use, place }: Found): string | undefined {
-  const { text } = outline.piece(place + 2);
+export function recordKind(outline: Outline, { use, place }: LocatedUse): string | undefined {
+  const { text } = outline.token(place + 2);
   return use.role === "assigned" && (text === "Struct" || text === "Data") ? text : undefined;
 }
 
-function bodyOf(outline: Outline, { use, place }: Found): Body {
+function bodyOf(outline: Outline, { use, place }: LocatedUse): Body {
   const row = rowOf(place);
   const opener = outline
     .line(row)
-    .pieces.findIndex(({ opens }) => opens && (use.role === "class" || opens.kind === "do"));
+    .tokens.findIndex(({ opens }) => opens && (use.role === "class" || opens.kind === "do"));
   const to = opener < 0 ? placeAt(row + 1, 0) : closerOf(outline, placeAt(row, opener));
   return { from: place, to: to === NOWHERE ? Infinity : to };
 }
@@ -46,7 +46,7 @@ function bodyOf(outline: Outline, { use, place }: Found): Body {
 const MOST_ANCESTORS = 16;
 
 /** Undefined if the file does not define `name`. */
-export function lineageOf(outline: Outline, name: string): Lineage | undefined {
+export function ancestryOf(outline: Outline, name: string): Ancestry | undefined {
   const bodies: Body[] = [];
   const core: string[] = [];
   const ancestors = new Set([name]);
@@ -61,7 +61,7 @@ export function lineageOf(outline: Outline, name: string): Lineage | undefined {
     for (const found of definitions.slice(0, MOST_ANCESTORS)) {
       const body = bodyOf(outline, found);
       bodies.push(body);
-      const inherits = outline.piece(found.place + 1).text === "<";
+      const inherits = outline.token(found.place + 1).text === "<";
       const parents = [
         recordKind(outline, found),
         inherits ? constantAt(outline, found.place + 2) : undefined,
@@ -75,17 +75,17 @@ export function lineageOf(outline: Outline, name: string): Lineage | undefined {
   if (bodies.length === 0) return undefined;
   const extendsSelf = outline
     .usesOf("extend")
-    .filter(({ place }) => outline.piece(place + 1).text === "self");
-  const callsItself = [...outline.usesOf("module_function"), ...extendsSelf].some(({ place }) =>
+    .filter(({ place }) => outline.token(place + 1).text === "self");
+  const extendsItself = [...outline.usesOf("module_function"), ...extendsSelf].some(({ place }) =>
     contains(bodies[0], place),
   );
-  return { bodies, core, open, callsItself };
+  return { bodies, core, open, extendsItself };
 }
 
 const contains = ({ from, to }: Body, place: Place) => from <= place && place < to;
 
-export function belongsTo(lineage: Lineage | undefined, place: Place): boolean {
-  return lineage !== undefined && lineage.bodies.some((body) => contains(body, place));
+export function belongsTo(ancestry: Ancestry | undefined, place: Place): boolean {
+  return ancestry !== undefined && ancestry.bodies.some((body) => contains(body, place));
 }
 
 /** The name of the class or module around `place`, looking past `class << self`. */
@@ -100,22 +100,26 @@ export function classAround(outline: Outline, place: Place, frame: Frame | null)
 }
 
 /** Whether a method is called on its class: after `def self.`, or in `class << self`. */
-export function isClassMethod(outline: Outline, { use, place }: Found): boolean {
+export function isClassMethod(outline: Outline, { use, place }: LocatedUse): boolean {
   if (use.role === "classMethod") return true;
-  const body = innermost(outline.piece(place).frame, isClassBody);
+  const body = innermost(outline.token(place).frame, isClassBody);
   if (body?.parent == null || !isClassBody(body.parent)) return false;
-  return outline.piece(openerOf(outline, body, place) + 1).text === "<<";
+  return outline.token(openerOf(outline, body, place) + 1).text === "<<";
 }
 
 /** Whether `private` comes before a method, on its line or alone on a line above it in its class. */
-export function isPrivate(outline: Outline, lineage: Lineage, { use, place }: Found): boolean {
-  if (use.afterPair === "private def") return true;
+export function isPrivate(
+  outline: Outline,
+  ancestry: Ancestry,
+  { use, place }: LocatedUse,
+): boolean {
+  if (use.precedingPair === "private def") return true;
   const latest = (stem: string, body: Body) =>
     outline
       .usesOf(stem)
       .filter((mark) => contains(body, mark.place) && mark.place < place)
-      .filter((mark) => outline.piece(mark.place + 1).role === "break" && mark.use.index === 0)
+      .filter((mark) => outline.token(mark.place + 1).role === "break" && mark.use.index === 0)
       .pop()?.place ?? NOWHERE;
-  const body = lineage.bodies.find((candidate) => contains(candidate, place));
+  const body = ancestry.bodies.find((candidate) => contains(candidate, place));
   return body !== undefined && latest("private", body) > latest("public", body);
 }

@@ -2,11 +2,11 @@ import type { EditorState } from "../../commands/state.ts";
 import { sameState, type LineState } from "../../ruby/nesting.ts";
 import { tokenizeLine } from "../../ruby/tokenize.ts";
 import type { Chunk } from "../../text/document.ts";
-import { Page, type CodeLine } from "./page.ts";
-import { EDGE, type Piece } from "./pieces.ts";
+import { ChunkSummary, type CodeLine } from "./chunk-summary.ts";
+import { NO_TOKEN, type CodeToken } from "./tokens.ts";
 import type { Use } from "./uses.ts";
 
-/** A row and a piece of it in one number, so that places compare in reading order. */
+/** A row and a token of it in one number, so that places compare in reading order. */
 export type Place = number;
 
 const ROW = 4096;
@@ -15,7 +15,7 @@ export const placeAt = (row: number, index: number): Place => row * ROW + index;
 export const rowOf = (place: Place): number => Math.floor(place / ROW);
 export const indexOf = (place: Place): number => place % ROW;
 
-export interface Found {
+export interface LocatedUse {
   readonly use: Use;
   readonly place: Place;
 }
@@ -23,16 +23,16 @@ export interface Found {
 /** How many lines each way from the caret are read. */
 export const REACH = 2000;
 
-const NO_LINE: CodeLine = { pieces: [], uses: [], shallowest: 0 };
-const pageCache = new WeakMap<Chunk, Page>();
+const NO_LINE: CodeLine = { tokens: [], uses: [], shallowest: 0 };
+const summaryCache = new WeakMap<Chunk, ChunkSummary>();
 
-/** The code around the caret, as pieces to walk over and names to look up. */
+/** The code around the caret, as tokens to walk over and names to look up. */
 export class Outline {
-  readonly pages: { readonly page: Page; readonly row: number }[] = [];
+  readonly sections: { readonly summary: ChunkSummary; readonly row: number }[] = [];
   readonly firstRow: number;
   readonly lastRow: number;
   private current = 0;
-  private readonly found = new Map<string, Found[]>();
+  private readonly found = new Map<string, LocatedUse[]>();
 
   constructor({ document, syntax }: Pick<EditorState, "document" | "syntax">, caretRow: number) {
     const own = document.chunkIndex(caretRow);
@@ -40,39 +40,40 @@ export class Outline {
     for (let index = document.chunkIndex(Math.max(0, caretRow - REACH)); index <= last; index++) {
       const chunk = document.chunks[index];
       const row = document.chunkRows[index];
-      let page = pageCache.get(chunk);
+      let summary = summaryCache.get(chunk);
       if (index <= own) {
-        if (!page || !sameState(page.start, syntax.line(row).start)) {
-          page = new Page(chunk.lines.map((_, line) => syntax.line(row + line)));
+        if (!summary || !sameState(summary.start, syntax.line(row).start)) {
+          summary = new ChunkSummary(chunk.lines.map((_, line) => syntax.line(row + line)));
         }
       } else {
-        const start = this.pages[this.pages.length - 1].page.end;
-        const fits = index === own + 1 ? namesSurvive : sameState;
-        if (!page || !fits(page.start, start)) page = readPage(chunk, start);
+        const start = this.sections[this.sections.length - 1].summary.end;
+        const fits = index === own + 1 ? canReuseBelowCaret : sameState;
+        if (!summary || !fits(summary.start, start)) summary = summarise(chunk, start);
       }
-      pageCache.set(chunk, page);
-      this.pages.push({ page, row });
+      summaryCache.set(chunk, summary);
+      this.sections.push({ summary, row });
     }
-    this.firstRow = this.pages[0].row;
+    this.firstRow = this.sections[0].row;
     this.lastRow = document.chunkRows[last] + document.chunks[last].lines.length - 1;
   }
 
   line(row: number): CodeLine {
     if (row < this.firstRow || row > this.lastRow) return NO_LINE;
-    let shelf = this.pages[this.current];
-    while (row < shelf.row) shelf = this.pages[--this.current];
-    while (row >= shelf.row + shelf.page.lines.length) shelf = this.pages[++this.current];
-    return shelf.page.lines[row - shelf.row];
+    let section = this.sections[this.current];
+    while (row < section.row) section = this.sections[--this.current];
+    while (row >= section.row + section.summary.lines.length)
+      section = this.sections[++this.current];
+    return section.summary.lines[row - section.row];
   }
 
-  piece(place: Place): Piece {
-    return this.line(rowOf(place)).pieces[place % ROW] ?? EDGE;
+  token(place: Place): CodeToken {
+    return this.line(rowOf(place)).tokens[place % ROW] ?? NO_TOKEN;
   }
 
   previous(place: Place): Place {
     if (place % ROW > 0) return place - 1;
     for (let row = rowOf(place) - 1; row >= this.firstRow; row--) {
-      const { length } = this.line(row).pieces;
+      const { length } = this.line(row).tokens;
       if (length > 0) return placeAt(row, length - 1);
     }
     return NOWHERE;
@@ -80,20 +81,20 @@ export class Outline {
 
   next(place: Place): Place {
     if (place === NOWHERE) return NOWHERE;
-    if (this.piece(place + 1) !== EDGE) return place + 1;
+    if (this.token(place + 1) !== NO_TOKEN) return place + 1;
     for (let row = rowOf(place) + 1; row <= this.lastRow; row++) {
-      if (this.line(row).pieces.length > 0) return placeAt(row, 0);
+      if (this.line(row).tokens.length > 0) return placeAt(row, 0);
     }
     return NOWHERE;
   }
 
   /** Every use of a name, under any spelling, in reading order. */
-  usesOf(stem: string): readonly Found[] {
+  usesOf(stem: string): readonly LocatedUse[] {
     let all = this.found.get(stem);
     if (all) return all;
     this.found.set(stem, (all = []));
-    for (const { page, row } of this.pages) {
-      for (const { use, line } of page.usesOf(stem) ?? []) {
+    for (const { summary, row } of this.sections) {
+      for (const { use, line } of summary.usesOf(stem) ?? []) {
         all.push({ use, place: placeAt(row + line, use.index) });
       }
     }
@@ -103,16 +104,18 @@ export class Outline {
 
 /**
  * Half-typed code leaves a block or bracket open, which changes the depth of every line below but
- * none of its names. The pages below are kept as they were, so that such a key stays quick.
+ * none of its names. The sections below are kept as they were, so that such a key stays quick.
  */
-function namesSurvive(cached: LineState, now: LineState): boolean {
+function canReuseBelowCaret(cached: LineState, now: LineState): boolean {
   const literal = cached.frame?.literal ?? now.frame?.literal;
-  return !literal && (now.frame !== null || cached.frame === null) ? true : sameState(cached, now);
+  const isBalancedAgain = now.frame === null && cached.frame !== null;
+  if (literal || isBalancedAgain) return sameState(cached, now);
+  return true;
 }
 
-function readPage({ lines }: Chunk, start: LineState): Page {
+function summarise({ lines }: Chunk, start: LineState): ChunkSummary {
   let state = start;
-  return new Page(
+  return new ChunkSummary(
     lines.map((text) => {
       const line = tokenizeLine(text, state);
       state = line.end;

@@ -1,6 +1,6 @@
 import type { Frame } from "../../ruby/nesting.ts";
-import { rowOf, type Found, type Outline, type Place } from "./outline.ts";
-import { innermost, isGate, isScope, type Use } from "./uses.ts";
+import { rowOf, type LocatedUse, type Outline, type Place } from "./outline.ts";
+import { innermost, isDefinitionBody, isScope, type Use } from "./uses.ts";
 import { openerOf } from "./walk.ts";
 
 export function declaresLocal({ role, spelling, stem, initial }: Use): boolean {
@@ -13,14 +13,14 @@ export class Scope {
   private readonly outline: Outline;
   private readonly place: Place;
   private readonly frame: Frame | null;
-  private readonly gateDepth: number;
+  private readonly definitionDepth: number;
   private readonly openers = new Map<number, Place>();
 
   constructor(outline: Outline, place: Place, frame: Frame | null) {
     this.outline = outline;
     this.place = place;
     this.frame = frame;
-    this.gateDepth = innermost(frame, isGate)?.depth ?? 0;
+    this.definitionDepth = innermost(frame, isDefinitionBody)?.depth ?? 0;
   }
 
   /** Where a construct around this place was opened. */
@@ -32,12 +32,12 @@ export class Scope {
     return opener;
   }
 
-  sees({ use, place }: Found): boolean {
+  sees({ use, place }: LocatedUse): boolean {
     if (place >= this.place) return false;
     // The body of `def area(side) = side * side` comes after its frame has closed.
     if (use.role === "parameter" && rowOf(place) === rowOf(this.place)) return true;
-    const depth = innermost(this.outline.piece(place).frame, isScope)?.depth ?? 0;
-    if (depth < this.gateDepth) return false;
+    const depth = innermost(this.outline.token(place).frame, isScope)?.depth ?? 0;
+    if (depth < this.definitionDepth) return false;
     if (depth === 0) return true;
     const shared = innermost(this.frame, (frame) => frame.depth === depth);
     return shared !== null && place > this.opener(shared);

@@ -1,21 +1,21 @@
 import type { Frame } from "../../ruby/nesting.ts";
 import { indexOf, NOWHERE, placeAt, rowOf, type Outline, type Place } from "./outline.ts";
-import { endsValue, isBlock, type Piece } from "./pieces.ts";
+import { endsValue, isBlock, type CodeToken } from "./tokens.ts";
 
-/** The most pieces that one statement or chain is followed for. */
+/** The most tokens that one statement or chain is followed for. */
 const LONGEST_WALK = 200;
 
 /** Where `frame`, which is open at `from`, was opened. */
 export function openerOf(outline: Outline, frame: Frame, from: Place): Place {
   for (let row = rowOf(from); row >= outline.firstRow; row--) {
-    const { pieces, shallowest } = outline.line(row);
+    const { tokens, shallowest } = outline.line(row);
     if (shallowest >= frame.depth) continue;
     for (
-      let index = (row === rowOf(from) ? indexOf(from) : pieces.length) - 1;
+      let index = (row === rowOf(from) ? indexOf(from) : tokens.length) - 1;
       index >= 0;
       index--
     ) {
-      if (pieces[index].opens?.depth === frame.depth) return placeAt(row, index);
+      if (tokens[index].opens?.depth === frame.depth) return placeAt(row, index);
     }
   }
   return NOWHERE;
@@ -23,66 +23,66 @@ export function openerOf(outline: Outline, frame: Frame, from: Place): Place {
 
 /** Where the construct that opens at `opener` closes. */
 export function closerOf(outline: Outline, opener: Place): Place {
-  const depth = outline.piece(opener).opens?.depth ?? 0;
+  const depth = outline.token(opener).opens?.depth ?? 0;
   for (let row = rowOf(opener); depth > 0 && row <= outline.lastRow; row++) {
-    const { pieces, shallowest } = outline.line(row);
+    const { tokens, shallowest } = outline.line(row);
     if (shallowest >= depth) continue;
     for (
       let index = row === rowOf(opener) ? indexOf(opener) + 1 : 0;
-      index < pieces.length;
+      index < tokens.length;
       index++
     ) {
-      if ((pieces[index].closes?.depth ?? Infinity) <= depth) return placeAt(row, index);
+      if ((tokens[index].closes?.depth ?? Infinity) <= depth) return placeAt(row, index);
     }
   }
   return NOWHERE;
 }
 
-/** The piece after `place` and anything that it opens. A leading dot continues the line above. */
+/** The token after `place` and anything that it opens. A leading dot continues the line above. */
 export function stepOver(outline: Outline, place: Place): Place {
-  const next = outline.next(outline.piece(place).opens ? closerOf(outline, place) : place);
-  if (outline.piece(next).text !== "\n") return next;
+  const next = outline.next(outline.token(place).opens ? closerOf(outline, place) : place);
+  if (outline.token(next).text !== "\n") return next;
   const below = outline.next(next);
-  return outline.piece(below).role === "dot" ? below : next;
+  return outline.token(below).role === "dot" ? below : next;
 }
 
-/** The last piece of the receiver of the dot at `dot`. */
+/** The last token of the receiver of the dot at `dot`. */
 export function receiverEnd(outline: Outline, dot: Place): Place {
   const previous = outline.previous(dot);
-  return outline.piece(previous).text === "\n" ? outline.previous(previous) : previous;
+  return outline.token(previous).text === "\n" ? outline.previous(previous) : previous;
 }
 
 /** Where the chain that ends at `last` starts: the `a` of `a.b(c)[0].map { d }`. */
 export function chainStart(outline: Outline, last: Place): Place {
   let at = last;
   for (let left = LONGEST_WALK; left > 0 && at !== NOWHERE; left--) {
-    const { closes } = outline.piece(at);
+    const { closes } = outline.token(at);
     if (closes) at = openerOf(outline, closes, at);
-    const piece = outline.piece(at);
+    const token = outline.token(at);
     const previous = outline.previous(at);
-    const before = outline.piece(previous);
+    const before = outline.token(previous);
     if (before.role === "dot") at = receiverEnd(outline, previous);
-    else if (appliesTo(piece, before)) at = previous;
+    else if (appliesTo(token, before)) at = previous;
     else return at;
   }
   return NOWHERE;
 }
 
-/** Whether `piece` opens the arguments, index or block of what ends with `before`. */
-export function appliesTo({ opens, spaced }: Piece, before: Piece): boolean {
+/** Whether `token` opens the arguments, index or block of what ends with `before`. */
+export function appliesTo({ opens, spaced }: CodeToken, before: CodeToken): boolean {
   if (!opens || !endsValue(before)) return false;
   return isBlock(opens) || (!spaced && (opens.kind === "parentheses" || opens.kind === "brackets"));
 }
 
-/** The first piece of the statement, or of the bracketed list, whose last piece is `last`. */
+/** The first token of the statement, or of the bracketed list, whose last token is `last`. */
 export function statementStart(outline: Outline, last: Place): Place {
   let at = last;
   for (let left = LONGEST_WALK; left > 0 && at !== NOWHERE; left--) {
-    const { closes } = outline.piece(at);
+    const { closes } = outline.token(at);
     if (closes) at = openerOf(outline, closes, at);
-    const isDot = outline.piece(at).role === "dot";
+    const isDot = outline.token(at).role === "dot";
     const previous = isDot ? receiverEnd(outline, at) : outline.previous(at);
-    const before = outline.piece(previous);
+    const before = outline.token(previous);
     const endsHead = before.closes?.kind === "pipes" || (before.closes && before.text === "=");
     if (before.role === "break" || before.opens || endsHead) return at;
     at = previous;
@@ -96,7 +96,7 @@ export function itemStarts(outline: Outline, first: Place, stop: Place = Infinit
   let startsItem = true;
   let at = first;
   for (let left = LONGEST_WALK; left > 0 && at < stop; left--, at = stepOver(outline, at)) {
-    const { role, closes, text } = outline.piece(at);
+    const { role, closes, text } = outline.token(at);
     if (role === "break" || role === "modifier" || closes) break;
     if (startsItem) starts.push(at);
     startsItem = text === "," && role === "punctuation";

@@ -1,4 +1,8 @@
+/** The qualities of a match, best first. */
 export const PREFIX = 4;
+const LOOSE_PREFIX = 3;
+const ABBREVIATION = 2;
+const SUBSEQUENCE = 1;
 
 /** Whether `typed` spells the starts of the label's parts in order, as `ewi` does `each_with_index`. */
 function abbreviates(parts: readonly string[], typed: string): boolean {
@@ -13,7 +17,11 @@ function abbreviates(parts: readonly string[], typed: string): boolean {
 
 function holdsInOrder(label: string, typed: string): boolean {
   let at = 0;
-  for (const letter of typed) if ((at = label.indexOf(letter, at) + 1) === 0) return false;
+  for (const letter of typed) {
+    const found = label.indexOf(letter, at);
+    if (found < 0) return false;
+    at = found + 1;
+  }
   return true;
 }
 
@@ -26,9 +34,9 @@ export function matchQuality(label: string, typed: string): number {
   // `na` finds `@name`, but `@na` does not find `name`.
   const word = (/^[@$:]/.test(typed) ? label : label.replace(/^[@$]+/, "")).toLowerCase();
   const letters = typed.toLowerCase();
-  if (word.startsWith(letters)) return 3;
+  if (word.startsWith(letters)) return LOOSE_PREFIX;
   if (word[0] !== letters[0] || letters.length > LONGEST_GUESS || !holdsInOrder(word, letters))
     return 0;
-  if (abbreviates(word.split("_"), letters)) return 2;
-  return letters.length > 2 ? 1 : 0;
+  if (abbreviates(word.split("_"), letters)) return ABBREVIATION;
+  return letters.length > 2 ? SUBSEQUENCE : 0;
 }

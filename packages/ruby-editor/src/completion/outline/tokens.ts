@@ -3,7 +3,7 @@ import type { TokenKind, TokenRole } from "../../ruby/token.ts";
 import { boundariesOf, type LineSyntax } from "../../ruby/tokenize.ts";
 
 /** A token with its text and its place in the nesting. A "break" is `;` or a statement's line end. */
-export interface Piece {
+export interface CodeToken {
   readonly kind: TokenKind;
   readonly role: TokenRole | "break";
   readonly text: string;
@@ -14,12 +14,12 @@ export interface Piece {
   readonly frame: Frame | null;
   readonly opens: Frame | null;
   readonly closes: Frame | null;
-  /** What it says about the next word: numbers are alike, and the `)` of `split(",")` is "split)". */
-  readonly cue: string;
+  /** The text as ranking compares it: every number is "0", and the `)` of `split(",")` is "split)". */
+  readonly normalised: string;
 }
 
-/** What lies before the first piece and after the last. */
-export const EDGE: Piece = {
+/** What lies before the first token and after the last. */
+export const NO_TOKEN: CodeToken = {
   kind: "plain",
   role: "break",
   text: "",
@@ -28,10 +28,10 @@ export const EDGE: Piece = {
   frame: null,
   opens: null,
   closes: null,
-  cue: "^",
+  normalised: "^",
 };
 
-/** Longer lines are data, not code that anyone types. They have no pieces. */
+/** Longer lines are data, not code that anyone types. They have no tokens. */
 export const LONGEST_LINE = 2000;
 
 export function isList(frame: Frame | null): boolean {
@@ -44,8 +44,8 @@ export function isBlock(frame: Frame | null): boolean {
 
 const VALUE_KEYWORDS = new Set(["self", "nil", "true", "false", "yield", "super", "__FILE__"]);
 
-/** Whether an operator or a dot could come after `piece`. */
-export function endsValue({ kind, role, text, closes }: Piece): boolean {
+/** Whether an operator or a dot could come after `token`. */
+export function endsValue({ kind, role, text, closes }: CodeToken): boolean {
   if (closes) return closes.kind !== "pipes" && kind !== "operator";
   if (role === "name" || role === "call" || role === "heredoc") return true;
   return (
@@ -54,14 +54,14 @@ export function endsValue({ kind, role, text, closes }: Piece): boolean {
 }
 
 /** The code of a line, without its comment. */
-export function piecesOf(line: LineSyntax): Piece[] {
-  const pieces: Piece[] = [];
-  if (line.text.length > LONGEST_LINE || line.tokens.length === 0) return pieces;
+export function codeTokensOf(line: LineSyntax): CodeToken[] {
+  const tokens: CodeToken[] = [];
+  if (line.text.length > LONGEST_LINE || line.tokens.length === 0) return tokens;
   const boundaries = boundariesOf(line);
   const callees: string[] = [];
   let inside = line.start.frame;
   let crossed = 0;
-  let previous = EDGE;
+  let previous = NO_TOKEN;
   for (const { kind, role, from, to } of line.tokens) {
     if (kind === "comment") break;
     let opens: Frame | null = null;
@@ -73,21 +73,31 @@ export function piecesOf(line: LineSyntax): Piece[] {
     const frame = closes ? closes.parent : inside;
     inside = opens ?? frame;
     const text = line.text.slice(from, to);
-    const spaced = previous === EDGE || from > previous.from + previous.text.length;
-    let cue = kind === "number" ? "0" : kind === "string" || kind === "regexp" ? '"' : text;
+    const spaced = previous === NO_TOKEN || from > previous.from + previous.text.length;
+    let normalised = kind === "number" ? "0" : kind === "string" || kind === "regexp" ? '"' : text;
     if (role === "open" && kind === "plain") {
       const applies = (!spaced || opens?.kind === "block") && endsValue(previous);
       callees.push(applies && !previous.closes ? previous.text : "");
-    } else if (role === "close" && kind === "plain") cue = (callees.pop() ?? "") + text;
+    } else if (role === "close" && kind === "plain") normalised = (callees.pop() ?? "") + text;
     previous =
       text === ";" && role === "punctuation"
-        ? { kind, role: "break", text, from, spaced, frame, opens, closes, cue: EDGE.cue }
-        : { kind, role, text, from, spaced, frame, opens, closes, cue };
-    pieces.push(previous);
+        ? {
+            kind,
+            role: "break",
+            text,
+            from,
+            spaced,
+            frame,
+            opens,
+            closes,
+            normalised: NO_TOKEN.normalised,
+          }
+        : { kind, role, text, from, spaced, frame, opens, closes, normalised };
+    tokens.push(previous);
   }
   const goesOn = isList(inside) || (inside?.literal && inside.kind !== "heredoc");
-  if (pieces.length > 0 && line.end.continuation === "none" && !goesOn) {
-    pieces.push({ ...EDGE, text: "\n", from: line.text.length, frame: inside });
+  if (tokens.length > 0 && line.end.continuation === "none" && !goesOn) {
+    tokens.push({ ...NO_TOKEN, text: "\n", from: line.text.length, frame: inside });
   }
-  return pieces;
+  return tokens;
 }

@@ -16,17 +16,17 @@ export interface Call {
 /** A value with the calls on it, as far as they were read. */
 export interface Chain {
   readonly type: MaybeType;
-  /** The piece after it. */
+  /** The token after it. */
   readonly next: Place;
   /** Its last call. */
   readonly call?: Call;
 }
 
-/** Works out types. Each reader has a fixed budget of work, and past it knows nothing. */
-export interface Reader {
+/** Infers types. Returns undefined after `MAX_STEPS`, so that inference cannot delay a key. */
+export interface TypeInferrer {
   readonly outline: Outline;
   /** The type of the expression that starts at `start`. */
   expression(start: Place): MaybeType;
-  /** The chain whose last piece is `last`. */
+  /** The chain whose last token is `last`. */
   chainEndingAt(last: Place): Chain;
 }

@@ -5,7 +5,7 @@ import { nameEnd } from "../ruby/scan-word.ts";
 import { stateAfter } from "../ruby/tokenize.ts";
 import type { Span } from "../text/change.ts";
 import { Outline, placeAt, type Place } from "./outline/outline.ts";
-import { EDGE, LONGEST_LINE, type Piece } from "./outline/pieces.ts";
+import { NO_TOKEN, LONGEST_LINE, type CodeToken } from "./outline/tokens.ts";
 import { parameterRole } from "./outline/uses.ts";
 import { receiverEnd } from "./outline/walk.ts";
 
@@ -24,7 +24,7 @@ export type Slot =
   | "definition";
 
 /** The word at the caret, and the code around it. */
-export interface Site {
+export interface CompletionContext {
   readonly state: EditorState;
   readonly outline: Outline;
   readonly slot: Slot;
@@ -36,10 +36,10 @@ export interface Site {
   readonly place: Place;
   /** The tokenizer's state just before the word. */
   readonly before: LineState;
-  readonly previous: Piece;
-  /** The cues of the two pieces before the word, as in a `Use`. */
-  readonly after: string;
-  readonly afterPair: string;
+  readonly previous: CodeToken;
+  /** The normalised token before the word, and the two before it, as in a `Use`. */
+  readonly preceding: string;
+  readonly precedingPair: string;
   /** Whether nothing but the word is on the line from here on. */
   readonly endsLine: boolean;
 }
@@ -53,51 +53,58 @@ function wordStart(text: string, column: number): number {
   return from - (sigil.endsWith(":") ? 1 : sigil.length);
 }
 
-function slotOf(pieces: readonly Piece[], index: number, before: LineState, previous: Piece): Slot {
+function slotOf(
+  tokens: readonly CodeToken[],
+  index: number,
+  before: LineState,
+  previous: CodeToken,
+): Slot {
   if (before.expecting === "definition") return "definition";
   if (previous.role === "dot") return "member";
-  if (parameterRole(pieces, index, before.frame) && before.expecting !== "operator")
+  if (parameterRole(tokens, index, before.frame) && before.expecting !== "operator")
     return "parameter";
-  if (before.frame?.kind === "def" && pieces[index - 1]?.role === "definition") return "parameter";
+  if (before.frame?.kind === "def" && tokens[index - 1]?.role === "definition") return "parameter";
   if (before.expecting === "operator") return "follower";
   return previous.role === "break" || (index === 0 && previous.opens) ? "statement" : "value";
 }
 
 /** Null where no name can go: in a comment, a string, a number or a selection. */
-export function siteAt(state: EditorState): Site | null {
+export function contextAt(state: EditorState): CompletionContext | null {
   const { document, syntax, selection } = state;
   if (state.options.language === "text" || selection.anchor !== selection.head) return null;
   const { row, column } = document.positionAt(selection.head);
-  const { text, tokens, start } = syntax.line(row);
+  const line = syntax.line(row);
+  const { text, start } = line;
   if (text.length > LONGEST_LINE) return null;
-  const comment = tokens.find(({ kind }) => kind === "comment");
+  const comment = line.tokens.find(({ kind }) => kind === "comment");
   const from = wordStart(text, column);
   const before = stateAfter(text.slice(0, from), start);
   if ((comment && comment.from < column) || before.frame?.literal) return null;
   if (isDigitCode(text.charCodeAt(from))) return null;
 
   const outline = new Outline(state, row);
-  const { pieces } = outline.line(row);
-  const index = pieces.filter((piece) => piece.from < from).length;
+  const { tokens } = outline.line(row);
+  const index = tokens.filter((token) => token.from < from).length;
   const place = placeAt(row, index);
-  const previous = outline.piece(outline.previous(place));
-  const cued = previous.role === "dot" ? receiverEnd(outline, outline.previous(place)) : place - 1;
-  const cueAt = (at: Place) => (index > 0 ? outline.piece(at) : EDGE).cue;
+  const previous = outline.token(outline.previous(place));
+  const precedingAt =
+    previous.role === "dot" ? receiverEnd(outline, outline.previous(place)) : place - 1;
+  const normalisedAt = (at: Place) => (index > 0 ? outline.token(at) : NO_TOKEN).normalised;
   const hasWord = from < column || isWordCode(text.charCodeAt(column));
   const to = hasWord && !/[?!]/.test(text[column - 1] ?? "") ? nameEnd(text, column) : column;
   const lineStart = selection.head - column;
   return {
     state,
     outline,
-    slot: slotOf(pieces, index, before, previous),
+    slot: slotOf(tokens, index, before, previous),
     span: { from: lineStart + from, to: lineStart + to },
     typed: text.slice(from, column),
     row,
     place,
     before,
     previous,
-    after: cueAt(cued),
-    afterPair: `${cueAt(cued - 1)} ${cueAt(cued)}`,
+    preceding: normalisedAt(precedingAt),
+    precedingPair: `${normalisedAt(precedingAt - 1)} ${normalisedAt(precedingAt)}`,
     endsLine: text.slice(to).trim() === "",
   };
 }
