@@ -33,7 +33,8 @@ const answer = z.object({
 export const parseRequest = z.object({
   type: z.literal("parse"),
   id: z.number(),
-  source: z.string(),
+  /** A whole text, or the edits that make it from the text of the last request. */
+  source: z.union([z.string(), z.array(z.readonly(z.array(change)))]),
   question,
 });
 export const parseReply = z.object({ type: z.literal("parsed"), id: z.number(), answer });

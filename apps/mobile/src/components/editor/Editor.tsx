@@ -1,5 +1,7 @@
+import { useSelector } from "@legendapp/state/react";
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
 import { View } from "react-native";
 
 import { EditorConsole } from "@/components/console/EditorConsole";
@@ -7,12 +9,15 @@ import { useShownRun } from "@/components/console/WithConsole";
 import { useLandscape } from "@/components/ui/use-landscape";
 import { Well } from "@/components/ui/Well";
 import type { FileEntry } from "@/lib/files/entry";
+import { watchProblems } from "@/state/editor/problems";
 import { useEditor, type EditorSession } from "@/state/editor/session";
+import { tabSessions } from "@/state/editor/tabs";
 
 import { Hint } from "./bars/Hint";
 import { KeyBars } from "./bars/KeyBars";
 import { RepairOffer } from "./bars/RepairOffer";
 import { TopBars } from "./bars/TopBars";
+import { useBarLayout } from "./bars/use-bar-layout";
 import { ConflictNotice } from "./ConflictNotice";
 import { FileTabs } from "./FileTabs";
 import { PinnedTask, type Exercise } from "./PinnedTask";
@@ -32,6 +37,10 @@ export function Editor({ session, file, exercise }: Props) {
   const run = useShownRun(session.owner);
   useAutosave(session, exercise !== undefined);
   useShortcuts(session);
+  const hasTabs = useSelector(() => tabSessions().length > 1) && !exercise;
+  const { layout, onLayout } = useBarLayout(hasTabs);
+  const isRuby = file.kind === "ruby";
+  useEffect(() => (isRuby ? watchProblems(session) : undefined), [session, isRuby]);
 
   const typing = focused || !run;
 
@@ -39,15 +48,18 @@ export function Editor({ session, file, exercise }: Props) {
   return (
     <EditorConsole session={session}>
       {landscape && onScreen && <StatusBar hidden />}
-      <TopBars key={file.id} session={session} file={file} compact={landscape} />
-      {exercise ? <PinnedTask exercise={exercise} /> : <FileTabs shown={session} />}
+      <View onLayout={onLayout}>
+        <TopBars key={file.id} session={session} file={file} layout={layout} exercise={exercise} />
+      </View>
+      {exercise && <PinnedTask exercise={exercise} />}
+      {hasTabs && layout.inTopRow !== "tabs" && <FileTabs shown={session} />}
       <ConflictNotice session={session} />
       <Well className="min-h-0 flex-1 overflow-hidden border-y border-line">
         <View key={file.id} className="flex-1">
           {plain ? <PlainSurface session={session} /> : <CodeSurface session={session} />}
         </View>
         {typing && repairable && <RepairOffer session={session} />}
-        {!landscape && !repairable && <Hint session={session} floating />}
+        {layout.inTopRow !== "hint" && !repairable && <Hint session={session} floating />}
       </Well>
       {typing && <KeyBars session={session} merged={landscape} />}
     </EditorConsole>

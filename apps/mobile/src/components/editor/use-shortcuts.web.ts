@@ -51,6 +51,7 @@ const IN_FIELD: Record<string, Shortcuts> = {
     escape: (session) => session.keyboard?.hide(),
   },
   "search-input": { "shift+enter": goToPreviousMatch, escape: closeSearch },
+  "replace-input": { escape: closeSearch },
 };
 
 export function useShortcuts(session: EditorSession): void {

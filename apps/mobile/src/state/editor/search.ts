@@ -5,7 +5,9 @@ import {
   select,
   selectedText,
 } from "@workbench/ruby-editor";
+import { replaceAll, replaceMatch } from "@workbench/ruby-editor/changing";
 
+import { notify } from "../messages/notices";
 import type { EditorSession } from "./session";
 
 function goTo(session: EditorSession, pick: typeof nextMatch): void {
@@ -34,3 +36,13 @@ export function closeSearch(session: EditorSession): void {
 
 export const goToNextMatch = (session: EditorSession) => goTo(session, nextMatch);
 export const goToPreviousMatch = (session: EditorSession) => goTo(session, previousMatch);
+
+export function replaceNext(session: EditorSession, replacement: string): void {
+  session.dispatch((state) => replaceMatch(state, session.view.query ?? "", replacement));
+}
+
+export function replaceEvery(session: EditorSession, replacement: string): void {
+  const { query, matches } = session.view;
+  session.dispatch((state) => replaceAll(state, query ?? "", replacement));
+  notify(`Replaced ${matches.length}`);
+}

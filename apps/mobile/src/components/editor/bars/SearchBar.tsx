@@ -1,17 +1,33 @@
 import { nearestMatch } from "@workbench/ruby-editor";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { classes } from "@/components/ui/class-names";
 import { Field } from "@/components/ui/Field";
-import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { closeSearch, goToNextMatch, goToPreviousMatch, search } from "@/state/editor/search";
+import type { BarLayout } from "@/lib/editor/bar-layout";
+import {
+  closeSearch,
+  goToNextMatch,
+  goToPreviousMatch,
+  replaceEvery,
+  replaceNext,
+  search,
+} from "@/state/editor/search";
 import { useEditor, type EditorSession } from "@/state/editor/session";
 
 import { keepFocus } from "./keep-focus";
 
-/** A search that came back with its file waits for a tap: `restored` keeps the keyboard down. */
-export function SearchBar({ session, restored }: { session: EditorSession; restored: boolean }) {
+type Props = {
+  session: EditorSession;
+  /** A search that came back with its file keeps the keyboard down until it is tapped. */
+  restored: boolean;
+  layout: BarLayout;
+};
+
+function FindControls({ session, restored }: Props) {
   const query = useEditor(session, (view) => view.query ?? "");
   const count = useEditor(session, (view) => view.matches.length);
   const current = useEditor(
@@ -20,8 +36,7 @@ export function SearchBar({ session, restored }: { session: EditorSession; resto
   );
   const none = count === 0;
   return (
-    <View className="h-11 min-w-0 flex-1 flex-row items-center pl-1">
-      <Icon name="search" size={16} colour="muted" />
+    <>
       <Field
         bare
         labelHidden
@@ -45,6 +60,7 @@ export function SearchBar({ session, restored }: { session: EditorSession; resto
         <IconButton
           label="Previous match"
           icon="chevronUp"
+          repeatable
           variant="quiet"
           disabled={none}
           onPress={() => goToPreviousMatch(session)}
@@ -52,16 +68,75 @@ export function SearchBar({ session, restored }: { session: EditorSession; resto
         <IconButton
           label="Next match"
           icon="chevronDown"
+          repeatable
           variant="quiet"
           disabled={none}
           onPress={() => goToNextMatch(session)}
         />
-        <IconButton
-          label="Close search"
-          icon="close"
-          variant="quiet"
-          onPress={() => closeSearch(session)}
-        />
+      </View>
+    </>
+  );
+}
+
+const REPLACE_ACTIONS = [
+  { label: "Replace", icon: "replace", replace: replaceNext },
+  { label: "Replace all", icon: "replaceAll", replace: replaceEvery },
+] as const;
+
+function ReplaceControls({ session, layout }: Props) {
+  const [replacement, setReplacement] = useState("");
+  const none = useEditor(session, (view) => view.matches.length === 0);
+  return (
+    <>
+      <Field
+        bare
+        labelHidden
+        label="Replacement"
+        testID="replace-input"
+        placeholder="Replace with"
+        className="flex-1"
+        value={replacement}
+        onChangeText={setReplacement}
+      />
+      <View {...keepFocus} className="flex-row">
+        {REPLACE_ACTIONS.map(({ label, icon, replace }) => {
+          const action = { label, disabled: none, onPress: () => replace(session, replacement) };
+          return layout.replaceLabels ? (
+            <Chip key={label} {...action} className={classes("pl-1", none && "opacity-40")} />
+          ) : (
+            <IconButton key={label} {...action} icon={icon} variant="quiet" />
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+/** Search over Replace, or side by side in a wide row. */
+export function SearchBar(props: Props) {
+  const oneRow = props.layout.search === "inside";
+  const row = "h-11 min-w-0 flex-row items-center";
+  const close = (
+    <View {...keepFocus}>
+      <IconButton
+        label="Close search"
+        icon="close"
+        variant="quiet"
+        onPress={() => closeSearch(props.session)}
+      />
+    </View>
+  );
+  // Without labels the second row has the more room.
+  const closeIsFirst = props.layout.replaceLabels;
+  return (
+    <View className={classes("min-w-0 flex-1", oneRow && "flex-row")}>
+      <View className={classes(row, oneRow && "flex-1")}>
+        <FindControls {...props} />
+        {closeIsFirst && close}
+      </View>
+      <View className={classes(row, oneRow && "flex-1")}>
+        <ReplaceControls {...props} />
+        {!closeIsFirst && close}
       </View>
     </View>
   );

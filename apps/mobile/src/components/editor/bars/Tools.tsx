@@ -1,63 +1,92 @@
+import { useSelector } from "@legendapp/state/react";
 import { useState } from "react";
 import { View } from "react-native";
 
 import { ShareSheet } from "@/components/share/ShareSheet";
 import { showQr } from "@/components/share/show-qr";
 import { IconButton } from "@/components/ui/Button";
+import { Group } from "@/components/ui/Group";
+import type { IconName } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
+import type { FileEntry } from "@/lib/files/entry";
 import { runSelection } from "@/state/editor/running";
 import { openSearch } from "@/state/editor/search";
 import type { EditorSession } from "@/state/editor/session";
+import { hasLastConsole, showLastConsole } from "@/state/run/show-console";
 
 import { TypingSettings } from "../settings/TypingSettings";
 import { keepFocus } from "./keep-focus";
 
-type Props = { session: EditorSession; name: string };
+type Tool = { label: string; icon: IconName; onPress: () => void; hidden?: boolean };
+type Props = { session: EditorSession; file: FileEntry; slots: number };
 
-/** The toolbar's quieter half. What it shares is the text on screen, saved or not. */
-export function Tools({ session, name }: Props) {
-  const [sheet, setSheet] = useState<"options" | { name: string; text: string } | null>(null);
-  const subject = () => ({ name, text: session.view.state.document.toString() });
+const shown = (tools: Tool[]) => tools.filter(({ hidden }) => !hidden);
+
+/**
+ * The toolbar, in at most `slots` buttons. The last opens a sheet that has the tools that did not
+ * fit. What they share is the text on screen, saved or not.
+ */
+export function Tools({ session, file, slots }: Props) {
+  const [sheet, setSheet] = useState<"options" | "share">();
+  const lastConsole = useSelector(hasLastConsole);
+  const subject = () => ({ name: file.name, text: session.view.state.document.toString() });
+  const [shared, setShared] = useState<ReturnType<typeof subject>>();
   const open = (which: typeof sheet) => {
     session.keyboard?.hide();
     setSheet(which);
   };
-  const close = () => setSheet(null);
+  const close = () => setSheet(undefined);
+  const share = () => {
+    setShared(subject());
+    open("share");
+  };
+  const makeQr = () => {
+    session.keyboard?.hide();
+    showQr(subject());
+  };
+
+  const tools = shown([
+    { label: "Run selection", icon: "runSelection", onPress: () => runSelection(session) },
+    { label: "Search", icon: "search", onPress: () => openSearch(session) },
+    { label: "Share", icon: "share", onPress: share },
+    { label: "QR", icon: "qr", onPress: makeQr },
+  ]);
+  const listed = shown([
+    ...tools.slice(slots - 1),
+    { label: "Last console", icon: "history", onPress: showLastConsole, hidden: !lastConsole },
+  ]);
   return (
     <>
       <View {...keepFocus} className="flex-row">
-        <IconButton
-          label="Run selection"
-          icon="runSelection"
-          variant="quiet"
-          onPress={() => runSelection(session)}
-        />
-        <IconButton
-          label="Search"
-          icon="search"
-          variant="quiet"
-          onPress={() => openSearch(session)}
-        />
-        <IconButton label="Share" icon="share" variant="quiet" onPress={() => open(subject())} />
-        <IconButton
-          label="QR"
-          icon="qr"
-          variant="quiet"
-          onPress={() => {
-            session.keyboard?.hide();
-            showQr(subject());
-          }}
-        />
+        {tools.slice(0, slots - 1).map(({ label, icon, onPress }) => (
+          <IconButton key={label} label={label} icon={icon} variant="quiet" onPress={onPress} />
+        ))}
         <IconButton
           label="Editor options"
-          icon="sliders"
+          icon="more"
           variant="quiet"
           onPress={() => open("options")}
         />
       </View>
-      {sheet && sheet !== "options" && <ShareSheet subject={sheet} onClose={close} />}
+      {sheet === "share" && shared && <ShareSheet subject={shared} onClose={close} />}
       {sheet === "options" && (
         <Sheet title="Editor options" onClose={close}>
+          {listed.length > 0 && (
+            <Group>
+              {listed.map(({ label, icon, onPress }) => (
+                <Row
+                  key={label}
+                  title={label}
+                  icon={icon}
+                  onPress={() => {
+                    close();
+                    onPress();
+                  }}
+                />
+              ))}
+            </Group>
+          )}
           <TypingSettings />
         </Sheet>
       )}

@@ -1,10 +1,12 @@
 import { selectionSpan } from "@workbench/ruby-editor";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/ui/Button";
+import { classes } from "@/components/ui/class-names";
 import { BackButton, Header } from "@/components/ui/Header";
 import { Text } from "@/components/ui/Text";
+import type { BarLayout } from "@/lib/editor/bar-layout";
 import type { FileEntry } from "@/lib/files/entry";
 import { counted } from "@/lib/format";
 import { save } from "@/state/editor/file";
@@ -16,6 +18,8 @@ import {
   type EditorView,
 } from "@/state/editor/session";
 
+import { FileTabs } from "../FileTabs";
+import type { Exercise } from "../PinnedTask";
 import { Hint } from "./Hint";
 import { keepFocus } from "./keep-focus";
 import { SearchBar } from "./SearchBar";
@@ -32,7 +36,8 @@ function placeOf({ state: { document, selection } }: EditorView, short: boolean)
   return short ? `${row + 1}:${column + 1}` : `Ln ${row + 1}, Col ${column + 1}`;
 }
 
-function Place({ session, short }: { session: EditorSession; short: boolean }) {
+function Place({ session }: { session: EditorSession }) {
+  const short = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <Text testID="editor-place" variant="meta" numberOfLines={1} className="min-w-0 flex-1 pl-1">
       {placeOf(usePaintedView(session), short)}
@@ -40,19 +45,23 @@ function Place({ session, short }: { session: EditorSession; short: boolean }) {
   );
 }
 
-function MainActions({ session, runs }: { session: EditorSession; runs: boolean }) {
+type ActionProps = { session: EditorSession; saves: boolean; runs: boolean };
+
+function MainActions({ session, saves, runs }: ActionProps) {
   const dirty = useEditor(session, (view) => view.dirty);
   return (
     <View {...keepFocus} className="flex-row">
-      <View>
-        <IconButton label="Save" icon="save" onPress={() => void save(session)} />
-        {dirty && (
-          <View
-            className="absolute top-1 right-1 size-2.5 rounded-full bg-amber"
-            style={{ pointerEvents: "none" }}
-          />
-        )}
-      </View>
+      {saves && (
+        <View>
+          <IconButton label="Save" icon="save" onPress={() => void save(session)} />
+          {dirty && (
+            <View
+              className="absolute top-1 right-1 size-2.5 rounded-full bg-amber"
+              style={{ pointerEvents: "none" }}
+            />
+          )}
+        </View>
+      )}
       {runs && (
         <IconButton
           label="Run"
@@ -66,52 +75,78 @@ function MainActions({ session, runs }: { session: EditorSession; runs: boolean 
   );
 }
 
-type Props = { session: EditorSession; file: FileEntry; compact: boolean };
+type Props = {
+  session: EditorSession;
+  file: FileEntry;
+  layout: BarLayout;
+  /** An exercise has a title of its own, and saves itself. */
+  exercise?: Exercise;
+};
 
-/** The header over the toolbar, or both in one row where height is scarce. Search takes the toolbar's place. */
-export function TopBars({ session, file, compact }: Props) {
-  const searching = useEditor(session, (view) => view.query !== null);
-  const short = useWindowDimensions().width < NARROW_WIDTH || compact;
+function Title({ session, file, layout, exercise, actions }: Props & { actions: ReactNode }) {
+  const short = useWindowDimensions().width < NARROW_WIDTH || layout.folded;
+  const title = exercise?.title ?? file.name;
   const status = useEditor(session, ({ state, dirty, plain }) =>
     [
       !short && counted(state.document.lineCount, "line"),
       plain && "plain",
-      dirty ? "unsaved" : "saved",
+      !exercise && (dirty ? "unsaved" : "saved"),
     ]
       .filter(Boolean)
       .join(" · "),
   );
+  if (!layout.folded)
+    return <Header title={title} subtitle={status} left={<BackButton />} right={actions} />;
+  return (
+    <View className={classes("min-w-0 pl-2", layout.inTopRow ? "max-w-32" : "flex-1")}>
+      <Text role="heading" variant="label" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {title}
+      </Text>
+      {status ? (
+        <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          {status}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** The header over the toolbar, or both in one row where height is scarce. */
+export function TopBars(props: Props) {
+  const { session, file, layout, exercise } = props;
+  const searching = useEditor(session, (view) => view.query !== null);
   const [restored, setRestored] = useState(searching);
   if (restored && !searching) setRestored(false);
 
-  const actions = <MainActions session={session} runs={file.kind === "ruby"} />;
+  const { folded, inTopRow } = layout;
+  const search = searching ? layout.search : undefined;
+  const hasToolbar = !search || (folded && search === "below");
+  const actions = <MainActions session={session} saves={!exercise} runs={file.kind === "ruby"} />;
+  const title = <Title {...props} actions={actions} />;
+  // Tools and SearchBar keep their place in the tree, since the keyboard changes the layout under them.
   return (
     <View>
-      {!compact && (
-        <Header title={file.name} subtitle={status} left={<BackButton />} right={actions} />
+      {!folded && title}
+      {hasToolbar && (
+        <View className="h-11 flex-row items-center px-3">
+          {folded ? <BackButton /> : <Place session={session} />}
+          {folded && inTopRow !== "tabs" && title}
+          {inTopRow && (
+            <View className="min-w-0 flex-1">
+              {inTopRow === "tabs" ? <FileTabs shown={session} /> : <Hint session={session} />}
+            </View>
+          )}
+          <Tools session={session} file={file} slots={layout.toolSlots} />
+          {folded && actions}
+        </View>
       )}
-      <View className="h-11 flex-row items-center px-3">
-        {compact && <BackButton />}
-        {compact && !searching && (
-          <View className="max-w-[200px] shrink pl-2">
-            <Text role="heading" variant="label" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {file.name}
-            </Text>
-            <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {status}
-            </Text>
-          </View>
-        )}
-        {searching && <SearchBar session={session} restored={restored} />}
-        {!searching && !compact && <Place session={session} short={short} />}
-        {!searching && compact && (
-          <View className="ml-4 min-w-0 flex-1">
-            <Hint session={session} />
-          </View>
-        )}
-        {!searching && <Tools session={session} name={file.name} />}
-        {compact && actions}
-      </View>
+      {search && (
+        <View className="flex-row px-3">
+          {search === "inside" && <BackButton />}
+          <SearchBar session={session} restored={restored} layout={layout} />
+          {search === "inside" && actions}
+        </View>
+      )}
     </View>
   );
 }

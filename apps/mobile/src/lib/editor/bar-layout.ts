@@ -1,0 +1,41 @@
+const BUTTON = 44;
+const MARGINS = 24;
+/** Back, Save and Run. */
+const MAIN_BUTTONS = 3 * BUTTON;
+const LEAST_WIDTH = { place: 56, name: 88, hint: 340, searchRow: 640, searchLabels: 340 };
+const LEAST_HEIGHT = { twoRows: 560, extraRows: 260 };
+
+export type BarLayout = {
+  /** The header and the toolbar share one row. */
+  folded: boolean;
+  /** How many buttons the toolbar has room for. */
+  toolSlots: number;
+  /** What the top row holds besides its buttons, where no other row can be spared. */
+  inTopRow?: "tabs" | "hint";
+  /** Search stands in the top row, under it, or in its place. */
+  search: "inside" | "below" | "instead";
+  /** Replace and Replace all are words, and not icons. */
+  replaceLabels: boolean;
+};
+
+type Room = { width: number; height: number; hasTabs: boolean };
+
+/** How the editor's top bars fit its width, and the screen's height above the keyboard. */
+export function barLayout({ width, height, hasTabs }: Room): BarLayout {
+  const folded = height < LEAST_HEIGHT.twoRows;
+  const isLow = height < LEAST_HEIGHT.extraRows;
+  const isWide = folded && width >= LEAST_WIDTH.searchRow;
+  const guest = hasTabs ? "tabs" : isWide ? "hint" : undefined;
+  const inTopRow = isLow ? guest : undefined;
+
+  const besideTools = folded
+    ? MAIN_BUTTONS + LEAST_WIDTH.name + (inTopRow ? LEAST_WIDTH.hint : 0)
+    : LEAST_WIDTH.place;
+  return {
+    folded,
+    toolSlots: Math.max(1, Math.floor((width - MARGINS - besideTools) / BUTTON)),
+    inTopRow,
+    search: isWide ? "inside" : isLow ? "instead" : "below",
+    replaceLabels: !isWide && width >= LEAST_WIDTH.searchLabels,
+  };
+}

@@ -1,0 +1,245 @@
+import type { Entry } from "../entry.ts";
+
+export const FUNCTIONS: Entry[] = [
+  {
+    names: ["puts"],
+    summary: "Prints each value on a line of its own.",
+    example: 'puts "Hello"\nputs 1 + 2',
+    result: "Hello\n3",
+  },
+  {
+    names: ["print"],
+    summary: "Prints values without starting a new line.",
+    example: 'print "Ru"\nprint "by"',
+    result: "Ruby",
+  },
+  {
+    names: ["p"],
+    summary: "Prints a value as it is written in code, which helps when you look for a mistake.",
+    example: 'p "5", 5, nil',
+    result: '"5"\n5\nnil',
+  },
+  {
+    names: ["pp"],
+    summary: "Prints a value like p, and spreads a large one over several lines.",
+    example: 'pp({ name: "Ada", age: 36 })',
+    result: '{name: "Ada", age: 36}',
+  },
+  {
+    names: ["printf"],
+    summary: "Prints a pattern with values put in place of its % codes.",
+    example: 'printf("%s costs %.2f", "Tea", 2.5)',
+    result: "Tea costs 2.50",
+  },
+  {
+    names: ["format", "sprintf"],
+    summary: "Makes text from a pattern, with values put in place of its % codes.",
+    example: 'format("%03d and %.1f", 7, 3.14)',
+    result: '=> "007 and 3.1"',
+  },
+  {
+    names: ["warn"],
+    summary: "Prints a message to the error output.",
+    example: 'warn "Low on fuel"',
+    result: "Low on fuel",
+  },
+  {
+    names: ["gets"],
+    summary: "Waits for a line of input, and gives it as text with its line break.",
+    example: "name = gets\np name",
+    input: "Ada",
+    result: '"Ada\\n"',
+  },
+  {
+    names: ["loop"],
+    summary: "Repeats its block until a break.",
+    example: "n = 0\nloop do\n  n += 1\n  break if n == 3\nend\nn",
+    result: "=> 3",
+  },
+  {
+    names: ["rand"],
+    summary: "Gives a random number: from a range, below a whole number, or between 0 and 1.",
+    example: "rand(1..6)",
+    result: "=> 5",
+    varies: true,
+  },
+  {
+    names: ["srand"],
+    summary: "Sets where random numbers start, so that they come out the same each time.",
+    example: "srand(1)\nfirst = rand(100)\nsrand(1)\nfirst == rand(100)",
+    result: "=> true",
+  },
+  {
+    names: ["sleep"],
+    summary: "Pauses the script for some seconds.",
+    example: 'sleep 0.1\nputs "Awake"',
+    result: "Awake",
+  },
+  {
+    names: ["raise", "fail"],
+    summary: "Raises an error, which ends the script unless a rescue catches it.",
+    example: 'begin\n  raise "No milk"\nrescue => error\n  puts error.message\nend',
+    result: "No milk",
+  },
+  {
+    names: ["exit"],
+    summary: "Ends the script here.",
+    example: 'puts "Bye"\nexit\nputs "Never printed"',
+    result: "Bye",
+  },
+  {
+    names: ["abort"],
+    summary: "Prints a message and ends the script as a failure.",
+    example: 'begin\n  abort "No file given"\nrescue SystemExit => stop\n  puts stop.status\nend',
+    result: "No file given\n1",
+  },
+  {
+    names: ["require"],
+    summary: "Loads a library, once.",
+    example: 'require "date"\nDate.new(2024, 2, 1).leap?',
+    result: "=> true",
+  },
+  {
+    names: ["require_relative"],
+    summary: "Loads another of your files, by its path from this one.",
+    example: 'File.write("cat.rb", "LEGS = 4")\nrequire_relative "cat"\nLEGS',
+    result: "=> 4",
+  },
+  {
+    names: ["load"],
+    summary: "Runs another Ruby file, each time that it is called.",
+    example: 'File.write("hi.rb", "puts \'hi\'")\n2.times { load "./hi.rb" }',
+    result: "hi\nhi",
+  },
+  {
+    names: ["system"],
+    summary:
+      'Runs another program on a computer; here only "clear" and "cls" work, to clear the console.',
+    example: 'puts "Gone"\nsystem("clear")\nputs "A clean screen"',
+    result: "A clean screen",
+  },
+  {
+    names: ["lambda"],
+    summary: "Makes a small method with no name, which you can keep in a variable.",
+    example: "double = lambda { |n| n * 2 }\ndouble.call(4)",
+    result: "=> 8",
+  },
+  {
+    names: ["proc"],
+    summary: "Turns a block into an object that you can keep and call later.",
+    example: 'greet = proc { |name| "Hi, #{name}" }\ngreet.call("Ada")',
+    result: '=> "Hi, Ada"',
+  },
+  {
+    names: ["block_given?"],
+    summary: "Says whether this method was called with a block.",
+    example: "def check = block_given?\n[check, check { 1 }]",
+    result: "=> [false, true]",
+  },
+  {
+    names: ["catch", "throw"],
+    summary: "A throw jumps out of the catch with the same name, however deep inside it is.",
+    example: "catch(:found) do\n  loop { throw :found, 42 }\nend",
+    result: "=> 42",
+  },
+  {
+    names: ["Integer"],
+    summary: "Converts a value to a whole number, and raises an error if it is not one.",
+    example: 'Integer("42")',
+    result: "=> 42",
+  },
+  {
+    names: ["Float"],
+    summary: "Converts a value to a decimal number, and raises an error if it is not one.",
+    example: 'Float("2.5")',
+    result: "=> 2.5",
+  },
+  {
+    names: ["String"],
+    summary: "Converts a value to text.",
+    example: "String(42)",
+    result: '=> "42"',
+  },
+  {
+    names: ["Array"],
+    summary: "Converts a value to an array.",
+    example: "[Array(1..3), Array(nil)]",
+    result: "=> [[1, 2, 3], []]",
+  },
+  {
+    names: ["Rational"],
+    summary: "Makes an exact fraction.",
+    example: "Rational(1, 3) + Rational(1, 6)",
+    result: "=> (1/2)",
+  },
+  {
+    names: ["attr_reader"],
+    summary: "Makes a method that reads the @variable of the same name.",
+    example: 'class Cat\n  attr_reader :name\n  def initialize = @name = "Tom"\nend\nCat.new.name',
+    result: '=> "Tom"',
+  },
+  {
+    names: ["attr_writer"],
+    summary: "Makes a method that sets the @variable of the same name.",
+    example:
+      'class Cat\n  attr_writer :name\n  def speak = "I am #{@name}"\nend\ncat = Cat.new\ncat.name = "Tom"\ncat.speak',
+    result: '=> "I am Tom"',
+  },
+  {
+    names: ["attr_accessor"],
+    summary: "Makes methods that read and set the @variable of the same name.",
+    example: 'class Cat\n  attr_accessor :name\nend\ncat = Cat.new\ncat.name = "Tom"\ncat.name',
+    result: '=> "Tom"',
+  },
+  {
+    names: ["initialize"],
+    summary: "The method that new calls to set up each object.",
+    example:
+      'class Cat\n  def initialize(name)\n    puts "#{name} is born"\n  end\nend\nCat.new("Tom")',
+    result: "Tom is born",
+  },
+  {
+    names: ["private"],
+    summary: "Lets only the object itself call the methods below.",
+    example: "class Safe\n  private\n  def code = 1234\nend\nSafe.new.respond_to?(:code)",
+    result: "=> false",
+  },
+  {
+    names: ["protected"],
+    summary: "Lets only objects of this class call the methods below.",
+    example:
+      "class Cat\n  def same?(other) = age == other.age\n  protected\n  def age = 3\nend\nCat.new.same?(Cat.new)",
+    result: "=> true",
+  },
+  {
+    names: ["public"],
+    summary: "Lets any code call the methods below, which undoes a private above.",
+    example:
+      "class Safe\n  private\n  def code = 1234\n  public\n  def hint = code % 10\nend\nSafe.new.hint",
+    result: "=> 4",
+  },
+  {
+    names: ["include"],
+    summary: "Gives every object of this class the methods of a module.",
+    example: 'module Loud\n  def shout = "HEY"\nend\nclass Dog\n  include Loud\nend\nDog.new.shout',
+    result: '=> "HEY"',
+  },
+  {
+    names: ["alias_method"],
+    summary: "Gives a method a second name.",
+    example: 'class Cat\n  def speak = "Meow"\n  alias_method :talk, :speak\nend\nCat.new.talk',
+    result: '=> "Meow"',
+  },
+  {
+    names: ["define_method"],
+    summary: "Defines a method from a name and a block.",
+    example: 'class Cat\n  define_method(:speak) { "Meow" }\nend\nCat.new.speak',
+    result: '=> "Meow"',
+  },
+  {
+    names: ["eval"],
+    summary: "Runs a piece of text as Ruby code.",
+    example: 'eval("2 + 3")',
+    result: "=> 5",
+  },
+];

@@ -1,0 +1,2 @@
+export type { Entry } from "./entry.ts";
+export { lookUp, TOPICS, type Meaning } from "./topics.ts";
