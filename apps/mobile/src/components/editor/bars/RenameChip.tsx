@@ -7,6 +7,9 @@ import { selectedNameStart } from "@/state/editor/rename";
 import type { EditorSession } from "@/state/editor/session";
 import { openEditorSheet } from "@/state/editor/sheets";
 
+/** A held arrow moves the caret faster than this, and so asks the parser nothing. */
+const REST_MS = 80;
+
 type Variable = { name: string; offset: number };
 
 /** The local variable that the caret or selection was moved to. Typing one does not count. */
@@ -14,17 +17,22 @@ function useChosenVariable(session: EditorSession): Variable | undefined {
   const [variable, setVariable] = useState<Variable>();
   useEffect(() => {
     let last = session.view.state;
-    async function follow(state: EditorState): Promise<void> {
+    let timer: ReturnType<typeof setTimeout>;
+    function follow(state: EditorState): void {
       if (state === last) return;
+      clearTimeout(timer);
       const offset = state.document === last.document ? selectedNameStart(state) : undefined;
       last = state;
       if (offset === undefined) return setVariable(undefined);
-      const { variable: name } = await askParser(session, { about: "variable", offset });
-      if (state === last) setVariable(name ? { name, offset } : undefined);
+      timer = setTimeout(async () => {
+        const { variable: name } = await askParser(session, { about: "variable", offset });
+        if (state === last) setVariable(name ? { name, offset } : undefined);
+      }, REST_MS);
     }
-    const stop = session.painted$.onChange(() => void follow(session.view.state));
+    const stop = session.painted$.onChange(() => follow(session.view.state));
     return () => {
       stop();
+      clearTimeout(timer);
       setVariable(undefined);
     };
   }, [session]);

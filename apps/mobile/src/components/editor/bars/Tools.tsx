@@ -23,33 +23,24 @@ type Props = { session: EditorSession; file: FileEntry; slots: number };
 
 const shown = (tools: Tool[]) => tools.filter(({ hidden }) => !hidden);
 
-/**
- * The toolbar, in at most `slots` buttons. The last opens a sheet that has the tools that did not
- * fit. What they share is the text on screen, saved or not.
- */
+/** The toolbar, in at most `slots` buttons. The last opens a sheet with the tools that did not fit. */
 export function Tools({ session, file, slots }: Props) {
   const [sheet, setSheet] = useState<"options" | "share">();
   const lastConsole = useSelector(hasLastConsole);
-  const subject = () => ({ name: file.name, text: session.view.state.document.toString() });
-  const [shared, setShared] = useState<ReturnType<typeof subject>>();
   const open = (which: typeof sheet) => {
     session.keyboard?.hide();
     setSheet(which);
   };
   const close = () => setSheet(undefined);
-  const share = () => {
-    setShared(subject());
-    open("share");
-  };
   const makeQr = () => {
     session.keyboard?.hide();
-    showQr(subject());
+    showQr(file);
   };
 
   const tools = shown([
     { label: "Run selection", icon: "runSelection", onPress: () => runSelection(session) },
     { label: "Search", icon: "search", onPress: () => openSearch(session) },
-    { label: "Share", icon: "share", onPress: share },
+    { label: "Share", icon: "share", onPress: () => open("share") },
     { label: "QR", icon: "qr", onPress: makeQr },
   ]);
   const listed = shown([
@@ -69,7 +60,7 @@ export function Tools({ session, file, slots }: Props) {
           onPress={() => open("options")}
         />
       </View>
-      {sheet === "share" && shared && <ShareSheet subject={shared} onClose={close} />}
+      {sheet === "share" && <ShareSheet subject={file} onClose={close} />}
       {sheet === "options" && (
         <Sheet title="Editor options" onClose={close}>
           {listed.length > 0 && (
