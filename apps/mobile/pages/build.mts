@@ -8,7 +8,8 @@ const output = join(app, "src/generated");
 const stamp = join(output, "inputs.sha256");
 
 const INPUTS = [
-  "lessons/*/*.md",
+  "lessons/*/*.{md,yml}",
+  "src/lib/exercises/exercise.ts",
   "pages/**/*.{mts,css}",
   "../../packages/ruby-editor/src/ruby/*.ts",
   "../../pnpm-lock.yaml",

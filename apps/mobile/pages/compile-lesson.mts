@@ -1,7 +1,9 @@
 import { highlight } from "@workbench/ruby-editor";
 import { marked, type Token, type Tokens } from "marked";
 
+import type { Exercise } from "../src/lib/exercises/exercise.ts";
 import type { Example, Lesson } from "../src/lib/lessons/lesson.ts";
+import { compileExercise } from "./compile-exercise.mts";
 
 const PATH = /^(\d+)-([a-z\d-]+)[/\\](\d+)-([a-z\d-]+)\.md$/;
 const TYPED = /«(.*?)»/g;
@@ -27,8 +29,11 @@ function exampleHtml({ code, result, fails }: Example, index: number): string {
 const isFence = (token: Token | undefined, ...languages: string[]): token is Tokens.Code =>
   token?.type === "code" && languages.includes(token.lang);
 
+const isParagraph = (token: Token | undefined): token is Tokens.Paragraph =>
+  token?.type === "paragraph";
+
 /** `path` is relative to the lessons folder. Throws, naming the file, where the source is wrong. */
-export function compileLesson(path: string, source: string): Lesson {
+export function compileLesson(path: string, source: string, exerciseSource: string): Lesson {
   const wrong = (rule: string) => new Error(`lessons/${path}: ${rule}`);
   const [, chapter, chapterName, order, id] = PATH.exec(path) ?? [];
   if (!id) throw wrong("name it like 1-first-steps/2-numbers.md");
@@ -36,6 +41,10 @@ export function compileLesson(path: string, source: string): Lesson {
   const [heading, summary, ...blocks] = marked.lexer(text).filter(({ type }) => type !== "space");
   if (heading?.type !== "heading" || summary?.type !== "blockquote") {
     throw wrong("start with `# Title` and `> One line of summary`");
+  }
+  const [taskHeading, task] = blocks.slice(-2);
+  if (taskHeading?.raw.trim() !== "## Try it" || !isParagraph(task)) {
+    throw wrong("end with `## Try it` and one paragraph");
   }
 
   const examples: Example[] = [];
@@ -58,6 +67,13 @@ export function compileLesson(path: string, source: string): Lesson {
     examples.push(example);
   }
 
+  let exercise: Exercise;
+  try {
+    exercise = compileExercise(task, exerciseSource, examples);
+  } catch (error) {
+    throw wrong(`mend its .yml file. ${String(error)}`);
+  }
+
   return {
     id,
     chapter: Number(chapter),
@@ -68,5 +84,6 @@ export function compileLesson(path: string, source: string): Lesson {
     summary: summary.text,
     text,
     examples,
+    exercise,
   };
 }

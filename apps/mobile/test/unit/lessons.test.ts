@@ -38,12 +38,13 @@ test("each lesson has an id and a place of its own", () => {
   );
 });
 
-test.each(lessons)("$id fits a phone and a QR code, and ends with something to try", (lesson) => {
-  const lines = lesson.examples.flatMap(({ code }) => code.split("\n"));
-  expect(lines.length).toBeGreaterThan(0);
+test.each(lessons)("$id fits a phone and a QR code", (lesson) => {
+  const lines = [...lesson.examples.map(({ code }) => code), lesson.exercise.solution].flatMap(
+    (code) => code.split("\n"),
+  );
+  expect(lesson.examples.length).toBeGreaterThan(0);
   expect(lines.filter((line) => line.length > 36)).toEqual([]);
   expect(Buffer.byteLength(lesson.text)).toBeLessThanOrEqual(2000);
-  expect(lesson.text.match(/^## .*/gm)?.at(-1)).toBe("## Try it");
 });
 
 test("a tap can name only an example of its lesson", () => {
@@ -54,24 +55,30 @@ test("a tap can name only an example of its lesson", () => {
 
 describe("a lesson's source", () => {
   const PATH = "2-next-steps/10-tags.md";
-  const SOURCE = '# A < B\n\n> Sum\n\n```ruby\nputs "<b>"\n```\n\n```output\n<b>\n```\n';
+  const SOURCE =
+    '# A < B\n\n> Sum\n\n```ruby\nputs "<b>"\n```\n\n```output\n<b>\n```\n\n## Try it\n\nGo.\n';
+  const EXERCISE = "solution: puts 1\ncases:\n  - shows: [1]\n";
 
   test("keeps markup in code as text", () => {
-    const lesson = compileLesson(PATH, SOURCE);
+    const lesson = compileLesson(PATH, SOURCE, EXERCISE);
     expect(lesson).toMatchObject({ id: "tags", chapter: 2, order: 10, chapterTitle: "Next steps" });
     expect(lesson.bodyHtml).not.toContain("<b>");
   });
 
   test("may have a BOM and CRLF", () => {
-    const saved = `\uFEFF${SOURCE.replaceAll("\n", "\r\n")}`;
-    expect(compileLesson(PATH, saved)).toEqual(compileLesson(PATH, SOURCE));
+    const saved = (text: string) => `\uFEFF${text.replaceAll("\n", "\r\n")}`;
+    expect(compileLesson(PATH, saved(SOURCE), saved(EXERCISE))).toEqual(
+      compileLesson(PATH, SOURCE, EXERCISE),
+    );
   });
 
   test.each([
     ["tags.md", SOURCE, "name it like"],
     [PATH, "Just text", "start with"],
     [PATH, SOURCE.replace("output", "text"), "follow each"],
-  ])("%s is refused by name when it breaks a rule", (path, source, rule) => {
-    expect(() => compileLesson(path, source)).toThrow(`lessons/${path}: ${rule}`);
+    [PATH, SOURCE.replace("Try it", "More"), "end with"],
+    [PATH, SOURCE, "mend its .yml file", EXERCISE.replace("shows", "prints")],
+  ])("%s is refused by name when it breaks a rule", (path, source, rule, exercise = EXERCISE) => {
+    expect(() => compileLesson(path, source, exercise)).toThrow(`lessons/${path}: ${rule}`);
   });
 });

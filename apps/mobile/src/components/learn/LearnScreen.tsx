@@ -10,12 +10,15 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { counted } from "@/lib/format";
 import { chapters, lessons } from "@/lib/lessons/course";
-import { lastLessonId$ } from "@/state/learn/progress";
+import { doneLessonIds$, lastLessonId$, lessonToDo } from "@/state/learn/progress";
 
 import { SavedMaterials } from "./SavedMaterials";
 
 export function LearnScreen() {
   const lastId = useSelector(lastLessonId$);
+  const doneIds = useSelector(doneLessonIds$);
+  const toDoId = useSelector(() => lessonToDo()?.id);
+  const toDoLabel = toDoId === lastId ? "Last read" : "Next";
   return (
     <Screen inTabs>
       <Header title="Learn" subtitle={counted(lessons.length, "lesson")} />
@@ -31,8 +34,14 @@ export function LearnScreen() {
                 subtitle={summary}
                 mark={
                   <View className="flex-row items-center gap-2">
-                    {id === lastId && <Badge colour="blue">Last read</Badge>}
-                    {!lastId && id === lessons[0].id && <Badge colour="green">Start here</Badge>}
+                    {id === toDoId && (
+                      <Badge colour="blue">{lastId ? toDoLabel : "Start here"}</Badge>
+                    )}
+                    {doneIds.includes(id) && (
+                      <View accessible role="img" aria-label="Done">
+                        <Icon name="check" size={18} colour="green" />
+                      </View>
+                    )}
                     <Icon name="chevronRight" size={16} colour="muted" />
                   </View>
                 }

@@ -6,6 +6,7 @@ import { PageView } from "@/components/browser/PageView";
 import { editFile } from "@/components/files/open-file";
 import { ROOT } from "@/lib/files/paths";
 import { feelTap } from "@/lib/haptics";
+import { scriptNameOf } from "@/lib/lessons/course";
 import type { Lesson } from "@/lib/lessons/lesson";
 import { lessonPage, readTap } from "@/lib/lessons/lesson-page";
 import { explain } from "@/lib/refusal";
@@ -24,7 +25,7 @@ export function LessonPage({ lesson, owner }: { lesson: Lesson; owner: string })
   function copy(code: string): void {
     if (copying.current) return;
     copying.current = true;
-    void importFile(ROOT, { name: `${lesson.id.replaceAll("-", "_")}.rb`, text: code })
+    void importFile(ROOT, { name: scriptNameOf(lesson), text: code })
       .then(editFile, (error) => notify(explain(error, "Could not save"), "error"))
       .then(() => (copying.current = false));
   }

@@ -10,15 +10,17 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { BackButton, Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { useLandscape } from "@/components/ui/use-landscape";
-import { lessons } from "@/lib/lessons/course";
+import { lessonAfter, lessonById, lessons } from "@/lib/lessons/course";
 import type { Lesson } from "@/lib/lessons/lesson";
 import { lastLessonId$ } from "@/state/learn/progress";
+import { isActive } from "@/state/run/run-session";
 
 import { LessonPage } from "./LessonPage";
+import { openExercise } from "./open-exercise";
 
 export function LessonScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const lesson = lessons.find((each) => each.id === id);
+  const lesson = lessonById(id);
   return (
     <Screen>
       {lesson ? (
@@ -40,14 +42,15 @@ export function LessonScreen() {
 function OpenLesson({ lesson }: { lesson: Lesson }) {
   const owner = `lesson:${lesson.id}`;
   const index = lessons.indexOf(lesson);
-  const next: Lesson | undefined = lessons[index + 1];
+  const next = lessonAfter(lesson);
   const subject = { name: `${lesson.id}.md`, text: lesson.text };
   const [sharing, setSharing] = useState(false);
-  const consoleOpen = useShownRun(owner) !== null;
+  const running = isActive(useShownRun(owner));
   const landscape = useLandscape();
   useEffect(() => void lastLessonId$.set(lesson.id), [lesson.id]);
 
   const goOn = () => router.setParams({ id: next?.id });
+  const tryIt = <Button label="Try it" variant="primary" onPress={() => openExercise(lesson)} />;
   return (
     <WithConsole owner={owner}>
       <Header
@@ -59,13 +62,19 @@ function OpenLesson({ lesson }: { lesson: Lesson }) {
             <IconButton label="QR" icon="qr" onPress={() => showQr(subject)} />
             <IconButton label="Share" icon="share" onPress={() => setSharing(true)} />
             {next && landscape && <IconButton label="Next lesson" icon="forward" onPress={goOn} />}
+            {landscape && <View className="pl-1">{tryIt}</View>}
           </>
         }
       />
       <LessonPage lesson={lesson} owner={owner} />
-      {next && !landscape && !consoleOpen && (
-        <View className="border-t border-line px-4 py-2">
-          <Button label={`Next lesson: ${next.title}`} onPress={goOn} />
+      {!landscape && !running && (
+        <View className="flex-row gap-2 border-t border-line px-4 py-2">
+          <View className="flex-1">{tryIt}</View>
+          {next && (
+            <View className="flex-1">
+              <Button label="Next lesson" onPress={goOn} />
+            </View>
+          )}
         </View>
       )}
       {sharing && <ShareSheet subject={subject} onClose={() => setSharing(false)} />}

@@ -11,3 +11,11 @@ export const chapters = lessons
     title: `${chapter}. ${chapterTitle}`,
     lessons: lessons.filter((lesson) => lesson.chapter === chapter),
   }));
+
+export const lessonById = (id: string | undefined) => lessons.find((lesson) => lesson.id === id);
+
+export const lessonAfter = (lesson: Lesson): Lesson | undefined =>
+  lessons[lessons.indexOf(lesson) + 1];
+
+/** The name for a file that holds code from this lesson. */
+export const scriptNameOf = (lesson: Lesson) => `${lesson.id.replaceAll("-", "_")}.rb`;

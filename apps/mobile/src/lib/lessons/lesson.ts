@@ -1,3 +1,5 @@
+import type { Exercise } from "../exercises/exercise.ts";
+
 export type Example = {
   code: string;
   /** What the console shows, with typed answers in «marks»; or, if it `fails`, Ruby's message. */
@@ -17,4 +19,5 @@ export type Lesson = {
   /** The Markdown source, which is what gets shared. */
   text: string;
   examples: Example[];
+  exercise: Exercise;
 };

@@ -1,0 +1,5 @@
+solution: |
+  puts "Hello, Ruby!"
+  puts "Goodbye for now."
+cases:
+  - shows: [hello, goodbye]

@@ -1,0 +1,7 @@
+solution: |
+  word = "programming"
+  puts word.upcase
+  puts "=" * word.length
+cases:
+  - shows: [PROGRAMMING]
+    draws: ["==========="]
