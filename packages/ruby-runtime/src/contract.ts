@@ -81,8 +81,8 @@ export type Step = {
 export interface Recording {
   /** The number of steps that were kept. At least 1. */
   readonly length: number;
-  /** In a long run, `count` steps were left out just before the step at `index`. */
-  readonly gap?: { index: number; count: number };
+  /** In a long run, `count` steps, or more if `isLowerBound`, were left out just before `index`. */
+  readonly gap?: { index: number; count: number; isLowerBound?: boolean };
   stepAt(index: number): Step;
   /** The first step after `index` that is at the place, wrapping round. Undefined if there is none. */
   nextVisit(place: Place, index: number): number | undefined;

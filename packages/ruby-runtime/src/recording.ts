@@ -10,7 +10,9 @@ import type { Place, Recording, Step } from "./contract.ts";
 export const packedRecording = z.object({
   texts: z.array(z.string()),
   steps: z.array(z.string()),
-  gap: z.optional(z.object({ index: z.number(), count: z.number() })),
+  gap: z.optional(
+    z.object({ index: z.number(), count: z.number(), isLowerBound: z.optional(z.boolean()) }),
+  ),
 });
 
 export type PackedRecording = z.infer<typeof packedRecording>;
