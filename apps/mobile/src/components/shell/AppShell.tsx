@@ -9,6 +9,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { RunBar } from "@/components/console/RunBar";
+import { EditorSheets } from "@/components/editor/sheets/EditorSheets";
 import { FileSheets } from "@/components/files/FileSheets";
 import { SandboxHost } from "@/components/sandbox/SandboxHost";
 import { Button } from "@/components/ui/Button";
@@ -66,6 +67,7 @@ export function AppShell() {
                 </Screen>
               )}
               <FileSheets />
+              <EditorSheets />
             </BottomSheetModalProvider>
             <SandboxHost />
             {files === "loaded" && <WatchHost />}
