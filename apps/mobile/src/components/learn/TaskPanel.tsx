@@ -1,5 +1,6 @@
-import { useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useRef, useState } from "react";
+import { ScrollView, useWindowDimensions, View, type ScrollViewInstance } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/ui/Button";
 import { Tappable } from "@/components/ui/Tappable";
@@ -11,15 +12,20 @@ import type { Lesson } from "@/lib/lessons/lesson";
 import { CheckResult } from "./CheckResult";
 import { useCheck } from "./use-check";
 
-/** The panel scrolls rather than take more of the window's height than this. */
-const MAX_SHARE = 0.35;
+/** The panel scrolls rather than take more of the room above the keyboard than this. */
+const MAX_SHARE = 0.4;
 
 /** What is pinned above an exercise's code: its task, Check and the verdict. */
 export function TaskPanel({ lesson, fileId }: { lesson: Lesson; fileId: string }) {
   const { checking, verdict, check, cancel, dismiss } = useCheck(lesson, fileId);
-  const { height } = useWindowDimensions();
+  const room = useWindowDimensions().height - useKeyboardState(({ height }) => height);
+  const panel = useRef<ScrollViewInstance>(null);
   return (
-    <ScrollView style={{ maxHeight: height * MAX_SHARE }} keyboardShouldPersistTaps="always">
+    <ScrollView
+      ref={panel}
+      style={{ maxHeight: room * MAX_SHARE }}
+      keyboardShouldPersistTaps="always"
+    >
       <View className="flex-row items-center gap-3 pb-1">
         <Task task={lesson.exercise.task} />
         <Button
@@ -28,7 +34,11 @@ export function TaskPanel({ lesson, fileId }: { lesson: Lesson; fileId: string }
           onPress={checking ? cancel : check}
         />
       </View>
-      {verdict && <CheckResult lesson={lesson} verdict={verdict} onDismiss={dismiss} />}
+      {verdict && (
+        <View onLayout={({ nativeEvent }) => panel.current?.scrollTo({ y: nativeEvent.layout.y })}>
+          <CheckResult lesson={lesson} verdict={verdict} onDismiss={dismiss} />
+        </View>
+      )}
     </ScrollView>
   );
 }

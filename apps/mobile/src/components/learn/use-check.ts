@@ -1,5 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
+import { Keyboard } from "react-native";
 
 import type { Verdict } from "@/lib/exercises/check";
 import { feelResult } from "@/lib/haptics";
@@ -17,6 +18,7 @@ export function useCheck(lesson: Lesson, fileId: string) {
   async function check(): Promise<void> {
     const code = sessionOf(fileId)?.view.state.document.toString() ?? "";
     controller.current = new AbortController();
+    Keyboard.dismiss();
     setVerdict(null);
     setChecking(true);
     const result = await checkExercise(lesson, code, controller.current.signal);
