@@ -1,13 +1,10 @@
 import { readFileSync } from "node:fs";
-import { basename, dirname } from "node:path";
 import { createInterface } from "node:readline";
-import { parseArgs } from "node:util";
 
-import { ENGINES, openSandbox, runScript } from "../node/index.ts";
-import { FOLDER_LIMIT_BYTES, FOLDER_LIMIT_FILES, MEGABYTE } from "../src/limits.ts";
+import { openSandbox, runScript } from "../node/index.ts";
+import { readCommandLine } from "./command-line.ts";
 import { readFolder, writeChanges } from "./folder.ts";
 
-const USAGE = `Usage: npm run -s ruby -- [--engine ${ENGINES.join("|")}] FILE`;
 const INTERRUPTED = 130;
 
 const note = (text: string) => console.error(`ruby: ${text}`);
@@ -18,34 +15,24 @@ async function* inputLines() {
 }
 
 async function main(): Promise<number> {
-  const { values, positionals } = parseArgs({
-    options: { engine: { type: "string", default: "chromium" } },
-    allowPositionals: true,
-  });
-  const engine = ENGINES.find((name) => name === values.engine);
-  if (!engine || positionals.length !== 1) throw new Error(USAGE);
-  const [file] = positionals;
+  const { engine, file, root, options } = readCommandLine(process.argv.slice(2));
   const code = readFileSync(file, "utf8");
-  const copy = readFolder(dirname(file));
-  if (copy.isFull) {
-    const limit = `${FOLDER_LIMIT_BYTES / MEGABYTE} MB or ${FOLDER_LIMIT_FILES} files`;
-    note(`the script's folder holds more than ${limit}, so the script sees only part of it`);
-  }
+  const folder = readFolder(root, options.fileName);
 
   const { runner, close } = await openSandbox({ engine });
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => runner.stop());
   process.stdout.on("error", () => runner.stop());
-  const { state, failure, changes } = await runScript(runner, code, {
-    fileName: basename(file),
-    files: copy.files,
-    folders: copy.folders,
+  const { state, failure, changes, notes } = await runScript(runner, code, {
+    ...options,
+    project: folder.project,
     input: inputLines(),
     onOutput: (stream, text) => (stream === "out" ? process.stdout : process.stderr).write(text),
   });
-  const refused = writeChanges(dirname(file), changes, copy);
+  const refused = writeChanges(folder, changes);
   await close();
 
   if (failure && !["exception", "syntax", "exit"].includes(failure.cause)) note(failure.message);
+  for (const text of notes) note(text);
   if (failure?.help) note(failure.help);
   for (const path of refused)
     note(`${path} was left unchanged, because the script could not see it`);

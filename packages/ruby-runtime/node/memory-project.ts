@@ -1,4 +1,4 @@
-import { addChange } from "../src/project/changes.ts";
+import { mergeChanges } from "../src/project/changes.ts";
 import type { EntryChange, Project, ProjectEntry, ProjectFile } from "../src/project/contract.ts";
 
 /** `path` is relative to the project's folder, with `/` between names. */
@@ -50,9 +50,8 @@ export async function folderChanges(
     const entry = before.get(path);
     return entry?.kind === "file" ? entry.readBase64() : undefined;
   }
-  const latest = new Map<number, EntryChange>();
-  for (const change of changes) addChange(latest, change);
-  const after = new Map([...latest.values()].map((change) => [change.path, change]));
+  const latest = mergeChanges(changes);
+  const after = new Map(latest.map((change) => [change.path, change]));
 
   for (const path of [...after.keys()].filter((path) => path !== null).sort()) {
     const { kind, origin, base64 = await contentsBefore(origin) } = after.get(path)!;
@@ -62,7 +61,7 @@ export async function folderChanges(
       summary.written.push({ path, bytes: new Uint8Array(Buffer.from(base64, "base64")) });
     }
   }
-  for (const { origin, kind } of latest.values()) {
+  for (const { origin, kind } of latest) {
     if (origin && after.get(origin)?.kind !== kind) summary.deleted.push(origin);
   }
   summary.deleted.sort();

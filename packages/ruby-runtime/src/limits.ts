@@ -5,6 +5,6 @@ export const TIME_LIMIT_MS = 30_000;
 export const OUTPUT_LIMIT_BYTES = MEGABYTE;
 export const MEMORY_LIMIT_BYTES = 256 * MEGABYTE;
 
-/** The most that a run takes from the script's folder, and the most that it may add. */
+/** The most that one run may add to its disk. */
 export const FOLDER_LIMIT_BYTES = 16 * MEGABYTE;
 export const FOLDER_LIMIT_FILES = 2000;

@@ -6,6 +6,8 @@ import { newId } from "@/lib/ids";
 import type { Disk, DiskItem, HiddenFolder } from "./types";
 import { uriIn } from "./uris";
 
+export { gemArchives } from "./gem-archives";
+
 const root = new Directory(Paths.document, "files");
 const staging = new Directory(Paths.document, "saving");
 const TARGET_SUFFIX = ".target";
@@ -36,6 +38,27 @@ async function finishInterruptedSaves(): Promise<void> {
     if (staged.exists && target.parentDirectory.exists && !target.exists) await staged.move(target);
   }
   for (const leftover of staging.list()) leftover.delete();
+}
+
+async function save(path: string, fill: (staged: File) => Promise<void>): Promise<DiskItem> {
+  const id = newId();
+  const staged = new File(staging, id);
+  const unplaced = new File(staging, `${id}.note`);
+  const target = new File(uriOf(path));
+  const replaces = target.exists;
+  try {
+    await fill(staged);
+    if (replaces) await unplaced.write(path);
+  } catch (error) {
+    for (const partial of [staged, unplaced]) if (partial.exists) partial.delete();
+    throw error;
+  }
+  // Only a whole note gets the name that recovery looks for.
+  const note = new File(staging, id + TARGET_SUFFIX);
+  if (replaces) await unplaced.move(note);
+  await staged.move(target, { overwrite: true });
+  if (replaces) note.delete();
+  return describe(path, target);
 }
 
 function makeHiddenFolder(): HiddenFolder {
@@ -81,6 +104,8 @@ export const disk: Disk = {
 
   read: (path) => new File(uriOf(path)).bytes(),
 
+  readBase64: (path) => new File(uriOf(path)).base64(),
+
   async open(path) {
     const file = new File(uriOf(path));
     const handle = file.open(FileMode.ReadOnly);
@@ -96,25 +121,14 @@ export const disk: Disk = {
 
   link: async (path) => ({ uri: uriOf(path), release() {} }),
 
-  async write(path, bytes) {
-    const id = newId();
-    const staged = new File(staging, id);
-    const unplaced = new File(staging, `${id}.note`);
-    try {
-      await staged.write(bytes);
-      await unplaced.write(path);
-    } catch (error) {
-      for (const partial of [staged, unplaced]) if (partial.exists) partial.delete();
-      throw error;
-    }
-    // Only a whole note gets the name that recovery looks for.
-    const note = new File(staging, id + TARGET_SUFFIX);
-    await unplaced.move(note);
-    const target = new File(uriOf(path));
-    await staged.move(target, { overwrite: true });
-    note.delete();
-    return describe(path, target);
-  },
+  write: (path, bytes) => save(path, (staged) => staged.write(bytes)),
+
+  writeAll: (files) =>
+    Promise.all(
+      files.map(({ path, base64 }) =>
+        save(path, (staged) => staged.write(base64, { encoding: "base64" })).catch(() => undefined),
+      ),
+    ),
 
   async copyIn(path, uri) {
     const staged = new File(staging, newId());

@@ -2,7 +2,10 @@ import { openDB, type DBSchema } from "idb";
 
 import { extensionOf, joinPath, movedPath } from "@/lib/files/paths";
 
+import { base64Of, blobOf, blobOfBase64, bytesOf } from "./blobs";
 import type { Disk, DiskItem } from "./types";
+
+export { gemArchives } from "./gem-archives";
 
 interface Stores extends DBSchema {
   items: { key: string; value: DiskItem };
@@ -43,14 +46,14 @@ async function store(contents: [path: string, blob?: Blob][]): Promise<DiskItem[
 }
 
 const storeOne = async (path: string, blob?: Blob) => (await store([[path, blob]]))[0];
-const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
-const blobOf = (bytes: Uint8Array) => new Blob([bytes as BlobPart]);
 const ignore = () => {};
 
 export const disk: Disk = {
   scan: async () => (await database).getAll("items"),
 
   read: async (path) => bytesOf(await blobAt(path)),
+
+  readBase64: async (path) => base64Of(await blobAt(path)),
 
   async open(path) {
     const blob = await blobAt(path);
@@ -71,6 +74,8 @@ export const disk: Disk = {
   },
 
   write: (path, bytes) => storeOne(path, blobOf(bytes)),
+
+  writeAll: async (files) => store(files.map(({ path, base64 }) => [path, blobOfBase64(base64)])),
 
   copyIn: async (path, uri) => storeOne(path, await (await fetch(uri)).blob()),
 

@@ -1,5 +1,8 @@
 export type DiskItem = { path: string; isFolder: boolean; sizeBytes: number; modifiedAt: number };
 
+/** Phones encode and decode base64 natively, so such contents cost the app's thread nothing. */
+export type EncodedFile = { path: string; base64: string };
+
 /** Reads parts of a file that may be too large to hold in memory. */
 export interface OpenFile {
   size: number;
@@ -23,11 +26,14 @@ export interface Disk {
   /** Everything under the root, after finishing any save that a crash interrupted. */
   scan(): Promise<DiskItem[]>;
   read(path: string): Promise<Uint8Array>;
+  readBase64(path: string): Promise<string>;
   open(path: string): Promise<OpenFile>;
   /** An address for a viewer or player, valid until it is released. */
   link(path: string): Promise<{ uri: string; release(): void }>;
   /** Creates or replaces a file in an existing folder. A crash leaves the old bytes or the new. */
   write(path: string, bytes: Uint8Array): Promise<DiskItem>;
+  /** Like `write` for each file, but faster. Either rejects for all, or gives undefined for some. */
+  writeAll(files: EncodedFile[]): Promise<(DiskItem | undefined)[]>;
   /** Creates a file, whole or not at all, from an address that a picker or another app gave. */
   copyIn(path: string, uri: string): Promise<DiskItem>;
   makeFolder(path: string): Promise<DiskItem>;
@@ -36,4 +42,12 @@ export interface Disk {
   move(from: string, to: string): Promise<void>;
   /** Removes a file, or a folder with all that it holds. */
   remove(path: string): Promise<void>;
+}
+
+/** The archives of installed gems, which lie apart from the user's files. */
+export interface GemArchives {
+  write(id: string, bytes: Uint8Array): Promise<void>;
+  readBase64(id: string): Promise<string>;
+  /** Removes all the others. */
+  keepOnly(ids: string[]): Promise<void>;
 }

@@ -1,57 +1,110 @@
-import { observable, type Observable } from "@legendapp/state";
-import type { FolderChanges, RunEvent, RunOptions } from "@workbench/ruby-runtime";
+import { observable, opaqueObject } from "@legendapp/state";
+import type { RunEvent } from "@workbench/ruby-runtime";
+import type { ProjectOptions, Suggestion, TestReport } from "@workbench/ruby-runtime/project";
 
 import type { FileEntry } from "@/lib/files/entry";
 import { isInside, joinPath, pathFrom } from "@/lib/files/paths";
 
 import { fileAt, fileById } from "../files/file-index";
-import { notify } from "../messages/notices";
-import { copyFolder, keepWrites, offerDeletions, type FolderCopy } from "./script-folder";
+import { ChangeQueue } from "./change-queue";
+import { gemsForRuns } from "./gems";
+import { projectFolderOf, snapshotProject } from "./project-files";
+import { runOptionsOf, splitArguments } from "./run-options";
 
+/** Without `sourceFileId` or `folder`, the code gets an empty folder and saves nothing. */
 export type ProjectRequest = {
   code: string;
-  /** The saved script that the code comes from. Other code gets an empty folder and saves nothing. */
+  /** The saved script that the code comes from. */
   sourceFileId?: string;
+  /** For code that has no file: the path of the folder in Files where it runs. */
+  folder?: string;
   /** For a selection: the line on which it starts. A selection that prints nothing shows its value. */
   selectionLine?: number;
+  /** Runs the tests that are marked as skipped too. */
+  runSkipped?: boolean;
 };
+
+/** Stands for code that has no file. No file in Files can have this name, and `Dir["*"]` omits it. */
+const UNNAMED_SCRIPT = ".irb";
 
 /** The user's files as one run sees and changes them. */
-export type ProjectRun = {
-  options: RunOptions;
+export class ProjectRun {
+  readonly options: ProjectOptions;
+  readonly scriptId?: string;
+  /** What the run's end has shown. */
+  readonly report$ = observable(opaqueObject<{ tests?: TestReport; suggestion?: Suggestion }>({}));
   /** What the app has to say about the run, such as files that it could not save. */
-  notes$: Observable<string[]>;
-  /** Takes every event of the run, and of the entries at its prompt. */
-  receive(event: RunEvent): void;
-  /** Resolves once all that was written so far is in Files. Never rejects. */
-  stored(): Promise<void>;
-  /** The file that a path in a backtrace names. */
-  fileAt(path: string): FileEntry | undefined;
-  pathOf(fileId: string): string | undefined;
-};
+  readonly notes$ = observable<string[]>([]);
+  readonly changes?: ChangeQueue;
+  private readonly fileNotes = new Set<string>();
 
-export async function prepareRun({ code, sourceFileId }: ProjectRequest): Promise<ProjectRun> {
-  const script = fileById(sourceFileId ?? "");
-  const copy = script && (await copyFolder(script, code));
-  const notes$ = observable<string[]>(copy?.note ? [copy.note] : []);
-  let writesKept = Promise.resolve();
+  constructor({ sourceFileId, folder, runSkipped }: ProjectRequest) {
+    const script = fileById(sourceFileId ?? "");
+    this.scriptId = script?.id;
+    this.options = { gems: gemsForRuns(), runSkipped };
+    const path = folder === undefined ? script?.path : joinPath(folder, UNNAMED_SCRIPT);
+    if (path === undefined) return;
 
-  async function bringBack(from: FolderCopy, changes: FolderChanges): Promise<void> {
-    notes$.set([...notes$.peek(), ...(await keepWrites(from, changes))]);
-    offerDeletions(from, changes).catch(() => notify("Could not delete", "error"));
+    const location = projectFolderOf(path);
+    const snapshot = snapshotProject(location, script?.id);
+    const saved = script && runOptionsOf(script);
+    this.options = {
+      ...this.options,
+      project: snapshot.project,
+      fileName: pathFrom(location, path),
+      workingFolder: saved?.folder?.path,
+      args: saved && splitArguments(saved.args),
+    };
+    this.changes = new ChangeQueue(snapshot);
+    this.changes.notes$.onChange(() => this.showNotes());
   }
 
-  return {
-    options: { fileName: script?.name, files: copy?.files, folders: copy?.folders },
-    notes$,
-    receive(event) {
-      if (copy && "changes" in event) writesKept = bringBack(copy, event.changes);
-    },
-    stored: () => writesKept,
-    fileAt: (path) => copy && fileAt(joinPath(copy.folder, path)),
-    pathOf(fileId) {
-      const path = fileById(fileId)?.path;
-      return copy && path && isInside(path, copy.folder) ? pathFrom(copy.folder, path) : undefined;
-    },
-  };
+  get isStoring(): boolean {
+    return this.changes?.isStoring ?? false;
+  }
+
+  /** Takes every event of the run, and of the entries at its prompt. */
+  receive(event: RunEvent): void {
+    switch (event.type) {
+      case "filesChanged":
+        return this.changes?.add(event.changes);
+      case "fileNote":
+        this.fileNotes.add(event.text);
+        return this.showNotes();
+      case "tests":
+        return void this.report$.set(opaqueObject({ tests: event.report }));
+      case "suggestion":
+        return void this.report$.set(opaqueObject({ suggestion: event.suggestion }));
+      case "done":
+      case "error":
+      case "answer":
+        return void this.changes?.finish();
+    }
+  }
+
+  /** Resolves once all that was written so far is in Files. Never rejects. */
+  async stored(): Promise<void> {
+    await this.changes?.stored();
+  }
+
+  /** The file that a path in a backtrace names. */
+  fileAt(path: string): FileEntry | undefined {
+    const { project, fileName } = this.options;
+    if (path === fileName) return fileById(this.scriptId ?? "");
+    return project && fileAt(joinPath(project.location, path));
+  }
+
+  pathOf(fileId: string): string | undefined {
+    const { project, fileName } = this.options;
+    if (fileId === this.scriptId) return fileName;
+    const path = fileById(fileId)?.path;
+    if (!project || !path || !isInside(path, project.location)) return undefined;
+    return pathFrom(project.location, path);
+  }
+
+  private showNotes(): void {
+    this.notes$.set([...this.fileNotes, ...(this.changes?.notes$.peek() ?? [])]);
+  }
 }
+
+export const prepareRun = async (request: ProjectRequest) => new ProjectRun(request);

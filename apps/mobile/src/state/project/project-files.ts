@@ -1,0 +1,77 @@
+import {
+  toBase64,
+  type Contents,
+  type Project,
+  type ProjectEntry,
+} from "@workbench/ruby-runtime/project";
+
+import { disk } from "@/lib/disk";
+import type { FileEntry } from "@/lib/files/entry";
+import { isInside, parentOf, pathFrom } from "@/lib/files/paths";
+import { encodeText } from "@/lib/files/text";
+import { newId } from "@/lib/ids";
+
+import { openSessions } from "../editor/open-files";
+import type { EditorSession } from "../editor/session";
+import { allFiles, contentsOf, fileById } from "../files/file-index";
+import { aliasOf } from "./aliases";
+
+/** The top-level folder that holds a file. For a file at the top of Files, that is the root. */
+export const projectFolderOf = (path: string) => parentOf(path).split("/")[0];
+
+/** A project at one moment: what a script gets, and the entries of Files that it was made from. */
+export type ProjectSnapshot = { project: Project; files: readonly FileEntry[] };
+
+/** Entries and documents are never changed in place, so each object stands for one revision. */
+const contentsCache = new WeakMap<object, Contents>();
+
+function cachedContents(source: object, describe: () => Omit<Contents, "revision">): Contents {
+  const contents = contentsCache.get(source) ?? { ...describe(), revision: newId() };
+  contentsCache.set(source, contents);
+  return contents;
+}
+
+const savedContents = (file: FileEntry) =>
+  cachedContents(file, () => ({
+    sizeBytes: file.sizeBytes,
+    readBase64: () => disk.readBase64(file.path),
+  }));
+
+const unsavedContents = ({ view }: EditorSession) =>
+  cachedContents(view.state.document, () => {
+    const bytes = encodeText(view.state.document.toString());
+    return { sizeBytes: bytes.length, readBase64: async () => toBase64(bytes) };
+  });
+
+function describeEntry(location: string, file: FileEntry, unsaved?: Contents): ProjectEntry {
+  const names = { path: pathFrom(location, file.path), alias: aliasOf(file) };
+  if (file.kind === "folder") return { ...names, kind: "folder" };
+  return {
+    ...names,
+    ...(unsaved ?? savedContents(file)),
+    kind: "file",
+    modifiedAt: file.modifiedAt,
+  };
+}
+
+let last: { snapshot: ProjectSnapshot; sources: unknown[] } | undefined;
+
+/**
+ * The files below `location`, with the text on screen for those that are open. The script's own
+ * text travels as the run's code. Gives the same object again while nothing has changed.
+ */
+export function snapshotProject(location: string, scriptId?: string): ProjectSnapshot {
+  const unsaved = new Map(
+    openSessions()
+      .filter(({ fileId, view }) => view.dirty && fileId !== scriptId)
+      .filter(({ fileId }) => isInside(fileById(fileId)?.path ?? "", location))
+      .map((session) => [session.fileId, unsavedContents(session)]),
+  );
+  const sources = [location, allFiles(), unsaved.size, ...unsaved.values()];
+  if (!last?.sources.every((source, index) => source === sources[index])) {
+    const files = contentsOf(location);
+    const entries = files.map((file) => describeEntry(location, file, unsaved.get(file.id)));
+    last = { snapshot: { project: { location, entries }, files }, sources };
+  }
+  return last.snapshot;
+}
