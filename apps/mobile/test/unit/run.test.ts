@@ -1,22 +1,20 @@
 import "./support/replay";
 import type { RunEvent } from "@workbench/ruby-runtime";
 import { ReplayRunner } from "@workbench/ruby-runtime/testing";
+import { router } from "expo-router";
 import { afterEach, describe, expect, test, vi } from "vitest";
 
 import { feelResult } from "@/lib/haptics";
 import { say } from "@/lib/speech";
-import { answer } from "@/state/messages/questions";
-import { closeConsole, shownRun } from "@/state/run/console";
+import { answer, questions$ } from "@/state/messages/questions";
+import { closeConsole, hideConsole, ownerInView$, runInBar, shownRun } from "@/state/run/console";
 import { startRun, stopRun } from "@/state/run/run";
 import { RunController } from "@/state/run/run-controller";
-import type { RunSession, RunState } from "@/state/run/run-session";
+import { hasLastConsole, showLastConsole } from "@/state/run/show-console";
 import { settings$ } from "@/state/settings/settings";
 
-import { replay } from "./support/replay";
+import { reach, replay, textOf } from "./support/replay";
 import { ASK, DONE, ERROR, out } from "./support/run-events";
-
-const reach = (run: RunSession, state: RunState) =>
-  expect.poll(() => run.view.state, { interval: 1 }).toBe(state);
 
 async function start(events: RunEvent[]) {
   const runner = new ReplayRunner(events);
@@ -38,16 +36,16 @@ describe("a run", () => {
     run.sendLine("21");
     expect(await run.result).toEqual({ state: "finished", failure: null, stdout: "42\n" });
     expect(heard).toEqual(["out", "err", "done"]);
-    expect(run.outputText()).toBe("21\n42\ncareful\n");
+    expect(run.terminal.text()).toBe("21\n42\ncareful\n");
   });
 
   test("reads lines typed ahead in order, and echoes each when it is read", async () => {
     const { run, runner } = await start([ASK, out("A? "), ASK, out("B? "), ASK, DONE]);
     await reach(run, "waitingInput");
     for (const line of ["go", "a", "b"]) run.sendLine(line);
-    expect(run.outputText()).toBe("go\n");
+    expect(run.terminal.text()).toBe("go\n");
     await run.result;
-    expect(run.outputText()).toBe("go\nA? a\nB? b\n");
+    expect(run.terminal.text()).toBe("go\nA? a\nB? b\n");
     expect(runner.inputs).toEqual(["go", "a", "b"]);
   });
 
@@ -74,22 +72,107 @@ describe("a run", () => {
     run.sendLine("late");
     run.endInput();
     expect([run.view.state, next.view.state]).toEqual(["stopped", "waitingInput"]);
-    expect(run.outputText()).toBe("hello");
+    expect(run.terminal.text()).toBe("hello");
     expect(runner.inputs).toEqual([]);
     expect(runner.runs.map(({ code }) => code)).toEqual(["first", "third"]);
   });
 });
 
-describe("the console", () => {
-  test("shows on its owner's screen, and closing it there ends the input", async () => {
-    const runner = replay([ASK, DONE]);
-    const run = (await startRun({ owner: "lesson", code: "gets" }))!;
+describe("input", () => {
+  test("is not echoed while it is hidden", async () => {
+    const { run, runner } = await start([
+      out("PIN: "),
+      { type: "inputMode", mode: "hidden" },
+      ASK,
+      DONE,
+    ]);
     await reach(run, "waitingInput");
+    run.sendLine("1234");
+    expect([runner.inputs, run.terminal.text()]).toEqual([["1234"], "PIN: "]);
+  });
+
+  test("goes by the key as soon as the script reads keys, waiting or not", async () => {
+    const { run, runner } = await start([{ type: "inputMode", mode: "key" }]);
+    await expect.poll(() => run.view.takesInput).toBe(true);
+    run.sendKey("w");
+    expect([runner.keys, run.terminal.text()]).toEqual([["w"], ""]);
+  });
+});
+
+test("a flood of output is drawn seldom, and whole as soon as the script asks", async () => {
+  const { run } = await start([
+    ASK,
+    ...Array(50).fill(out("row\n".repeat(500))),
+    out("More? "),
+    ASK,
+  ]);
+  await reach(run, "waitingInput");
+  const draws = vi.fn();
+  run.sendLine("");
+  run.terminal.output$.onChange(draws);
+  await reach(run, "waitingInput");
+  expect(draws.mock.calls.length).toBeLessThan(25);
+  expect(textOf(run.terminal.output$.peek())).toMatch(/More\? $/);
+});
+
+describe("the console", () => {
+  async function startWaiting(events: RunEvent[]) {
+    const runner = replay([ASK, ...events]);
+    ownerInView$.set("lesson");
+    const run = (await startRun({ owner: "lesson", name: "Lesson 3", code: "gets" }))!;
+    await reach(run, "waitingInput");
+    return { run, runner };
+  }
+
+  test("shows on its owner's screen, and closing it there ends the input", async () => {
+    const { run, runner } = await startWaiting([]);
     closeConsole("browser");
-    expect([shownRun("lesson"), shownRun("browser")]).toEqual([run, undefined]);
+    expect([shownRun("lesson"), shownRun("browser"), runInBar()]).toEqual([
+      run,
+      undefined,
+      undefined,
+    ]);
     closeConsole("lesson");
-    expect(shownRun("lesson")).toBeUndefined();
+    expect([shownRun("lesson"), runInBar()]).toEqual([undefined, run]);
     expect(runner.inputs).toEqual([null]);
+    expect(runner.runs[0].options?.stopWhenInputEnds).toBe(true);
+  });
+
+  test("leaves the script waiting when it is left, and the bar tells how that ended", async () => {
+    const { run, runner } = await startWaiting([ERROR]);
+    hideConsole("lesson");
+    expect([runInBar(), runner.inputs]).toEqual([run, []]);
+    run.sendLine("");
+    await reach(run, "error");
+    expect(runInBar()).toBe(run);
+    showLastConsole();
+    expect([shownRun("lesson"), runInBar()]).toEqual([run, undefined]);
+  });
+
+  test("opens again on a screen of its own where its owner is not in view", async () => {
+    const { run } = await startWaiting([DONE]);
+    closeConsole("lesson");
+    await reach(run, "finished");
+    ownerInView$.set(null);
+    expect([runInBar(), hasLastConsole()]).toEqual([undefined, true]);
+    showLastConsole();
+    expect(router.navigate).toHaveBeenCalledWith("/console");
+  });
+
+  test("is named in the question before another run", async () => {
+    await startWaiting([]);
+    const declined = startRun({ code: "" });
+    expect(questions$.peek()[0].message).toContain("Lesson 3");
+    answer(null);
+    await declined;
+  });
+
+  test("stays through a brief run that has no console", async () => {
+    const { run } = await startWaiting([]);
+    await stopRun();
+    replay([DONE]);
+    await (await startRun({ code: "" }))!.result;
+    expect(shownRun("lesson")).toBe(run);
   });
 });
 

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
+import { OutputLog } from "@/lib/console/output-log";
 import { BLOCK_ROWS, Transcript } from "@/lib/console/transcript";
 
 function written(...chunks: string[]): Transcript {
@@ -75,5 +76,28 @@ test("what is drawn does not depend on how the output was cut into chunks", asyn
       expect(drawn(written(...pieces))).toEqual(drawn(written(pieces.join(""))));
     }),
     { seed: 1, numRuns: 2000 },
+  );
+});
+
+test("a recorded run's output at any step is what had been drawn by then", () => {
+  const chunk = fc.constantFrom(
+    "row\n".repeat(700),
+    "50%\r",
+    "\x1b[2J\x1b[H",
+    "\x1b[31mred",
+    "\x1b[2Aup",
+  );
+  fc.assert(
+    fc.property(fc.array(chunk), fc.array(fc.nat()), (chunks, positions) => {
+      const log = new OutputLog();
+      for (const text of chunks) log.add("out", text);
+      const all = chunks.join("");
+      for (const position of positions) {
+        const outputLength = position % (all.length + 1);
+        const expected = written(all.slice(0, outputLength)).output().blocks;
+        expect(log.outputAt({ outputLength, linesRead: 0 }).blocks).toEqual(expected);
+      }
+    }),
+    { numRuns: 30 },
   );
 });

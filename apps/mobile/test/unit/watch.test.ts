@@ -45,7 +45,7 @@ async function run(code: string): Promise<string> {
   return id;
 }
 
-const lastRun = () => runs.latest$.peek().run?.view;
+const lastRun = () => runs.latest?.view;
 
 const names = (list = "[]") => JSON.parse(list).map(({ name }: { name: string }) => name);
 

@@ -1,74 +1,107 @@
 import { useSelector } from "@legendapp/state/react";
+import type { Place } from "@workbench/ruby-runtime";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
+import { View } from "react-native";
 
 import { classes } from "@/components/ui/class-names";
+import { leaveScreen } from "@/components/ui/Header";
 import { useAndroidBack } from "@/components/ui/use-android-back";
 import { Well } from "@/components/ui/Well";
+import { runAgain, showFailedLine } from "@/state/editor/running";
 import { closeConsole, hideConsole } from "@/state/run/console";
-import { startRun } from "@/state/run/run";
-import type { RunSession } from "@/state/run/run-session";
+import type { RunRequest, RunSession } from "@/state/run/run-session";
+import type { RunView } from "@/state/run/run-view";
 
+import { BESIDE_SHARE, type Placement } from "./console-layout";
 import { ConsoleHeader } from "./ConsoleHeader";
 import { ConsoleOutput } from "./ConsoleOutput";
-import { InputComposer } from "./InputComposer";
-import { RunReport, type ReportActions } from "./RunReport";
+import { ConsoleInput } from "./input/ConsoleInput";
+import { RunReport } from "./RunReport";
+import { StepControls } from "./stepping/StepControls";
+import { StepValues } from "./stepping/StepValues";
+import { useOutputWidth } from "./use-output-width";
 
-export type ConsoleActions = ReportActions & {
-  /** Runs the text now on screen. Without it, the same code runs again. */
-  onRunAgain?: () => void;
-};
+const BORDERS = { below: "rounded-t-2xl border-t", beside: "border-l", alone: "" };
 
-type Props = ConsoleActions & {
+/** The console's height as a multiple of the content's. A keyboard leaves it little to share. */
+function heightRatio({ prompt, takesInput }: RunView, expanded: boolean): number {
+  if (expanded) return 20;
+  return prompt || takesInput ? 2 : 1;
+}
+
+type Props = {
   session: RunSession;
   owner: string;
-  placement: "below" | "beside" | "alone";
-  onLeave?: () => void;
+  placement: Placement;
+  /** Given while the console is folded to its header. Makes room for all of it. */
+  onUnfold?: () => void;
+  onRepair?: () => void;
 };
 
-export function Console({
-  session,
-  owner,
-  placement,
-  onLeave,
-  onRunAgain,
-  ...reportActions
-}: Props) {
+export function Console({ session, owner, placement, onUnfold, onRepair }: Props) {
   const run = useSelector(() => session.view$.get());
   const [expanded, setExpanded] = useState(false);
-  const close = () => {
-    closeConsole(owner);
-    onLeave?.();
-  };
-  const runAgain = onRunAgain ?? (() => void startRun({ ...run.request, owner }));
+  const outputWidth = useOutputWidth(session.terminal);
+  const folded = onUnfold !== undefined;
   useAndroidBack(useIsFocused() && placement !== "alone", () => hideConsole(owner));
 
-  // The keyboard takes half the screen while a script reads input, so the console takes the rest.
-  const height = expanded ? "flex-[20]" : run.takesInput ? "flex-[2]" : "flex-1";
+  function close() {
+    closeConsole(owner);
+    if (placement === "alone") leaveScreen();
+  }
+  function repeat(change?: Partial<RunRequest>) {
+    onUnfold?.();
+    void runAgain(session, { ...change, owner });
+  }
+  function showPlace(place: Place, message?: string) {
+    setExpanded(false);
+    if (placement === "alone") leaveScreen();
+    void showFailedLine(session, place, message);
+  }
+
+  const height = folded ? undefined : { flex: heightRatio(run, expanded) };
   return (
     <Well
       role="region"
       aria-label="Console"
-      className={classes(
-        "overflow-hidden border-line",
-        {
-          below: classes("rounded-t-2xl border-t", height),
-          beside: "w-[45%] border-l",
-          alone: "flex-1",
-        }[placement],
-      )}
+      className={classes("overflow-hidden border-line", BORDERS[placement])}
+      style={placement === "beside" ? { width: `${BESIDE_SHARE * 100}%` } : height}
     >
       <ConsoleHeader
         session={session}
         run={run}
-        expanded={expanded}
-        onToggleExpanded={placement === "below" ? () => setExpanded(!expanded) : undefined}
-        onRunAgain={runAgain}
+        placement={placement}
+        expanded={expanded && !folded}
+        outputWidth={outputWidth}
+        onToggleExpanded={onUnfold ?? (() => setExpanded(!expanded))}
+        onOpenPrompt={() => {
+          onUnfold?.();
+          session.openPrompt();
+        }}
+        onRunAgain={() => repeat()}
         onClose={close}
       />
-      <ConsoleOutput key={session.id} session={session} run={run} />
-      <RunReport run={run} project={session.project} onRetry={runAgain} {...reportActions} />
-      {run.takesInput && <InputComposer session={session} waiting={run.state === "waitingInput"} />}
+      <View className={folded ? "hidden" : "min-h-0 flex-1"}>
+        {run.replay && <StepValues replay={run.replay} />}
+        {!folded && (
+          <ConsoleOutput
+            key={session.terminal.id}
+            session={session}
+            run={run}
+            width={outputWidth}
+          />
+        )}
+        <RunReport
+          session={session}
+          run={run}
+          onShowPlace={showPlace}
+          onRunAgain={repeat}
+          onRepair={onRepair}
+        />
+        {run.replay && <StepControls replay={run.replay} />}
+        <ConsoleInput session={session} run={run} visible={!folded} />
+      </View>
     </Well>
   );
 }

@@ -1,15 +1,24 @@
 import * as Clipboard from "expo-clipboard";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/ui/Button";
+import { BackButton } from "@/components/ui/Header";
+import { Text } from "@/components/ui/Text";
 import { notify } from "@/state/messages/notices";
-import { isActive, type RunSession, type RunView } from "@/state/run/run-session";
+import type { RunSession } from "@/state/run/run-session";
+import { isActive, type RunView } from "@/state/run/run-view";
 
+import { HEADER_HEIGHT, type Placement } from "./console-layout";
 import { ElapsedTime } from "./ElapsedTime";
 import { StateBadge } from "./StateBadge";
+import type { OutputWidth } from "./use-output-width";
+import { useSteadyState } from "./use-steady-state";
+
+/** A narrower header has room for five buttons. */
+const NARROW_WIDTH = 360;
 
 async function copyOutput(session: RunSession) {
-  const copied = await Clipboard.setStringAsync(session.outputText()).catch(() => false);
+  const copied = await Clipboard.setStringAsync(session.terminal.text()).catch(() => false);
   if (copied) notify("Output copied");
   else notify("Could not copy", "error");
 }
@@ -17,36 +26,68 @@ async function copyOutput(session: RunSession) {
 type Props = {
   session: RunSession;
   run: RunView;
+  placement: Placement;
   expanded: boolean;
-  onToggleExpanded?: () => void;
+  outputWidth: OutputWidth;
+  onToggleExpanded: () => void;
+  onOpenPrompt: () => void;
   onRunAgain: () => void;
   onClose: () => void;
 };
 
-export function ConsoleHeader({
-  session,
-  run,
-  expanded,
-  onToggleExpanded,
-  onRunAgain,
-  onClose,
-}: Props) {
+export function ConsoleHeader({ session, run, placement, expanded, outputWidth, ...on }: Props) {
+  const state = useSteadyState(run);
+  const active = isActive({ ...run, state });
+  const { overflows, wraps, toggleWrap } = outputWidth;
+  const offersPrompt = run.canPrompt && !run.prompt;
+  const crowded = useWindowDimensions().width < NARROW_WIDTH && overflows && offersPrompt;
+  const isOnlyPrompt = run.prompt !== null && session.firstRequest.opensPrompt;
+  const closeButton = (
+    <IconButton label="Close console" icon="close" variant="quiet" onPress={on.onClose} />
+  );
   return (
-    <View className="min-h-12 flex-row items-center border-b border-line bg-card px-1.5">
-      <IconButton label="Close console" icon="close" variant="quiet" onPress={onClose} />
+    <View
+      className="flex-row items-center border-b border-line bg-card px-1.5"
+      style={{ minHeight: HEADER_HEIGHT }}
+    >
+      {placement === "alone" ? <BackButton /> : closeButton}
       <View className="min-w-0 flex-1 flex-row flex-wrap items-center gap-x-2">
-        <StateBadge testID="console-state" state={run.state} />
-        <ElapsedTime run={run} />
+        {placement === "alone" && (
+          <Text role="heading" variant="label" numberOfLines={1} className="pl-1.5">
+            {session.name}
+          </Text>
+        )}
+        <StateBadge testID="console-state" state={state} />
+        {!run.prompt && !run.replay && <ElapsedTime run={run} />}
       </View>
-      {onToggleExpanded && (
+      {overflows && (
+        <IconButton
+          label={wraps ? "Unwrap lines" : "Wrap lines"}
+          icon={wraps ? "transition" : "wrap"}
+          variant="quiet"
+          onPress={toggleWrap}
+        />
+      )}
+      {!active && !crowded && (
+        <IconButton
+          label="Copy output"
+          icon="copy"
+          variant="quiet"
+          onPress={() => copyOutput(session)}
+        />
+      )}
+      {offersPrompt && (
+        <IconButton label="Prompt" icon="prompt" variant="quiet" onPress={on.onOpenPrompt} />
+      )}
+      {placement === "below" && (
         <IconButton
           label={expanded ? "Shrink console" : "Expand console"}
           icon={expanded ? "chevronDown" : "chevronUp"}
           variant="quiet"
-          onPress={onToggleExpanded}
+          onPress={on.onToggleExpanded}
         />
       )}
-      {isActive(run) ? (
+      {active && (
         <IconButton
           label="Stop"
           icon="stop"
@@ -54,17 +95,11 @@ export function ConsoleHeader({
           variant="primary"
           onPress={() => session.stop()}
         />
-      ) : (
-        <>
-          <IconButton
-            label="Copy output"
-            icon="copy"
-            variant="quiet"
-            onPress={() => copyOutput(session)}
-          />
-          <IconButton label="Run again" icon="reload" onPress={onRunAgain} />
-        </>
       )}
+      {!active && !isOnlyPrompt && (
+        <IconButton label="Run again" icon="reload" onPress={on.onRunAgain} />
+      )}
+      {placement === "alone" && closeButton}
     </View>
   );
 }

@@ -1,26 +1,58 @@
-import { LegendList } from "@legendapp/list/react-native";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useSelector } from "@legendapp/state/react";
-import { View } from "react-native";
+import { useEffect, useRef } from "react";
+import { ScrollView, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { BLOCK_ROWS } from "@/lib/console/transcript";
-import type { RunSession, RunView } from "@/state/run/run-session";
+import type { RunSession } from "@/state/run/run-session";
+import type { RunView } from "@/state/run/run-view";
 import { settings$ } from "@/state/settings/settings";
 
-import { OutputBlock, outputLineHeight } from "./OutputBlock";
+import { OUTPUT_PADDING, outputLineHeight, widthOfColumns } from "./console-layout";
+import { OutputBlock } from "./OutputBlock";
+import type { OutputWidth } from "./use-output-width";
 
-function placeholder(run: RunView): string {
-  if (run.state === "finished") return "The script printed nothing. Use puts to show a value.";
-  return run.state === "running" && run.startedAt === null ? "Loading Ruby…" : "";
+/** Platforms round a font's size, so a row can be a little wider than its columns. */
+const WIDTH_MARGIN = 1.1;
+
+function placeholder({ state, startedAt, prompt, replay }: RunView): string {
+  if (replay) return "Nothing printed so far.";
+  if (prompt) return "Type some Ruby, such as 6 * 7, and press Return.";
+  if (state === "finished") return "The script printed nothing. Use puts to show a value.";
+  return state === "running" && startedAt === null ? "Loading Ruby…" : "";
 }
 
-export function ConsoleOutput({ session, run }: { session: RunSession; run: RunView }) {
-  const blocks = useSelector(() => session.output$.get().blocks);
+type Props = { session: RunSession; run: RunView; width: OutputWidth };
+
+export function ConsoleOutput({ session, run, width }: Props) {
+  const { replay, waitCount } = run;
+  const stepOutput = useSelector(() => replay?.view$.get().output);
+  const allOutput = useSelector(() => session.terminal.output$.get());
+  const { blocks, columns } = stepOutput ?? allOutput;
   const fontSize = useSelector(settings$.fontSize);
+
+  // The end comes into view when Ruby asks, when the user answers, and at each step.
+  const list = useRef<LegendListRef>(null);
+  const waits = ["waitingInput", "paused", "ready"].includes(run.state);
+  useEffect(() => {
+    if (!list.current?.getState().isAtEnd) void list.current?.scrollToEnd({ animated: false });
+  }, [waits, waitCount, stepOutput]);
+
+  const unwrapped = width.overflows && !width.wraps;
   return (
-    <View className="min-h-0 flex-1">
-      <View testID="console-output" className="flex-1">
+    <View className="min-h-0 flex-1" onLayout={width.onLayout}>
+      <ScrollView
+        testID="console-output"
+        horizontal
+        scrollEnabled={unwrapped}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={{
+          width: unwrapped ? widthOfColumns(columns * WIDTH_MARGIN, fontSize) : "100%",
+        }}
+      >
         <LegendList
+          ref={list}
           data={blocks}
           extraData={fontSize}
           keyExtractor={(block) => block.key}
@@ -29,12 +61,12 @@ export function ConsoleOutput({ session, run }: { session: RunSession; run: RunV
           recycleItems
           maintainScrollAtEnd
           keyboardShouldPersistTaps="always"
-          contentContainerStyle={{ padding: 12 }}
+          contentContainerStyle={OUTPUT_PADDING}
           style={{ flex: 1 }}
         />
-      </View>
+      </ScrollView>
       {blocks.length === 0 && (
-        <Text variant="note" className="absolute inset-x-3 top-3">
+        <Text variant="note" className="absolute inset-x-3 top-2">
           {placeholder(run)}
         </Text>
       )}

@@ -2,7 +2,6 @@ import { useSelector } from "@legendapp/state/react";
 import { Redirect, useIsFocused } from "expo-router";
 import { useLayoutEffect } from "react";
 
-import { leaveScreen } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { console$, openConsole } from "@/state/run/console";
 import { CONSOLE_SCREEN } from "@/state/run/show-console";
@@ -22,7 +21,7 @@ export function ConsoleScreen() {
   if (!session) return <Redirect href="/" />;
   return (
     <Screen>
-      <Console session={session} owner={CONSOLE_SCREEN} placement="alone" onLeave={leaveScreen} />
+      <Console session={session} owner={CONSOLE_SCREEN} placement="alone" />
     </Screen>
   );
 }

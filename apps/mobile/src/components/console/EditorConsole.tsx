@@ -1,26 +1,33 @@
 import type { ReactNode } from "react";
 
-import { acceptRepair, jumpToLine, runFile } from "@/state/editor/running";
+import { acceptRepair } from "@/state/editor/running";
 import { useEditor, type EditorSession } from "@/state/editor/session";
+import { fileById } from "@/state/files/file-index";
+import type { RunSession } from "@/state/run/run-session";
+import { isActive } from "@/state/run/run-view";
 
+import { useSteppedLines } from "./use-stepped-lines";
 import { WithConsole } from "./WithConsole";
 
+/** The top-level folder that holds a file, or the file itself if there is none. */
+const topLevelOf = (fileId = "") => fileById(fileId)?.path.split("/")[0];
+
+type Props = { session: EditorSession; children: ReactNode };
+
 /** The console around the editor. `session` is the file that shows. */
-export function EditorConsole({
-  session,
-  children,
-}: {
-  session: EditorSession;
-  children: ReactNode;
-}) {
+export function EditorConsole({ session, children }: Props) {
   const repairable = useEditor(session, (view) => view.repair !== null);
-  const openBlock = useEditor(session, (view) => view.error?.openBlock);
+  const focused = useEditor(session, (view) => view.focused);
+  useSteppedLines(session);
+
+  const concernsFile = ({ view, request }: RunSession) =>
+    (isActive(view) || view.failure !== null) &&
+    topLevelOf(request.sourceFileId) === topLevelOf(session.fileId);
   return (
     <WithConsole
       owner={session.owner}
-      onRunAgain={() => runFile(session)}
-      onJumpToLine={(to) => jumpToLine(session, to)}
-      openBlock={openBlock}
+      reopens={concernsFile}
+      stopTyping={focused ? () => session.keyboard?.hide() : undefined}
       onRepair={repairable ? () => acceptRepair(session) : undefined}
     >
       {children}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { Text } from "@/components/ui/Text";
-import type { RunView } from "@/state/run/run-session";
+import type { RunView } from "@/state/run/run-view";
 
 export function ElapsedTime({ run: { startedAt, endedAt } }: { run: RunView }) {
   const [now, setNow] = useState(0);

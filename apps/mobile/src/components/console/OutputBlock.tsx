@@ -7,7 +7,7 @@ import type { Span } from "@/lib/console/line";
 import { readableColours } from "@/lib/console/readable-colours";
 import type { Block } from "@/lib/console/transcript";
 
-export const outputLineHeight = (fontSize: number) => Math.round(fontSize * 1.4);
+import { outputLineHeight } from "./console-layout";
 
 export function OutputBlock({ block, fontSize }: { block: Block; fontSize: number }) {
   const well = useColour("well");

@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/Button";
 import { Tappable } from "@/components/ui/Tappable";
 import { Text } from "@/components/ui/Text";
 import { dismissRunBar, runInBar } from "@/state/run/console";
-import { isActive, runStateNames } from "@/state/run/run-session";
+import { isActive, runStateNames } from "@/state/run/run-view";
 import { showLastConsole } from "@/state/run/show-console";
 
 import { StateBadge } from "./StateBadge";

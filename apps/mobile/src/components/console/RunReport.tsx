@@ -1,69 +1,61 @@
 import { useSelector } from "@legendapp/state/react";
-import type { OpenBlock } from "@workbench/ruby-editor";
-import { router } from "expo-router";
+import type { Place, RunFailure } from "@workbench/ruby-runtime";
 import { ScrollView, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { isReportedByRuby } from "@/lib/console/failure";
-import type { ProjectRun } from "@/state/project/project-run";
-import type { RunView } from "@/state/run/run-session";
+import { describePlace, innermostPerFile } from "@/lib/console/places";
+import { adviceFor } from "@/state/editor/running";
+import type { RunRequest, RunSession } from "@/state/run/run-session";
+import type { RunView } from "@/state/run/run-view";
 
-export type ReportActions = {
-  /** Moves the editor to a line of the script that ran. Lines count from 1. */
-  onJumpToLine?: (line: number) => void;
-  /** Given while the code that failed has a block without its `end`. */
-  openBlock?: OpenBlock;
-  /** Given while the code has curly quotes or other paste damage that can be mended. */
+/** The line that probably causes a syntax error, then the innermost line in each of the user's files. */
+function linesToOffer({ project, request }: RunSession, { places, suspect }: RunFailure) {
+  const lines = innermostPerFile(places).map((place) => {
+    const isInScript = project.fileAt(place.path)?.id === request.sourceFileId;
+    return { place, label: isInScript ? `Line ${place.line}` : describePlace(place) };
+  });
+  if (suspect && places[0]) {
+    const { text, line } = suspect;
+    lines.unshift({ place: { ...places[0], line }, label: `Check ${text} on line ${line}` });
+  }
+  return lines.filter(({ place }) => project.fileAt(place.path));
+}
+
+type Props = {
+  session: RunSession;
+  run: RunView;
+  onShowPlace: (place: Place, message?: string) => void;
+  onRunAgain: (change?: Partial<RunRequest>) => void;
   onRepair?: () => void;
 };
 
-/** The innermost line in each file of the backtrace that can be opened. */
-function jumps(
-  { failure, request }: RunView,
-  project: ProjectRun,
-  onJumpToLine?: (line: number) => void,
-) {
-  const fileName = project.pathOf(request.sourceFileId ?? "");
-  const places = failure?.places ?? [];
-  return places
-    .filter((place) => places.find(({ path }) => path === place.path) === place)
-    .flatMap(({ path, line }) => {
-      if (path === fileName) {
-        return onJumpToLine ? [{ label: `Line ${line}`, go: () => onJumpToLine(line) }] : [];
-      }
-      const id = project.fileAt(path)?.id;
-      const go = () => router.push({ pathname: "/editor", params: { id, line } });
-      return id ? [{ label: `${path} line ${line}`, go }] : [];
-    });
-}
-
-type Props = ReportActions & { run: RunView; project: ProjectRun; onRetry: () => void };
-
 /** What the app adds to Ruby's output: why the run failed, where, and what to try. */
-export function RunReport({ run, project, onJumpToLine, openBlock, onRepair, onRetry }: Props) {
-  const { failure } = run;
-  const notes = useSelector(project.notes$);
+export function RunReport({ session, run, onShowPlace, onRunAgain, onRepair }: Props) {
+  const { failure, replay } = run;
+  const notes = useSelector(session.project.notes$);
+  const isBeforeEnd = useSelector(() => replay && replay.view$.get().index < replay.lastIndex);
   const message = failure && !isReportedByRuby(failure) && failure.message;
-  const advice = failure?.help ? [failure.help, ...notes] : notes;
-  const chips = jumps(run, project, onJumpToLine);
-  if (failure && openBlock && onJumpToLine) {
-    const line = openBlock.row + 1;
-    chips.unshift({
-      label: `Check ${openBlock.keyword} on line ${line}`,
-      go: () => onJumpToLine(line),
-    });
-  }
-  if (failure && onRepair) chips.push({ label: "Fix pasted code", go: onRepair });
-  if (failure?.cause === "unavailable") chips.push({ label: "Retry", go: onRetry });
-  if (!message && advice.length === 0 && chips.length === 0) return null;
+  const help = failure && adviceFor(failure, run.request);
+  const advice = help ? [help, ...notes] : notes;
+
+  const chips = (failure && !replay ? linesToOffer(session, failure) : []).map(
+    ({ label, place }) => ({
+      label,
+      onPress: () => onShowPlace(place, failure?.message),
+    }),
+  );
+  if (failure && onRepair) chips.push({ label: "Fix pasted code", onPress: onRepair });
+  if (failure?.cause === "unavailable") chips.push({ label: "Retry", onPress: () => onRunAgain() });
+  if (isBeforeEnd || (!message && advice.length === 0 && chips.length === 0)) return null;
 
   return (
     <ScrollView
       testID="console-report"
       className="border-t border-line bg-card"
-      style={{ flexGrow: 0, flexShrink: 0, maxHeight: "45%" }}
+      style={{ flexGrow: 0, flexShrink: 1, maxHeight: "50%" }}
       contentContainerClassName="px-3"
       keyboardShouldPersistTaps="always"
     >
@@ -79,8 +71,8 @@ export function RunReport({ run, project, onJumpToLine, openBlock, onRepair, onR
         </View>
       ))}
       <View className="min-h-2 flex-row flex-wrap gap-x-2">
-        {chips.map(({ label, go }) => (
-          <Chip key={label} label={label} onPress={go} />
+        {chips.map((chip) => (
+          <Chip key={chip.label} {...chip} />
         ))}
       </View>
     </ScrollView>

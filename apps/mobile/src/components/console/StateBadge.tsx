@@ -1,9 +1,11 @@
 import { Badge } from "@/components/ui/Badge";
-import { runStateNames, type RunState } from "@/state/run/run-session";
+import { runStateNames, type RunState } from "@/state/run/run-view";
 
 const COLOURS = {
   running: "blue",
   waitingInput: "amber",
+  paused: "amber",
+  ready: "muted",
   finished: "green",
   error: "red",
   stopped: "muted",

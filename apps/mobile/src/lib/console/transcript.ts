@@ -50,6 +50,10 @@ export class Transcript {
   private built: Block[] = [];
   private firstChangedRow = 0;
 
+  get rowCount(): number {
+    return this.rows.length;
+  }
+
   write(stream: Stream, chunk: string): void {
     const text = this.unfinished[stream] + chunk;
     const held = UNFINISHED_ESCAPE.exec(text.slice(-40))?.[0] ?? "";

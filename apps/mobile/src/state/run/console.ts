@@ -1,15 +1,17 @@
 import { observable, opaqueObject } from "@legendapp/state";
 
 import { notify } from "../messages/notices";
-import { isActive, type RunSession } from "./run-session";
+import type { RunSession } from "./run-session";
+import { isActive } from "./run-view";
+
+/** A run with no owner that ends sooner than this gets no bar, and leaves the last console alone. */
+const BRIEF_RUN_MS = 1000;
 
 type ConsoleState = {
   /** The present or last run. */
   run?: RunSession;
   /** The owner on whose screen the console is open. */
   openOn?: string;
-  /** The user closed the console, and did not just leave it. */
-  closed?: boolean;
   /** The run ended while its console was not showing, and the user has not looked at it since. */
   endedUnseen?: boolean;
 };
@@ -38,30 +40,42 @@ export function hiddenRun(): RunSession | undefined {
 /** The run that the run bar shows. Tracked like `shownRun`. */
 export function runInBar(): RunSession | undefined {
   const run = hiddenRun();
-  return run && (isActive(run.view$.get()) || console$.get().endedUnseen) ? run : undefined;
+  if (!run) return undefined;
+  const view = run.view$.get();
+  const isOpeningPrompt = view.prompt && view.waitCount === 0;
+  return (isActive(view) && !isOpeningPrompt) || console$.get().endedUnseen ? run : undefined;
 }
 
-/** Opens the console of the run's owner. A note that comes while it is hidden shows as a notice. */
+/** Makes a run the last one, and opens its owner's console. */
 export function attachConsole(run: RunSession): void {
   const { owner } = run.request;
-  console$.set(opaqueObject({ run, openOn: owner }));
+  const attach = () => console$.set(opaqueObject({ run, openOn: owner }));
+  if (owner) attach();
+  else setTimeout(() => isActive(run.view) && attach(), BRIEF_RUN_MS);
 
+  noticeUnseenNotes(run);
+  void run.result.then(({ state }) => {
+    const wasExpected =
+      run.stopRequested || run.view.prompt || (run.closed && state === "finished");
+    if (owner && hiddenRun() === run && !wasExpected) update({ endedUnseen: true });
+  });
+}
+
+function noticeUnseenNotes(run: RunSession): void {
   const { notes$ } = run.project;
   let known = notes$.peek().length;
   notes$.onChange(({ value: notes }) => {
-    if (notes.length > known && hiddenRun()) notify(notes[known], "error");
+    const isShowing = console$.peek().run === run && !hiddenRun();
+    if (notes.length > known && !isShowing) notify(notes[known], "error");
     known = notes.length;
-  });
-  void run.result.then(({ state }) => {
-    const wasLeftRunning = owner && hiddenRun() === run && !run.stopRequested;
-    const endedAsAsked = console$.peek().closed && state === "finished";
-    if (wasLeftRunning && !endedAsAsked) update({ endedUnseen: true });
   });
 }
 
 /** Shows the last run's console on this owner's screen. */
 export function openConsole(owner: string): void {
-  update({ openOn: owner, closed: false, endedUnseen: false });
+  const { run } = console$.peek();
+  if (run) run.closed = false;
+  update({ openOn: owner, endedUnseen: false });
 }
 
 /** Takes the console off this owner's screen, and leaves the run as it is. */
@@ -73,8 +87,8 @@ export function hideConsole(owner: string): void {
 export function closeConsole(owner: string): void {
   const run = shownRun(owner);
   if (!run) return;
-  run.endInput();
-  update({ openOn: undefined, closed: true });
+  hideConsole(owner);
+  run.close();
 }
 
 export function dismissRunBar(): void {

@@ -1,4 +1,3 @@
-import { observable, opaqueObject } from "@legendapp/state";
 import type { RubyRunner } from "@workbench/ruby-runtime";
 
 import { explain } from "@/lib/refusal";
@@ -6,12 +5,13 @@ import { explain } from "@/lib/refusal";
 import { notify } from "../messages/notices";
 import { ask } from "../messages/questions";
 import { prepareRun } from "../project/project-run";
-import { isActive, RunSession, type RunRequest } from "./run-session";
+import { RunSession, type RunRequest } from "./run-session";
+import { isActive } from "./run-view";
 
 /** Starts runs on a runner, one at a time. */
 export class RunController {
   /** The present or last run. */
-  readonly latest$ = observable(opaqueObject<{ run?: RunSession }>({}));
+  latest?: RunSession;
   private readonly runner: RubyRunner;
   private starting = false;
 
@@ -19,10 +19,9 @@ export class RunController {
     this.runner = runner;
   }
 
-  /** The run that has not ended yet, if any. */
+  /** The run that has something to stop, if any. */
   get active(): RunSession | undefined {
-    const { run } = this.latest$.peek();
-    return isActive(run?.view) ? run : undefined;
+    return isActive(this.latest?.view) ? this.latest : undefined;
   }
 
   /** Resolves to null if the user keeps another run going, or was told why this one cannot start. */
@@ -31,9 +30,9 @@ export class RunController {
     this.starting = true;
     try {
       if (!(await this.makeWay())) return null;
-      await this.latest$.peek().run?.project.stored();
+      this.latest?.release();
       const run = new RunSession(this.runner, request, await prepareRun(request));
-      this.latest$.set(opaqueObject({ run }));
+      this.latest = run;
       run.begin();
       return run;
     } catch (error) {
@@ -54,8 +53,7 @@ export class RunController {
       choices: [{ label: "Stop and run" }],
     });
     if (!agreed) return false;
-    active.stop();
-    await active.result;
+    await active.stopAll();
     return true;
   }
 }

@@ -1,10 +1,11 @@
-import { attachConsole } from "./console";
+import { parentOf } from "@/lib/files/paths";
+
+import { fileById } from "../files/file-index";
+import { attachConsole, console$ } from "./console";
 import { rubyRunner } from "./ruby-runner";
 import { RunController } from "./run-controller";
 import type { RunRequest, RunSession } from "./run-session";
 import { announceResult } from "./voice";
-
-export { closeConsole } from "./console";
 
 export const runs = new RunController(rubyRunner);
 
@@ -17,12 +18,26 @@ export async function startRun(
   if (!run) return null;
   attachConsole(run);
   if (!silent) void announceResult(run);
+  run.subscribe((event) => {
+    const promptLostVm = event.type === "answer" && !event.scope && run.view.endedAt !== null;
+    if (promptLostVm) restartPrompt(run);
+  });
   return run;
+}
+
+/** Opens a prompt in a fresh VM, with no script before it. */
+export const startPrompt = (request: Omit<RunRequest, "code">) =>
+  startRun({ name: "Prompt", ...request, code: "", opensPrompt: true }, { silent: true });
+
+function restartPrompt(run: RunSession): void {
+  const owner = console$.peek().openOn;
+  if (!owner) return;
+  const script = fileById(run.request.sourceFileId ?? "");
+  const folder = script ? parentOf(script.path) : run.request.folder;
+  void startPrompt({ owner, folder, name: run.name, replaces: run });
 }
 
 /** Resolves once the active run, if there is one, has ended. */
 export async function stopRun(): Promise<void> {
-  const { active } = runs;
-  active?.stop();
-  await active?.result;
+  await runs.active?.stopAll();
 }

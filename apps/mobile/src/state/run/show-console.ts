@@ -1,6 +1,9 @@
 import { router } from "expo-router";
 
+import { sessionOf } from "../editor/open-files";
+import { showFile } from "../editor/show-file";
 import { hiddenRun, openConsole, ownerInView$ } from "./console";
+import { startPrompt } from "./run";
 
 /** The owner of the screen that holds nothing but the console. */
 export const CONSOLE_SCREEN = "console";
@@ -12,8 +15,22 @@ export const hasLastConsole = (): boolean => hiddenRun() !== undefined;
 export function showLastConsole(): void {
   const run = hiddenRun();
   if (!run) return;
-  const { owner } = run.request;
+  const { owner, sourceFileId = "" } = run.request;
   if (owner && owner === ownerInView$.peek()) return openConsole(owner);
+  const editor = sessionOf(sourceFileId);
+  if (!editor || editor.onScreen) return showConsoleScreen();
+  openConsole(editor.owner);
+  void showFile(sourceFileId);
+}
+
+/** Opens a prompt in a folder of Files. One that was left open there goes on, with its variables. */
+export async function openPrompt(folder: string): Promise<void> {
+  const last = hiddenRun();
+  const wasLeftOpen = last?.view.prompt && last.request.folder === folder;
+  if (wasLeftOpen || (await startPrompt({ owner: CONSOLE_SCREEN, folder }))) showConsoleScreen();
+}
+
+function showConsoleScreen(): void {
   openConsole(CONSOLE_SCREEN);
   router.navigate("/console");
 }

@@ -2,7 +2,8 @@ import { feelResult } from "@/lib/haptics";
 import { say } from "@/lib/speech";
 
 import { settings$ } from "../settings/settings";
-import { runStateNames, type RunSession } from "./run-session";
+import type { RunSession } from "./run-session";
+import { runStateNames } from "./run-view";
 
 /** Tells how a run ended by touch, and by voice if that is on. A stopped run ends in silence. */
 export async function announceResult(run: RunSession): Promise<void> {

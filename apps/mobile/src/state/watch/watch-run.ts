@@ -1,4 +1,4 @@
-import type { RunEvent } from "@workbench/ruby-runtime";
+import { KEYS, type RunEvent } from "@workbench/ruby-runtime";
 
 import { isReportedByRuby } from "@/lib/console/failure";
 import { explain, Refusal } from "@/lib/refusal";
@@ -8,7 +8,8 @@ import { Outbox } from "@/lib/watch/outbox";
 import { readText } from "../files/file-actions";
 import { fileById } from "../files/file-index";
 import { runs, startRun } from "../run/run";
-import { runStateNames, type RunSession } from "../run/run-session";
+import type { RunSession } from "../run/run-session";
+import { runStateNames } from "../run/run-view";
 
 const BUSY = "Another script is running on your iPhone.";
 
@@ -43,9 +44,12 @@ export class WatchRun {
     }
   }
 
+  /** For `getch`, the answer's first character is the key. */
   answer(line: string): void {
     if (!this.run) return;
-    this.outbox.post("output", `${line}\n`);
+    const { inputMode } = this.run.view;
+    if (inputMode === "key") return this.run.sendKey([...line][0] ?? KEYS.return);
+    if (inputMode === "line") this.outbox.post("output", `${line}\n`);
     this.run.sendLine(line);
   }
 

@@ -3,12 +3,21 @@ import { vi } from "vitest";
 
 vi.mock("@/lib/haptics", () => ({ feelResult: vi.fn() }));
 vi.mock("@/lib/speech", () => ({ say: vi.fn() }));
+vi.mock("expo-router", () => ({ router: { navigate: vi.fn(), dismissTo: vi.fn() } }));
 vi.mock("react-native", () => ({
   Platform: { OS: "web" },
   AppState: { addEventListener: () => ({ remove() {} }) },
 }));
 vi.mock("react-native-mmkv", () => ({
-  createMMKV: () => ({ getString() {}, set() {}, remove() {}, getAllKeys: () => [] }),
+  createMMKV: () => {
+    const records = new Map<string, string>();
+    return {
+      getString: (key: string) => records.get(key),
+      set: (key: string, value: string) => records.set(key, value),
+      remove: (key: string) => records.delete(key),
+      getAllKeys: () => [...records.keys()],
+    };
+  },
 }));
 vi.mock("@/lib/disk", () => {
   const files = new Map<string, Uint8Array>();

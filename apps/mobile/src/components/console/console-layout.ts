@@ -1,0 +1,26 @@
+import type { LayoutRectangle } from "react-native";
+
+import { rubyRunner } from "@/state/run/ruby-runner";
+
+export type Placement = "below" | "beside" | "alone";
+export type Size = Pick<LayoutRectangle, "width" | "height">;
+
+export const HEADER_HEIGHT = 48;
+export const BESIDE_SHARE = 0.45;
+export const OUTPUT_PADDING = { paddingHorizontal: 12, paddingVertical: 8 };
+
+export const outputLineHeight = (fontSize: number) => Math.round(fontSize * 1.4);
+
+/** Geist Mono's characters are 0.6 em wide. */
+const columnWidth = (fontSize: number) => fontSize * 0.6;
+
+export const widthOfColumns = (columns: number, fontSize: number) =>
+  columns * columnWidth(fontSize) + 2 * OUTPUT_PADDING.paddingHorizontal;
+
+/** Tells Ruby how many rows and columns fit an output area of this size, for `winsize`. */
+export function reportOutputSize({ width, height }: Size, fontSize: number): void {
+  const rows = (height - 2 * OUTPUT_PADDING.paddingVertical) / outputLineHeight(fontSize);
+  const columns = (width - 2 * OUTPUT_PADDING.paddingHorizontal) / columnWidth(fontSize);
+  if (columns < 1) return;
+  rubyRunner.setConsoleSize({ rows: Math.max(Math.floor(rows), 1), columns: Math.floor(columns) });
+}

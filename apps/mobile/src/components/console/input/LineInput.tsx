@@ -1,0 +1,45 @@
+import { useState } from "react";
+
+import { Field } from "@/components/ui/Field";
+import type { RunSession } from "@/state/run/run-session";
+
+import { Composer } from "./Composer";
+import { useKeyboardAtEach, type Turn } from "./use-turn";
+
+type Props = { session: RunSession; turn: Turn; hidden: boolean };
+
+/** The `gets` field. It stays between questions, so that the keyboard does too. */
+export function LineInput({ session, turn, hidden }: Props) {
+  const input = useKeyboardAtEach(turn);
+  const [line, setLine] = useState("");
+
+  function send(text: string) {
+    setLine("");
+    session.sendLine(text);
+  }
+
+  return (
+    <Composer
+      action={{ label: "End input", onPress: () => session.endInput() }}
+      onSend={() => send(line)}
+    >
+      <Field
+        ref={input}
+        testID="console-input"
+        label="Input for the script"
+        labelHidden
+        bare
+        className="flex-1"
+        placeholder={hidden ? "Your hidden answer" : "Your answer"}
+        secureTextEntry={hidden}
+        enterKeyHint="send"
+        submitBehavior="submit"
+        // The web has no `submitBehavior`.
+        blurOnSubmit={false}
+        value={line}
+        onChangeText={setLine}
+        onSubmitEditing={(event) => send(event.nativeEvent.text)}
+      />
+    </Composer>
+  );
+}

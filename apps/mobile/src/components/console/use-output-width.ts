@@ -1,0 +1,35 @@
+import { useSelector } from "@legendapp/state/react";
+import { useEffect, useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
+
+import type { Terminal } from "@/state/run/terminal";
+import { settings$ } from "@/state/settings/settings";
+
+import { reportOutputSize, widthOfColumns, type Size } from "./console-layout";
+
+export type OutputWidth = {
+  onLayout: (event: LayoutChangeEvent) => void;
+  /** A row of the output is wider than the console. */
+  overflows: boolean;
+  wraps: boolean;
+  toggleWrap: () => void;
+};
+
+/** Measures the output's area, tells Ruby its size, and holds whether wide rows wrap. */
+export function useOutputWidth(terminal: Terminal): OutputWidth {
+  const fontSize = useSelector(settings$.fontSize);
+  const [size, setSize] = useState<Size>();
+  const [wraps, setWraps] = useState(true);
+  useEffect(() => {
+    if (size) reportOutputSize(size, fontSize);
+  }, [size, fontSize]);
+  const overflows = useSelector(
+    () => widthOfColumns(terminal.output$.get().columns, fontSize) > (size?.width ?? Infinity),
+  );
+  return {
+    onLayout: (event) => setSize(event.nativeEvent.layout),
+    overflows,
+    wraps,
+    toggleWrap: () => setWraps(!wraps),
+  };
+}
