@@ -62,6 +62,7 @@ describe("a receiver's type decides its methods", () => {
     [`${DOG}Dog.new("Rex").`, "", "bark", "hide"],
     [`${DOG}Dog.new("Rex").bark.`, "up", "upcase", "update"],
     [`${DOG}Dog.`, "", "stray", "bark"],
+    [`${DOG}Dog.new("Rex").`, "", "name", "tricks"],
   ])("%j then %j has %s and not %s", (code, typed, has, lacks) => {
     const offered = labels(code.includes("‸") ? code.replace("‸", `${typed}‸`) : code + typed);
     expect(offered).toContain(has);

@@ -99,7 +99,7 @@ function roleOf(tokens: readonly CodeToken[], index: number): Role {
 }
 
 const NAMED = /^(?:@@?|[$:])?([A-Za-z_\u0080-\uffff][\w\u0080-\uffff]*[?!]?)[:=]?$/;
-const DECLARES = /^attr_(?:inferrer|writer|accessor)$/;
+const DECLARES = /^attr_(?:reader|writer|accessor)$/;
 
 /** The names on a line. */
 export function usesOf(tokens: readonly CodeToken[]): Use[] {
