@@ -39,7 +39,9 @@ export const controlsUnderInsets = (page: Page, { insets }: Phone) =>
         return isSafe(control);
       };
       return controls
-        .filter((control) => !control.closest("[aria-hidden=true]") && !isReachable(control))
+        .filter(
+          (control) => !control.closest("[aria-hidden=true], [inert]") && !isReachable(control),
+        )
         .map((control) => control.ariaLabel ?? control.textContent)
         .filter((name) => name !== "Dismiss");
     }, insets);
