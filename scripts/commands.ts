@@ -1,7 +1,7 @@
 import { globSync } from "node:fs";
 import { join } from "node:path";
 
-import { installChromium, installWebKit } from "./browsers.ts";
+import { installChromium, installTestGems, installWebKit, installZbar } from "./install.ts";
 import { serveWeb } from "./serve.ts";
 import { app, execute, root } from "./shell.ts";
 import { buildWeb } from "./web-build.ts";
@@ -27,6 +27,8 @@ async function start() {
 async function test() {
   await installChromium();
   await installWebKit();
+  await installZbar();
+  await installTestGems();
   await execute("oxlint", ["--deny-warnings"]);
   await execute("oxfmt", ["--check"]);
   for (const project of globSync(

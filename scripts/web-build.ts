@@ -30,6 +30,7 @@ function hashOfInputs(): string {
 export async function buildWeb(): Promise<void> {
   const inputs = hashOfInputs();
   if (existsSync(webFolder) && existsSync(stamp) && readFileSync(stamp, "utf8") === inputs) return;
+  console.log("Building the app for a browser…");
   rmSync(stamp, { force: true });
   await execute("expo", ["export", "--platform", "web", "--output-dir", webFolder], {
     cwd: app,
