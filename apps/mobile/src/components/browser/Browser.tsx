@@ -7,7 +7,7 @@ import { useShownRun, WithConsole } from "@/components/console/WithConsole";
 import { useAndroidBack } from "@/components/ui/use-android-back";
 import { useLandscape } from "@/components/ui/use-landscape";
 import { useOnline } from "@/lib/connection";
-import type { Place } from "@/lib/pages/trail";
+import type { Place } from "@/lib/pages/history";
 
 import { AddressBar } from "./AddressBar";
 import { NavigationBar } from "./NavigationBar";

@@ -5,75 +5,75 @@ import {
   goTo,
   movedTo,
   step,
-  trailFrom,
+  historyFrom,
   withoutForward,
   type Place,
-  type Trail,
-} from "@/lib/pages/trail";
+  type BrowserHistory,
+} from "@/lib/pages/history";
 import type { PageHandle, PageStatus } from "@/lib/pages/view";
 import { notify } from "@/state/messages/notices";
 
 const LOADING: PageStatus = { progress: 0 };
 
-/** Where the Browser is and how it moves: through the view's own history first, then its trail. */
+/** Where the Browser is and how it moves: through the view's history first, then its own. */
 export function useBrowser(first: Place) {
   const view = useRef<PageHandle>(null);
-  const [trail, setTrail] = useState(trailFrom(first));
+  const [history, setHistory] = useState(historyFrom(first));
   const [status, setStatus] = useState(LOADING);
-  const place = trail.places[trail.at];
-  const ownHistory = () => (status.failure ? undefined : view.current?.history);
+  const place = history.places[history.current];
+  const usableViewHistory = () => (status.failure ? undefined : view.current?.history);
 
-  function load(next: Trail): void {
-    if (next === trail) return;
-    setTrail(next);
+  function load(next: BrowserHistory): void {
+    if (next === history) return;
+    setHistory(next);
     setStatus(LOADING);
   }
 
   function reload(): void {
-    const history = ownHistory();
-    if (history) history.reload();
-    else load(step(trail, 0));
+    const viewHistory = usableViewHistory();
+    if (viewHistory) viewHistory.reload();
+    else load(step(history, 0));
   }
 
   function open(uri: string): void {
     if (!isWebAddress(uri)) notify(ONLY_WEB, "error");
     else if (place.kind === "site" && place.uri === uri) reload();
-    else if (ownHistory()?.open(uri)) setTrail(movedTo(withoutForward(trail), uri));
-    else load(goTo(trail, { kind: "site", uri }));
+    else if (usableViewHistory()?.open(uri)) setHistory(movedTo(withoutForward(history), uri));
+    else load(goTo(history, { kind: "site", uri }));
   }
 
   function back(): void {
-    const history = view.current?.history;
-    if (!status.canGoBack || !history) return load(step(trail, -1));
+    const viewHistory = view.current?.history;
+    if (!status.canGoBack || !viewHistory) return load(step(history, -1));
     setStatus({ ...status, failure: undefined });
-    history.back();
+    viewHistory.back();
   }
 
   function forward(): void {
-    const history = ownHistory();
-    if (status.canGoForward && history) history.forward();
-    else load(step(trail, 1));
+    const viewHistory = usableViewHistory();
+    if (status.canGoForward && viewHistory) viewHistory.forward();
+    else load(step(history, 1));
   }
 
   function onStatus(change: Partial<PageStatus>): void {
     const { uri } = change;
     setStatus((old) => ({ ...old, ...change }));
-    if (uri) setTrail((old) => (old.visit === trail.visit ? movedTo(old, uri) : old));
+    if (uri) setHistory((old) => (old.visit === history.visit ? movedTo(old, uri) : old));
   }
 
   return {
     view,
     browser: {
       place,
-      visit: trail.visit,
+      visit: history.visit,
       status,
-      canGoBack: Boolean(status.canGoBack) || trail.at > 0,
-      canGoForward: Boolean(status.canGoForward) || trail.at < trail.places.length - 1,
+      canGoBack: Boolean(status.canGoBack) || history.current > 0,
+      canGoForward: Boolean(status.canGoForward) || history.current < history.places.length - 1,
       open,
       back,
       forward,
       reload,
-      home: () => load(goTo(trail, { kind: "start" })),
+      home: () => load(goTo(history, { kind: "start" })),
       onStatus,
     },
   };

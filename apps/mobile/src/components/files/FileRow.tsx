@@ -12,7 +12,7 @@ import { showFileSheet } from "@/state/files/file-browsing";
 import { childrenOf } from "@/state/files/file-index";
 import { identifyFile } from "@/state/files/file-kinds";
 
-import { formatDate, kindLooks } from "./file-looks";
+import { formatDate, lookOf } from "./file-looks";
 import { openFile } from "./open-file";
 
 /** A tap opens the file. Its button, or a long press, shows what else can be done with it. */
@@ -27,7 +27,7 @@ export function FileRow({ entry }: { entry: FileEntry }) {
   const showActions = () => showFileSheet("actions", entry.id);
   return (
     <Row
-      {...kindLooks[entry.kind]}
+      {...lookOf(entry)}
       testID="file-row"
       title={entry.name}
       meta={`${size} · ${formatDate(entry.modifiedAt)}`}

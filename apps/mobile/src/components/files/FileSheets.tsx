@@ -1,5 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
 
+import { InstallGemSheet } from "@/components/project/InstallGemSheet";
 import { ShareSheet } from "@/components/share/ShareSheet";
 import { fileSheet$ } from "@/state/files/file-browsing";
 import { useFile } from "@/state/files/file-index";
@@ -22,6 +23,7 @@ export function FileSheets() {
     rename: RenameSheet,
     move: MoveSheet,
     extract: ExtractSheet,
+    install: InstallGemSheet,
   };
   const Shown = sheets[sheet.kind];
   return <Shown key={entry.id} entry={entry} onClose={close} />;

@@ -15,6 +15,7 @@ import { counted } from "@/lib/format";
 import { lessons } from "@/lib/lessons/course";
 import { fileOrder$, shownFolder$ } from "@/state/files/file-browsing";
 import { childrenOf, fileAt, useFile } from "@/state/files/file-index";
+import { openPrompt } from "@/state/run/show-console";
 
 import { FileList } from "./FileList";
 import { ImportSheet } from "./ImportSheet";
@@ -46,12 +47,15 @@ export function FilesScreen() {
         subtitle={folder ? `/${path}` : count}
         left={folder && <IconButton label="Back" icon="back" onPress={goUp} />}
         right={
-          <IconButton
-            label="New file"
-            icon="add"
-            variant="primary"
-            onPress={() => setSheet("file")}
-          />
+          <>
+            <IconButton label="Prompt" icon="prompt" onPress={() => void openPrompt(path)} />
+            <IconButton
+              label="New file"
+              icon="add"
+              variant="primary"
+              onPress={() => setSheet("file")}
+            />
+          </>
         }
       />
       <View className="flex-row flex-wrap gap-x-2 px-4 pb-1">

@@ -3,6 +3,7 @@ import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
 
 import type { RowProps } from "@/components/ui/Row";
+import { isGem, type FileEntry } from "@/lib/files/entry";
 import type { FileKind } from "@/lib/files/kinds";
 
 /** Spread into a `Row`. */
@@ -20,6 +21,9 @@ export const kindLooks = {
   zip: { icon: "archive", iconColour: "amber" },
   other: { icon: "file", iconColour: "muted" },
 } as const satisfies Record<FileKind, Pick<RowProps, "icon" | "iconColour">>;
+
+export const lookOf = (entry: FileEntry) =>
+  isGem(entry) ? ({ icon: "gem", iconColour: "amber" } as const) : kindLooks[entry.kind];
 
 export function formatDate(time: number): string {
   if (isToday(time)) return format(time, "'Today' HH:mm");

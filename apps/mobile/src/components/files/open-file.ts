@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { isEditable, type FileEntry } from "@/lib/files/entry";
+import { isEditable, isGem, type FileEntry } from "@/lib/files/entry";
 import { extensionOf } from "@/lib/files/paths";
 import { showFile } from "@/state/editor/show-file";
 import { showFileSheet, shownFolder$ } from "@/state/files/file-browsing";
@@ -15,6 +15,7 @@ export async function openFile(tapped: FileEntry): Promise<void> {
   const isSource = kind === "ruby" || extensionOf(entry.name) === "txt";
   if (kind === "folder") shownFolder$.set(id);
   else if (kind === "zip") showFileSheet("extract", id);
+  else if (isGem(entry)) showFileSheet("install", id);
   else if (isSource && isEditable(entry)) editFile(entry);
   else router.push({ pathname: kind === "html" ? "/page" : "/viewer", params: { id } });
 }

@@ -1,6 +1,7 @@
 import { ScrollView, View } from "react-native";
 
 import { EditorSettings } from "@/components/editor/EditorSettings";
+import { InstalledGems } from "@/components/project/InstalledGems";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
@@ -25,6 +26,7 @@ export function SettingsScreen() {
           <Group label="Running">
             <VoiceRow />
           </Group>
+          <InstalledGems />
           <Group label="Tools">
             <CounterRow />
             <LightRow />

@@ -4,7 +4,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,6 +12,7 @@ import { SheetBody, type SheetProps } from "./SheetBody";
 import { useAndroidBack } from "./use-android-back";
 
 const MAX_WIDTH = 560;
+const TOP_GAP = 8;
 
 function Dimmer(props: BottomSheetBackdropProps) {
   return (
@@ -36,8 +37,10 @@ function Surface({ style }: BottomSheetBackgroundProps) {
 export function Sheet({ onClose, ...body }: SheetProps) {
   const sheet = useRef<BottomSheetModal>(null);
   const mounted = useRef(false);
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const top = useSafeAreaInsets().top + TOP_GAP;
+  // The library misplaces a sheet whose inset changes as the phone turns, so its height gives way.
+  const [topInset] = useState(top);
+  const { width, height } = useWindowDimensions();
   const close = () => sheet.current?.dismiss();
   useAndroidBack(true, close);
   useEffect(() => {
@@ -60,7 +63,8 @@ export function Sheet({ onClose, ...body }: SheetProps) {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      topInset={insets.top + 8}
+      topInset={topInset}
+      maxDynamicContentSize={height - Math.max(top, topInset)}
       // Room for over-dragging hangs below the screen, where a browser would scroll to it.
       enableOverDrag={false}
       overDragResistanceFactor={0}

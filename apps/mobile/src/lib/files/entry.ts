@@ -26,3 +26,6 @@ export const isText = ({ kind, name }: FileEntry) =>
 
 /** Whether the Editor can open it. */
 export const isEditable = (entry: FileEntry) => isText(entry) && entry.sizeBytes <= MAX_TEXT_BYTES;
+
+export const isGem = ({ kind, name }: FileEntry) =>
+  kind !== "folder" && extensionOf(name) === "gem";

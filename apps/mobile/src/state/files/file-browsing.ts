@@ -8,7 +8,7 @@ export const shownFolder$ = observable<string | null>(null);
 
 export const fileOrder$ = stored("file-order", z.enum(["name", "date"]).catch("name"));
 
-export type FileSheetKind = "actions" | "rename" | "move" | "share" | "extract";
+export type FileSheetKind = "actions" | "rename" | "move" | "share" | "extract" | "install";
 
 /** The sheet that is open on one file. It outlives the file's row, which a list may recycle. */
 export const fileSheet$ = observable<{ kind: FileSheetKind; id: string } | null>(null);
