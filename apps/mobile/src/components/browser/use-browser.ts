@@ -20,7 +20,7 @@ export function useBrowser(first: Place) {
   const view = useRef<PageHandle>(null);
   const [history, setHistory] = useState(historyFrom(first));
   const [status, setStatus] = useState(LOADING);
-  const place = history.places[history.current];
+  const place = history.places[history.index];
   const usableViewHistory = () => (status.failure ? undefined : view.current?.history);
 
   function load(next: BrowserHistory): void {
@@ -67,8 +67,8 @@ export function useBrowser(first: Place) {
       place,
       visit: history.visit,
       status,
-      canGoBack: Boolean(status.canGoBack) || history.current > 0,
-      canGoForward: Boolean(status.canGoForward) || history.current < history.places.length - 1,
+      canGoBack: Boolean(status.canGoBack) || history.index > 0,
+      canGoForward: Boolean(status.canGoForward) || history.index < history.places.length - 1,
       open,
       back,
       forward,

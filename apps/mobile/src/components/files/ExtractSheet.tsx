@@ -5,12 +5,11 @@ import { Button } from "@/components/ui/Button";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { useSubmit } from "@/components/ui/use-submit";
 import type { FileEntry } from "@/lib/files/entry";
 import { counted, formatSize, listed } from "@/lib/format";
 import { extractArchive, extractionName } from "@/state/files/file-extraction";
 import { notify } from "@/state/messages/notices";
-
-import { useSubmit } from "./use-submit";
 
 /** Closing the sheet cancels an extraction that is under way. */
 export function ExtractSheet({ entry, onClose }: { entry: FileEntry; onClose: () => void }) {

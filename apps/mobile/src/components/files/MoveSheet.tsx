@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { useSubmit } from "@/components/ui/use-submit";
 import type { FileEntry } from "@/lib/files/entry";
 import { sortFiles } from "@/lib/files/order";
 import { nameOf, parentOf, ROOT } from "@/lib/files/paths";
@@ -15,7 +16,6 @@ import { childrenOf } from "@/state/files/file-index";
 import { notify } from "@/state/messages/notices";
 
 import { kindLooks } from "./file-looks";
-import { useSubmit } from "./use-submit";
 
 const titleOf = (folder: string) => nameOf(folder) || "Files";
 

@@ -6,8 +6,7 @@ import { Field } from "@/components/ui/Field";
 import { Sheet } from "@/components/ui/Sheet";
 import type { SheetProps } from "@/components/ui/SheetBody";
 import { Text } from "@/components/ui/Text";
-
-import { useSubmit } from "./use-submit";
+import { useSubmit } from "@/components/ui/use-submit";
 
 type FormProps = {
   label: string;

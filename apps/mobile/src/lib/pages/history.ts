@@ -5,17 +5,17 @@ export type Place =
   | { kind: "site"; uri: string };
 
 /** The Browser's history. `visit` changes whenever the page must load afresh. */
-export type BrowserHistory = { places: Place[]; current: number; visit: number };
+export type BrowserHistory = { places: Place[]; index: number; visit: number };
 
 export const historyFrom = (place: Place): BrowserHistory => ({
   places: [place],
-  current: 0,
+  index: 0,
   visit: 0,
 });
 
 export const withoutForward = (history: BrowserHistory): BrowserHistory => ({
   ...history,
-  places: history.places.slice(0, history.current + 1),
+  places: history.places.slice(0, history.index + 1),
 });
 
 export const goTo = (history: BrowserHistory, place: Place): BrowserHistory =>
@@ -23,14 +23,14 @@ export const goTo = (history: BrowserHistory, place: Place): BrowserHistory =>
 
 /** Moves back or forward. A step of 0 loads the same place again. */
 export const step = (history: BrowserHistory, by: -1 | 0 | 1): BrowserHistory =>
-  history.places[history.current + by]
-    ? { ...history, current: history.current + by, visit: history.visit + 1 }
+  history.places[history.index + by]
+    ? { ...history, index: history.index + by, visit: history.visit + 1 }
     : history;
 
 /** A site's own links and redirects move it, and a return to it should find it there. */
 export function movedTo(history: BrowserHistory, uri: string): BrowserHistory {
   const places = history.places.map((place, index) =>
-    index === history.current && place.kind === "site" ? { ...place, uri } : place,
+    index === history.index && place.kind === "site" ? { ...place, uri } : place,
   );
   return { ...history, places };
 }
