@@ -10,7 +10,7 @@ import { PromptHistory } from "@/state/run/prompt-history";
 import { startPrompt, startRun, stopRun } from "@/state/run/run";
 
 import { reach, replay } from "./support/replay";
-import { ASK, DONE, ENDING, ERROR, FAILURE, out } from "./support/run-events";
+import { ASK, DONE, ERROR, FAILURE, out } from "./support/run-events";
 
 const OWNER = "screen";
 const TOP: PromptScope = { variables: [], methods: [] };
@@ -21,7 +21,6 @@ const answered = (answer: Answer, scope = TOP): RunEvent => ({
   type: "answer",
   answer,
   scope,
-  ...ENDING,
 });
 const value = (text: string) => answered({ kind: "value", text });
 const UNFINISHED = answered({ kind: "unfinished" });

@@ -57,7 +57,7 @@ export function ConsoleHeader({ session, run, placement, expanded, outputWidth, 
             {session.name}
           </Text>
         )}
-        <StateBadge testID="console-state" state={state} />
+        <StateBadge session={session} testID="console-state" state={state} />
         {!run.prompt && !run.replay && <ElapsedTime run={run} />}
       </View>
       {overflows && (

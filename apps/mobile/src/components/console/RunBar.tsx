@@ -26,7 +26,7 @@ export function RunBar() {
         <Text variant="code" numberOfLines={1} className="shrink">
           {session.name}
         </Text>
-        <StateBadge state={run.state} />
+        <StateBadge session={session} state={run.state} />
       </Tappable>
       {isActive(run) ? (
         <IconButton

@@ -2,6 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import type { Place, RunFailure } from "@workbench/ruby-runtime";
 import { ScrollView, View } from "react-native";
 
+import { ProjectReport, useProjectReport } from "@/components/project/ProjectReport";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -37,8 +38,12 @@ export function RunReport({ session, run, onShowPlace, onRunAgain, onRepair }: P
   const { failure, replay } = run;
   const notes = useSelector(session.project.notes$);
   const isBeforeEnd = useSelector(() => replay && replay.view$.get().index < replay.lastIndex);
-  const message = failure && !isReportedByRuby(failure) && failure.message;
-  const help = failure && adviceFor(failure, run.request);
+  const { tests, offer, progress, isEmpty } = useProjectReport(session.project);
+  const showsProject = run.prompt ? Boolean(progress) : !isEmpty;
+  const testsFailed = showsProject && tests && failure?.cause === "exit";
+  const message = failure && !isReportedByRuby(failure) && !testsFailed && failure.message;
+  const isExplained = testsFailed || (showsProject && offer);
+  const help = failure && !isExplained && adviceFor(failure, run.request);
   const advice = help ? [help, ...notes] : notes;
 
   const chips = (failure && !replay ? linesToOffer(session, failure) : []).map(
@@ -49,16 +54,24 @@ export function RunReport({ session, run, onShowPlace, onRunAgain, onRepair }: P
   );
   if (failure && onRepair) chips.push({ label: "Fix pasted code", onPress: onRepair });
   if (failure?.cause === "unavailable") chips.push({ label: "Retry", onPress: () => onRunAgain() });
-  if (isBeforeEnd || (!message && advice.length === 0 && chips.length === 0)) return null;
+  const hasContent = showsProject || message || advice.length > 0 || chips.length > 0;
+  if (isBeforeEnd || !hasContent) return null;
 
   return (
     <ScrollView
       testID="console-report"
       className="border-t border-line bg-card"
-      style={{ flexGrow: 0, flexShrink: 1, maxHeight: "50%" }}
+      style={{ flexGrow: 0, flexShrink: 1, maxHeight: tests ? "75%" : "55%" }}
       contentContainerClassName="px-3"
       keyboardShouldPersistTaps="always"
     >
+      {showsProject && (
+        <ProjectReport
+          project={session.project}
+          onShowPlace={onShowPlace}
+          onRunAgain={onRunAgain}
+        />
+      )}
       {message && (
         <Text role="alert" className="pt-2 text-[14px] text-red">
           {message}

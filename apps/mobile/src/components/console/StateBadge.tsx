@@ -1,4 +1,7 @@
+import { useSelector } from "@legendapp/state/react";
+
 import { Badge } from "@/components/ui/Badge";
+import type { RunSession } from "@/state/run/run-session";
 import { runStateNames, type RunState } from "@/state/run/run-view";
 
 const COLOURS = {
@@ -11,9 +14,13 @@ const COLOURS = {
   stopped: "muted",
 } as const;
 
-export function StateBadge({ state, testID }: { state: RunState; testID?: string }) {
+type Props = { session: RunSession; state: RunState; testID?: string };
+
+export function StateBadge({ session, state, testID }: Props) {
+  const skippedTests = useSelector(() => session.project.report$.get().tests?.skipped);
+  const colour = state === "finished" && skippedTests ? "amber" : COLOURS[state];
   return (
-    <Badge testID={testID} aria-live="polite" colour={COLOURS[state]}>
+    <Badge testID={testID} aria-live="polite" colour={colour}>
       {runStateNames[state]}
     </Badge>
   );

@@ -4,7 +4,7 @@ import { explain } from "@/lib/refusal";
 
 import { notify } from "../messages/notices";
 import { ask } from "../messages/questions";
-import { prepareRun } from "../project/project-run";
+import { ProjectRun } from "../project/project-run";
 import { RunSession, type RunRequest } from "./run-session";
 import { isActive } from "./run-view";
 
@@ -30,8 +30,9 @@ export class RunController {
     this.starting = true;
     try {
       if (!(await this.makeWay())) return null;
+      const project = new ProjectRun(request);
       this.latest?.release();
-      const run = new RunSession(this.runner, request, await prepareRun(request));
+      const run = new RunSession(this.runner, request, project);
       this.latest = run;
       run.begin();
       return run;

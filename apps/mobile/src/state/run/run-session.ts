@@ -25,8 +25,6 @@ export type RunRequest = ProjectRequest & {
   input?: string[];
   /** Records the run, to step through it afterwards. */
   record?: boolean;
-  /** For code with no file: the folder in Files where it works. */
-  folder?: string;
   /** Opens the prompt at once. */
   opensPrompt?: boolean;
   /** The run whose VM was ended at its prompt. This one goes on in the same console. */
@@ -43,6 +41,9 @@ export type RunResult = {
   /** What the script wrote to standard output, without errors and echoed input. */
   stdout: string;
 };
+
+/** The user may close the app at these, so they wait until what the script wrote is stored. */
+const SHOWN_ONCE_STORED: RunEvent["type"][] = ["needInput", "paused", "answer", "done", "error"];
 
 type EventOf<Type> = Extract<RunEvent, { type: Type }>;
 
@@ -66,7 +67,7 @@ export class RunSession {
   /** Lines sent before Ruby asked for them. Each is echoed when `gets` or the prompt reads it. */
   private readonly typedAhead: string[];
   private inputEnded = false;
-  private eventQueue = Promise.resolve();
+  private readonly backlog: RunEvent[] = [];
   private unsubscribe?: () => void;
 
   constructor(runner: RubyRunner, request: RunRequest, project: ProjectRun) {
@@ -214,15 +215,19 @@ export class RunSession {
     this.update({ ...this.ending, canPrompt: false, prompt: null });
   }
 
-  /** Output shows at once. Any other event waits until what the script wrote before it is stored. */
   private receive(event: RunEvent): void {
     this.project.receive(event);
-    const publish = () => {
+    this.backlog.push(event);
+    if (this.backlog.length === 1) void this.applyBacklog();
+  }
+
+  private async applyBacklog(): Promise<void> {
+    for (const event of this.backlog) {
+      if (SHOWN_ONCE_STORED.includes(event.type)) await this.project.stored();
       this.apply(event);
       for (const listener of this.listeners) listener(event);
-    };
-    if (event.type === "out" || event.type === "err") return publish();
-    this.eventQueue = this.eventQueue.then(() => this.project.stored()).then(publish);
+    }
+    this.backlog.length = 0;
   }
 
   private apply(event: RunEvent): void {

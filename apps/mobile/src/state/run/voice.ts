@@ -5,10 +5,11 @@ import { settings$ } from "../settings/settings";
 import type { RunSession } from "./run-session";
 import { runStateNames } from "./run-view";
 
-/** Tells how a run ended by touch, and by voice if that is on. A stopped run ends in silence. */
+/** Tells how a run ended by touch, and by voice if that is on. Stop and skipped tests end in silence. */
 export async function announceResult(run: RunSession): Promise<void> {
   const { state } = await run.result;
-  if (state === "stopped") return;
+  const skippedTests = state === "finished" && run.project.report$.peek().tests?.skipped;
+  if (state === "stopped" || skippedTests) return;
   feelResult(state === "finished");
   if (settings$.voiceOn.peek()) say(runStateNames[state]);
 }

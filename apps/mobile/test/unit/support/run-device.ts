@@ -1,6 +1,8 @@
 // Stand-ins for the parts of the device that a run touches. Import this before the app's modules.
 import { vi } from "vitest";
 
+import type { EncodedFile } from "@/lib/disk/types";
+
 vi.mock("@/lib/haptics", () => ({ feelResult: vi.fn() }));
 vi.mock("@/lib/speech", () => ({ say: vi.fn() }));
 vi.mock("expo-router", () => ({ router: { navigate: vi.fn(), dismissTo: vi.fn() } }));
@@ -26,6 +28,9 @@ vi.mock("@/lib/disk", () => {
     return { path, isFolder: false, sizeBytes: bytes.length, modifiedAt: Date.now() };
   };
   const read = async (path: string) => files.get(path);
-  return { disk: { write, read, async move() {}, async remove() {} } };
+  const writeAll = (all: EncodedFile[]) =>
+    Promise.all(all.map(({ path, base64 }) => write(path, Buffer.from(base64, "base64"))));
+  const readBase64 = async (path: string) => Buffer.from(files.get(path)!).toString("base64");
+  return { disk: { write, writeAll, read, readBase64, async move() {}, async remove() {} } };
 });
 vi.stubGlobal("requestAnimationFrame", (draw: () => void) => setTimeout(draw));

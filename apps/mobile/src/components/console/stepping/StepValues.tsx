@@ -24,6 +24,7 @@ export function StepValues({ replay }: { replay: StepReplay }) {
       </View>
       {recording.gap && (
         <Text variant="note" className="px-3 pb-1">
+          {recording.gap.isLowerBound && "At least "}
           {counted(recording.gap.count, "step")} left out after step {recording.gap.index}
         </Text>
       )}
