@@ -13,7 +13,7 @@ import { useLandscape } from "@/components/ui/use-landscape";
 import { lessonAfter, lessonById, lessons } from "@/lib/lessons/course";
 import type { Lesson } from "@/lib/lessons/lesson";
 import { lastLessonId$ } from "@/state/learn/progress";
-import { isActive } from "@/state/run/run-session";
+import { isActive } from "@/state/run/run-view";
 
 import { LessonPage } from "./LessonPage";
 import { openExercise } from "./open-exercise";
