@@ -1,6 +1,6 @@
 import { mapOffset, type Span } from "../text/change.ts";
 import { countMisfits, pairUp } from "./pairing.ts";
-import { describeError } from "./parser-errors.ts";
+import { describeErrors } from "./parser-errors.ts";
 import type { Diagnostic, Parse, Suspect } from "./problem.ts";
 import { applied, lineAt, readLines, type Line } from "./source.ts";
 import { blockSuspects } from "./suspects/blocks.ts";
@@ -10,7 +10,7 @@ import { quoteSuspects } from "./suspects/quotes.ts";
 /** Ranking a suspect reads the whole text again, so a long text gets fewer of them. */
 const RANKING_BUDGET_CHARACTERS = 2_000_000;
 const MAX_RANKED = 40;
-const MAX_TRIED = 4;
+const MAX_TRIED = 8;
 const MAX_CAUSES = 4;
 
 /** A suspect that was believed, or the parser's own error, which has no mend. */
@@ -29,7 +29,7 @@ export function findCauses(
   if (errors.length === 0 || limit === 0) return [];
   const lines = readLines(text);
   const found = bestSuspect(text, lines, errors, parse);
-  if (!found) return [describeError(text, lines, errors[0])];
+  if (!found) return [describeErrors(text, lines, errors)];
 
   const { mend } = found.suspect;
   const undo = [
@@ -53,7 +53,7 @@ function bestSuspect(text: string, lines: Line[], errors: readonly Diagnostic[],
   const pairing = pairUp(lines);
   const misfitsBefore = countMisfits(pairing);
   const habits = [...pasteSuspects(text), ...incrementSuspects(lines), ...elseIfSuspects(lines)];
-  const ranked = [...habits, ...quoteSuspects(pairing), ...blockSuspects(lines, pairing)]
+  const ranked = [...habits, ...quoteSuspects(lines, pairing), ...blockSuspects(lines, pairing)]
     .slice(0, Math.min(MAX_RANKED, Math.ceil(RANKING_BUDGET_CHARACTERS / text.length)))
     .map((suspect) => {
       const mended = applied(text, suspect.mend);
@@ -64,7 +64,12 @@ function bestSuspect(text: string, lines: Line[], errors: readonly Diagnostic[],
   let partial: { suspect: Suspect; errors: Diagnostic[] } | undefined;
   for (const { suspect, mended, misfits } of ranked.slice(0, MAX_TRIED)) {
     const left = parse(mended).errors;
-    if (left.length === 0) return { suspect, errors: left };
+    if (left.length === 0) {
+      // The indentation says where an `end` belongs only if the rest of the text keeps to it.
+      const isDoubtful = misfits > 0 && suspect.mend.insert.endsWith("end");
+      return { suspect: isDoubtful ? { ...suspect, certain: false } : suspect, errors: left };
+    }
+    if (suspect.isGuess) continue;
     const line = lineAt(lines, suspect.from);
     const mendedLineEnd = mapOffset(line.to, [suspect.mend], "after");
     const lineStillFails = left[0].from >= line.from && left[0].from <= mendedLineEnd;

@@ -1,43 +1,45 @@
 import type { Span } from "../text/change.ts";
 import { findCauses, type Cause } from "./causes.ts";
+import { damagedSection } from "./damaged-section.ts";
 import type { Diagnostic, Parse, Problem, Typing } from "./problem.ts";
-import { applied, lineAt, readLines } from "./source.ts";
+import { readLines } from "./source.ts";
 import { assignmentSuspects, incrementSuspects, pasteSuspects } from "./suspects/habits.ts";
+import { finishedCauses } from "./typing.ts";
 
 /**
  * The first mistake in a Ruby text, at its cause. With `typing`, the statement at the caret and the
  * blocks still open around it are not mistakes.
  */
 export function findProblem(text: string, parse: Parse, typing?: Typing): Problem | undefined {
-  const { errors, warnings } = parse(text);
-  const severity = errors.length > 0 ? "error" : "warning";
-  const causes = errors.length > 0 ? findCauses(text, errors, parse) : findSlips(text, warnings);
-  if (!typing || causes.length === 0) return firstOf(text, causes, severity);
+  const parsed = parse(text);
+  const severity = parsed.errors.length > 0 ? "error" : "warning";
+  const section = severity === "error" && damagedSection(text, parse);
+  if (section && section.to - section.from < text.length) {
+    return findInSection(text, section, parse, typing);
+  }
 
-  const statement = statementAt(text, typing.caret);
-  const isFinished = (cause: Cause) =>
-    !holds(statement, cause.from) && !(cause.extent && holds(cause.extent, typing.caret));
-  const finished = causes.filter(isFinished);
-  if (severity === "warning") return firstOf(text, finished, severity);
+  const causesIn = (source: string, { errors, warnings } = parse(source)) =>
+    severity === "error" ? findCauses(source, errors, parse) : findSlips(source, warnings);
+  const causes = causesIn(text, parsed);
+  const shown =
+    typing && causes.length > 0
+      ? finishedCauses(causes, typing, { text, parse, causesIn })
+      : causes;
+  return firstOf(text, shown, severity);
+}
 
-  // Half a statement can cause errors anywhere, so a mistake must also be there without it.
-  const blanks = text.slice(statement.from, statement.to).replace(/[^\n]/g, " ");
-  const without = applied(text, { ...statement, insert: blanks });
-  const errorsWithout = parse(without).errors;
-  if (errorsWithout.length === 0) return undefined;
-  const statementIsSound = causes.every((cause) => cause.mend && !holds(statement, cause.from));
-  if (statementIsSound) return firstOf(text, finished, severity);
-
-  const known = [typing.shownAt, ...finished.map(({ from }) => from)];
-  const confirmed = findCauses(without, errorsWithout, parse).filter(
-    (cause) => isFinished(cause) && known.includes(cause.from),
-  );
-  // A mend made for the blanked text could erase the statement.
-  const unfixed = confirmed.map((cause) => ({
-    ...cause,
-    certain: cause.certain && !touches(cause.mend, statement),
-  }));
-  return firstOf(text, unfixed, severity);
+function findInSection(text: string, { from, to }: Span, parse: Parse, typing?: Typing) {
+  const typingInside =
+    typing && from <= typing.caret && typing.caret <= to
+      ? { caret: typing.caret - from, shownAt: typing.shownAt && typing.shownAt - from }
+      : undefined;
+  const problem = findProblem(text.slice(from, to), parse, typingInside);
+  const inText = <T extends Span>(span: T): T => ({
+    ...span,
+    from: span.from + from,
+    to: span.to + from,
+  });
+  return problem && { ...inText(problem), fix: problem.fix && inText(problem.fix) };
 }
 
 /** Mistakes that Ruby accepts. The quick tests spare most texts from being tokenized. */
@@ -62,17 +64,3 @@ function firstOf(
   );
   return { from, to, severity, message, fix: certain ? mend : undefined };
 }
-
-/** The caret's line, with the lines above that it continues, as after `total = price +`. */
-function statementAt(text: string, caret: number): Span {
-  const lines = readLines(text);
-  const last = lineAt(lines, caret);
-  let first = last;
-  while (first.start.continuation !== "none" && !first.start.frame?.literal)
-    first = lines[first.row - 1];
-  return { from: first.from, to: last.to };
-}
-
-const holds = ({ from, to }: Span, offset: number) => from <= offset && offset <= to;
-const touches = (a: Span | undefined, b: Span) =>
-  a !== undefined && a.from <= b.to && b.from <= a.to;

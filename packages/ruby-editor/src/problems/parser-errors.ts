@@ -1,6 +1,7 @@
 import type { Span } from "../text/change.ts";
 import type { Diagnostic } from "./problem.ts";
 import { codeTokens, lineAt, spanOf, type Line } from "./source.ts";
+import { WORDS } from "./words/index.ts";
 
 /** Plain words for Prism's kinds of error. `$0` stands for the text that is underlined. */
 const WORDS_BY_TYPE: [type: RegExp, words: string][] = [
@@ -20,14 +21,36 @@ const WORDS_BY_TYPE: [type: RegExp, words: string][] = [
   [/^invalid_block_exit$/, "break, next and redo work only inside a loop or a block."],
   [/^invalid_yield$/, "yield works only inside a method."],
   [/^heredoc_term$/, "This heredoc is never closed: end it with $0 on a line of its own."],
+  [/^string_(literal_eof|interpolated_term)$/, "A quote is missing, on this line or above it."],
   [/^embdoc_term$/, "A =begin comment is never closed: start a line with =end."],
 ];
 /** These are raised for a construct whose later lines are still to come. */
 const UNFINISHED = /^(case_missing_conditions|heredoc_term|embdoc_term)$/;
 const LONGEST_QUOTE = 24;
 
-/** Places and words an error for which no suspect was found. It claims no more than Prism does. */
-export function describeError(text: string, lines: readonly Line[], error: Diagnostic) {
+const CLOSERS: Record<string, string> = { "(": ")", "[": "]", "{": "}" };
+/** Prism raises these at an opener, whatever kept it from finding the closer. */
+const ABOUT_OPENER = /expected (?:an `end`|a `[)\]}]`|a matching) |to end with `/;
+
+/** Places and words the errors for which no suspect was found. It claims no more than Prism does. */
+export function describeErrors(
+  text: string,
+  lines: readonly Line[],
+  errors: readonly Diagnostic[],
+) {
+  const stumble = errors.find(
+    ({ message }) => !ABOUT_OPENER.test(message) && !message.includes("end-of-input"),
+  );
+  const opener = stumble ? undefined : errors.findLast(({ message }) => ABOUT_OPENER.test(message));
+  const found = opener ? text.slice(opener.from, opener.to) : "";
+  if (!opener || !/^(?:[([{]|[a-z]+)$/.test(found))
+    return describeError(text, lines, stumble ?? errors[0]);
+  const message =
+    found in CLOSERS ? WORDS.unclosed(found, CLOSERS[found]) : WORDS.missingEndInside(found);
+  return { from: opener.from, to: opener.to, message };
+}
+
+function describeError(text: string, lines: readonly Line[], error: Diagnostic) {
   const line = lineAt(lines, error.from);
   const own = { from: error.from, to: Math.min(error.to, line.to) };
   const pointsAtText = text.slice(own.from, own.to).trim() !== "";

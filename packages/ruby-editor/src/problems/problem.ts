@@ -7,7 +7,12 @@ export interface Diagnostic extends Span {
 }
 
 /** Ruby's parser, which this package cannot hold since it needs WebAssembly. */
-export type Parse = (source: string) => { errors: Diagnostic[]; warnings: Diagnostic[] };
+export type Parse = (source: string) => {
+  errors: Diagnostic[];
+  warnings: Diagnostic[];
+  /** More text at the end could make all the errors go. */
+  continuable: boolean;
+};
 
 /** A mistake as it is shown: the text to underline, and what is wrong in plain words. */
 export interface Problem extends Span {
@@ -24,6 +29,8 @@ export interface Suspect extends Span {
   readonly mend: Change;
   /** Whether the mend is the only sensible one, and so may be offered as a fix. */
   readonly certain?: boolean;
+  /** A guess is believed only if its mend leaves no error at all. */
+  readonly isGuess?: boolean;
   /** The whole block or list. While the user types in it, it is unfinished rather than wrong. */
   readonly extent?: Span;
 }

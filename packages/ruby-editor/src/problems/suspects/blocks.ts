@@ -27,11 +27,11 @@ export function blockSuspects(lines: readonly Line[], { pairs, strays }: Pairing
   return suspects.concat(strays.flatMap((stray) => unopened(lines, stray)));
 }
 
-/** From the opener to where its closer belongs, with an `end` that is only partly typed. */
-function extentOf({ opener }: Pair, { next }: Layout) {
+/** From the opener to where its closer belongs, with an `end` or `else` that is only partly typed. */
+function extentOf({ opener }: Pair, { last, next }: Layout) {
   const from = opener.line.from;
-  if (!next) return { from, to: Infinity };
-  return { from, to: /^\s*en?$/.test(next.text) ? next.to : next.from - 1 };
+  if (!next || last === opener.line) return { from, to: Infinity };
+  return { from, to: /^\s*(?!end$)[a-z]+$/.test(next.text) ? next.to : next.from - 1 };
 }
 
 function missingEnd(pair: Pair, layout: Layout): Suspect {
@@ -46,7 +46,7 @@ function missingEnd(pair: Pair, layout: Layout): Suspect {
     mend: insertion(layout.last.to, `\n${margin}end`),
     // Without an indented body, nothing says where the block was meant to end.
     certain: hasBody && !layout.closed,
-    extent: hasBody || pair.closer ? extentOf(pair, layout) : { from: line.from, to: Infinity },
+    extent: extentOf(pair, layout),
   };
 }
 
@@ -54,7 +54,7 @@ function missingEnd(pair: Pair, layout: Layout): Suspect {
 function unclosedBracket(pair: Pair, layout: Layout): Suspect[] {
   const { line, token } = pair.opener;
   const { closer } = pair.frame;
-  const goesOn = /[([{,|]$/.test(codeOf(line));
+  const goesOn = /[([{,|+]$/.test(codeOf(line));
   return [...new Set([layout.last, line])].map((last) => ({
     ...spanOf(line, token),
     message: WORDS.unclosed(textOf(line, token), closer),
