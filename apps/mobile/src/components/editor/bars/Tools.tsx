@@ -2,6 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { RunOptionsSheet } from "@/components/project/RunOptionsSheet";
 import { ShareSheet } from "@/components/share/ShareSheet";
 import { showQr } from "@/components/share/show-qr";
 import { IconButton } from "@/components/ui/Button";
@@ -10,7 +11,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import type { FileEntry } from "@/lib/files/entry";
-import { runSelection } from "@/state/editor/running";
+import { runFile, runSelection, stepThrough } from "@/state/editor/running";
 import { openSearch } from "@/state/editor/search";
 import type { EditorSession } from "@/state/editor/session";
 import { hasLastConsole, showLastConsole } from "@/state/run/show-console";
@@ -25,7 +26,7 @@ const shown = (tools: Tool[]) => tools.filter(({ hidden }) => !hidden);
 
 /** The toolbar, in at most `slots` buttons. The last opens a sheet with the tools that did not fit. */
 export function Tools({ session, file, slots }: Props) {
-  const [sheet, setSheet] = useState<"options" | "share">();
+  const [sheet, setSheet] = useState<"options" | "runOptions" | "share">();
   const lastConsole = useSelector(hasLastConsole);
   const open = (which: typeof sheet) => {
     session.keyboard?.hide();
@@ -37,14 +38,22 @@ export function Tools({ session, file, slots }: Props) {
     showQr(file);
   };
 
+  const isText = file.kind !== "ruby";
   const tools = shown([
     { label: "Run selection", icon: "runSelection", onPress: () => runSelection(session) },
     { label: "Search", icon: "search", onPress: () => openSearch(session) },
     { label: "Share", icon: "share", onPress: () => open("share") },
     { label: "QR", icon: "qr", onPress: makeQr },
+    {
+      label: "Step through",
+      icon: "stepThrough",
+      onPress: () => stepThrough(session),
+      hidden: isText,
+    },
   ]);
   const listed = shown([
     ...tools.slice(slots - 1),
+    { label: "Run options", icon: "sliders", onPress: () => open("runOptions"), hidden: isText },
     { label: "Last console", icon: "history", onPress: showLastConsole, hidden: !lastConsole },
   ]);
   return (
@@ -61,6 +70,9 @@ export function Tools({ session, file, slots }: Props) {
         />
       </View>
       {sheet === "share" && <ShareSheet subject={file} onClose={close} />}
+      {sheet === "runOptions" && (
+        <RunOptionsSheet fileId={file.id} onRun={() => runFile(session)} onClose={close} />
+      )}
       {sheet === "options" && (
         <Sheet title="Editor options" onClose={close}>
           {listed.length > 0 && (

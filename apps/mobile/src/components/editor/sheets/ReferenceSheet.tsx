@@ -1,4 +1,3 @@
-import { tokenize } from "@workbench/ruby-editor";
 import type { Entry, Meaning } from "@workbench/ruby-editor/reference";
 import { useState } from "react";
 import { View } from "react-native";
@@ -7,37 +6,15 @@ import { Button } from "@/components/ui/Button";
 import { Segmented } from "@/components/ui/Segmented";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { Well } from "@/components/ui/Well";
 import { runExample } from "@/state/editor/reference";
 import type { EditorSession } from "@/state/editor/session";
 import { closeEditorSheet } from "@/state/editor/sheets";
 
-import { codeStyle } from "../surface/code-style";
-import { CodeRow } from "../surface/CodeRow";
-import { useCodeTheme } from "../surface/use-code-theme";
-
-const CODE_STYLE = codeStyle(14);
+import { CodeBlock } from "../CodeBlock";
 
 function resultCaption({ input, varies }: Entry): string {
   if (input) return `Result, if you type ${input}`;
   return varies ? "One possible result" : "Result";
-}
-
-function Example({ entry }: { entry: Entry }) {
-  const theme = useCodeTheme();
-  return (
-    <Well className="overflow-hidden rounded-[10px] border border-line">
-      <View className="p-3">
-        {tokenize(entry.example).map(({ text, tokens }, row) => (
-          <CodeRow key={row} text={text} tokens={tokens} theme={theme} style={CODE_STYLE} />
-        ))}
-      </View>
-      <View className="gap-1 border-t border-line p-3">
-        <Text variant="note">{resultCaption(entry)}</Text>
-        <Text variant="code">{entry.result}</Text>
-      </View>
-    </Well>
-  );
 }
 
 type Props = { session: EditorSession; name: string; meanings: Meaning[] };
@@ -68,7 +45,11 @@ export function ReferenceSheet({ session, name, meanings }: Props) {
         <Segmented label="Meaning" options={topics} value={topic} onChange={setChosen} />
       )}
       <Text>{entry.summary}</Text>
-      <Example entry={entry} />
+      <CodeBlock code={entry.example} />
+      <View className="gap-1">
+        <Text variant="note">{resultCaption(entry)}</Text>
+        <Text variant="code">{entry.result}</Text>
+      </View>
     </Sheet>
   );
 }
