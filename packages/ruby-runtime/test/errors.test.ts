@@ -9,12 +9,23 @@ test.each([
   ['puts "Age: " + 3', "cannot be joined with +"],
   ['3 + "4"', "convert it first"],
   ["def a\n  if true\n    1\nend", "An end is missing"],
-  ["if 1\nelse if 2\nend", "write elsif"],
   ["puts “hello there”", "curly quotes"],
-  ['puts "a', "never closed"],
-  ['require "rails"', "Gems cannot be installed"],
+  ['"abc".include?(1)', "A number is used where text is needed"],
+  ['"" + [1, 2].join(3)', "A number is used where text is needed"],
+  ['[1]["name"]', "This is an array"],
+  ["x = 1\nx++\nputs x", "write x += 1"],
+  ["x = 1\nx--\nputs(x)", "write x -= 1"],
+  ["total = 1\ndef show = total\nshow", "The total above cannot be seen"],
+  ["class Cat\n  def initialise(a) = a\nend\nCat.new(1)", "has no initialize"],
+  ["def hi(name:) = name\nhi(1)", "write name: before"],
+  ["if true\nelseif 2\nend", "write elsif"],
+  ['require "rails/all"', "rails may be a gem"],
+  ['require "lib/game"', "load it with require_relative"],
+  ['require_relative "lib/gmae"', "Did you mean game.rb?"],
+  ['File.read("word.txt")', "Did you mean words.txt?"],
 ])("%j gets help", async (code, help) => {
-  expect((await sandbox.run(code)).failure?.help).toContain(help);
+  const files = filesOf({ "words.txt": "", "lib/game.rb": "" });
+  expect((await sandbox.run(code, { files })).failure?.help).toContain(help);
 });
 
 test.each([

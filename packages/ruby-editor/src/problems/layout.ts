@@ -2,7 +2,9 @@ import type { Delimiter, Pair } from "./pairing.ts";
 import { startsWithCode, type Line } from "./source.ts";
 
 /** These lines stand at the indentation of the block that they are inside. */
-const CLAUSE = /^\s*(?:else|elsif|when|in|rescue|ensure|private|protected|public)\b/;
+const CLAUSE = /^\s*(?:else|elsif|when|in|rescue|ensure)\b/;
+/** So may these, in a class or module. */
+const VISIBILITY = /^\s*(?:private|protected|public)\b/;
 
 /** What the indentation says of a pair, whatever the parser makes of it. */
 export interface Layout {
@@ -15,11 +17,12 @@ export interface Layout {
 }
 
 export function layoutOf(lines: readonly Line[], { frame, opener }: Pair): Layout {
+  const isClass = frame.kind === "class" || frame.kind === "module";
   let last = opener.line;
   for (let row = last.row + 1; row < lines.length; row++) {
     const line = lines[row];
     if (line.end.frame?.kind === "data") break;
-    if (startsWithCode(line) && !isInside(line, frame.indent)) {
+    if (startsWithCode(line) && !isInside(line, frame.indent, isClass)) {
       const first = line.text.slice(line.tokens[0].from, line.tokens[0].to);
       return { last, next: line, closed: line.indent === frame.indent && first === frame.closer };
     }
@@ -36,11 +39,13 @@ export function headOf(lines: readonly Line[], closer: Delimiter): Line | undefi
   for (let row = closer.line.row - 1; row >= 0; row--) {
     const line = lines[row];
     if (!startsWithCode(line)) continue;
-    if (!isInside(line, indent)) return hasBody && line.indent === indent ? line : undefined;
+    if (!isInside(line, indent, true)) return hasBody && line.indent === indent ? line : undefined;
     hasBody = true;
   }
   return undefined;
 }
 
-const isInside = (line: Line, indent: number) =>
-  line.indent > indent || (line.indent === indent && CLAUSE.test(line.text));
+function isInside(line: Line, indent: number, isClass: boolean): boolean {
+  if (line.indent !== indent) return line.indent > indent;
+  return CLAUSE.test(line.text) || (isClass && VISIBILITY.test(line.text));
+}

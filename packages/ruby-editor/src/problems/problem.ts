@@ -10,8 +10,6 @@ export interface Diagnostic extends Span {
 export type Parse = (source: string) => {
   errors: Diagnostic[];
   warnings: Diagnostic[];
-  /** More text at the end could make all the errors go. */
-  continuable: boolean;
 };
 
 /** A mistake as it is shown: the text to underline, and what is wrong in plain words. */

@@ -1,7 +1,7 @@
 import type { Span } from "../text/change.ts";
 import type { Cause } from "./causes.ts";
 import type { Parse, Typing } from "./problem.ts";
-import { applied, lineAt, readLines } from "./source.ts";
+import { applied, lineAt, readLines, type Line } from "./source.ts";
 
 type Search = { text: string; parse: Parse; causesIn: (text: string) => Cause[] };
 
@@ -11,13 +11,18 @@ export function finishedCauses(
   { caret, shownAt }: Typing,
   { text, parse, causesIn }: Search,
 ): Cause[] {
-  const statement = statementAt(text, caret);
+  const lines = readLines(text);
+  const statement = statementAt(lines, caret);
+  const allIsClosed = lines[lines.length - 1].end.frame === null;
   const isFinished = (cause: Cause) => {
     if (holds(statement, cause.from) || (cause.extent && holds(cause.extent, caret))) return false;
-    if (cause.mend || cause.from === shownAt) return true;
+    if (cause.mend || cause.from === shownAt || allIsClosed) return true;
     // With no mend to confirm it, an error may well be about what is still to be typed.
-    const above = parse(text.slice(0, cause.from < caret ? statement.from : statement.to));
-    return above.errors.length === 0 ? cause.from > caret : !above.continuable;
+    const above = text.slice(0, statement.from) + closersAt(lineAt(lines, statement.from));
+    return (
+      cause.from < caret &&
+      parse(above).errors.some(({ from }) => holds(lineAt(lines, cause.from), from))
+    );
   };
   const finished = causes.filter(isFinished);
   if (finished.length === 0 && shownAt === undefined) return [];
@@ -37,14 +42,20 @@ export function finishedCauses(
 }
 
 /** The caret's line, with the lines above that it continues, as after `total = price +`. */
-function statementAt(text: string, caret: number): Span {
-  const lines = readLines(text);
+function statementAt(lines: readonly Line[], caret: number): Span {
   const last = lineAt(lines, caret);
   let first = last;
   while (first.start.continuation !== "none" && !first.start.frame?.literal) {
     first = lines[first.row - 1];
   }
   return { from: first.from, to: last.to };
+}
+
+/** The text that would close all that is open at the start of a line. */
+function closersAt({ start }: Line): string {
+  let closers = "";
+  for (let frame = start.frame; frame; frame = frame.parent) closers += `${frame.closer}\n`;
+  return closers;
 }
 
 const holds = ({ from, to }: Span, offset: number) => from <= offset && offset <= to;

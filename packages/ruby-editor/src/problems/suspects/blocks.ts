@@ -1,7 +1,7 @@
 import { headOf, layoutOf, type Layout } from "../layout.ts";
 import { startsLine, type Delimiter, type Pair, type Pairing } from "../pairing.ts";
 import type { Suspect } from "../problem.ts";
-import { codeOf, insertion, spanOf, textOf, type Line } from "../source.ts";
+import { codeOf, insertion, spanOf, startsWithCode, textOf, type Line } from "../source.ts";
 import { WORDS } from "../words/index.ts";
 
 const OPENERS: Record<string, string> = { ")": "(", "]": "[", "}": "{", end: "do" };
@@ -20,7 +20,7 @@ export function blockSuspects(lines: readonly Line[], { pairs, strays }: Pairing
     if (closesEarly) {
       if (layout.closed) suspects.push(...unopened(lines, closer));
     } else if (!layout.closed || !closer) {
-      if (frame.closer === "end") suspects.push(missingEnd(pair, layout));
+      if (frame.closer === "end") suspects.push(missingEnd(lines, pair, layout));
       else suspects.push(...unclosedBracket(pair, layout));
     }
   }
@@ -34,18 +34,21 @@ function extentOf({ opener }: Pair, { last, next }: Layout) {
   return { from, to: /^\s*(?!end$)[a-z]+$/.test(next.text) ? next.to : next.from - 1 };
 }
 
-function missingEnd(pair: Pair, layout: Layout): Suspect {
+function missingEnd(lines: readonly Line[], pair: Pair, layout: Layout): Suspect {
   const { line, token } = pair.opener;
   const { indent, kind } = pair.frame;
   const margin =
     indent === line.indent ? line.text.slice(0, line.tokens[0].from) : " ".repeat(indent);
-  const hasBody = layout.last !== line;
+  const body = lines
+    .slice(line.row + 1, layout.last.row + 1)
+    .filter((it) => startsWithCode(it) && it.indent > indent);
+  const isEvenlyIndented = layout.last !== line && body.every((it) => it.indent >= body[0].indent);
   return {
     ...spanOf(line, token),
     message: WORDS.missingEnd(kind),
     mend: insertion(layout.last.to, `\n${margin}end`),
-    // Without an indented body, nothing says where the block was meant to end.
-    certain: hasBody && !layout.closed,
+    // Without an evenly indented body, nothing says where the block was meant to end.
+    certain: isEvenlyIndented && !layout.closed,
     extent: extentOf(pair, layout),
   };
 }
