@@ -9,7 +9,7 @@ const SHARED_SOURCES = ["package.json", "src/limits.ts", "sandbox/host-calls.ts"
 const OUTPUTS = [
   {
     name: "ruby.wasm",
-    sources: ["build/wasm/*.ts"],
+    sources: ["build/wasm/**/*.{ts,wat}", "sandbox/worker/vm.ts", "sandbox/ruby/**/*.rb"],
     make: async () => (await import("./wasm/index.ts")).buildWasm(),
   },
   {

@@ -1,29 +1,23 @@
-import { HOST_CALL } from "../../sandbox/host-calls.ts";
-
-export const SECTION = { memory: 5, global: 6, export: 7, code: 10 } as const;
-
-export const OP = {
-  block: 0x02,
-  loop: 0x03,
-  if: 0x04,
-  end: 0x0b,
-  call: 0x10,
-  callIndirect: 0x11,
-  localGet: 0x20,
-  globalGet: 0x23,
-  globalSet: 0x24,
-  i64Load: 0x29,
-  i64Store: 0x37,
-  i32Const: 0x41,
-  i64Const: 0x42,
-  i32LessThan: 0x48,
-  i32Add: 0x6a,
-  i32Sub: 0x6b,
+export const SECTION = {
+  custom: 0,
+  type: 1,
+  import: 2,
+  function: 3,
+  memory: 5,
+  global: 6,
+  export: 7,
+  code: 10,
+  data: 11,
+  dataCount: 12,
 } as const;
 
-export type Patch = (wasm: Buffer) => Buffer;
+/** What an import or an export is. */
+export const KIND = { function: 0, table: 1, memory: 2, global: 3 } as const;
 
-/** Reads the binary format's LEB128 numbers and length-prefixed runs. */
+export const PAGE_BYTES = 65_536;
+const HEADER = Buffer.from("\0asm\x01\0\0\0", "latin1");
+
+/** Reads the binary format's LEB128 numbers, length-prefixed runs and vectors. */
 export class Reader {
   readonly bytes: Buffer;
   offset = 0;
@@ -54,55 +48,49 @@ export class Reader {
     return this.bytes.subarray(this.offset, (this.offset += length));
   }
 
-  rest(): Buffer {
-    return this.bytes.subarray(this.offset);
+  name(): string {
+    return this.sized().toString();
+  }
+
+  vector<Item>(readItem: (reader: Reader) => Item): Item[] {
+    return Array.from({ length: this.number() }, () => readItem(this));
   }
 }
 
 /** Signed LEB128. For a number that is not negative, it is also valid as unsigned. */
-export function leb128(value: number | bigint): number[] {
+export function leb128(value: number): number[] {
   const bytes: number[] = [];
-  for (let rest = BigInt(value); ; rest >>= 7n) {
-    const low = Number(rest & 127n);
-    if (rest >= -64n && rest < 64n) return [...bytes, low];
-    bytes.push(low | 128);
+  for (let rest = value; ; rest >>= 7) {
+    if (rest >= -64 && rest < 64) return [...bytes, rest & 127];
+    bytes.push((rest & 127) | 128);
   }
 }
 
-const sized = (bytes: Buffer) => [Buffer.from(leb128(bytes.length)), bytes];
+export const concat = (...parts: (Uint8Array | number[])[]): Buffer<ArrayBuffer> =>
+  Buffer.concat(parts.map((part) => (Array.isArray(part) ? Buffer.from(part) : part)));
 
-function findSection(wasm: Buffer, id: number) {
-  const reader = new Reader(wasm);
-  reader.offset = 8;
+export const sized = (bytes: Uint8Array) => concat(leb128(bytes.length), bytes);
+
+export const vector = (items: Uint8Array[]) => concat(leb128(items.length), Buffer.concat(items));
+
+/** A wasm file's sections in order, by number. A custom section goes by its name. */
+export type Sections = Map<number | string, Buffer>;
+
+export function readSections(wasm: Buffer): Sections {
+  const sections: Sections = new Map();
+  const reader = new Reader(wasm.subarray(HEADER.length));
   while (!reader.done) {
-    const found = reader.byte() === id;
-    const start = reader.offset;
-    const body = reader.sized();
-    if (found) return { start, body, end: reader.offset };
+    const [id, body] = [reader.byte(), reader.sized()];
+    sections.set(id === SECTION.custom ? new Reader(body).name() : id, body);
   }
-  throw new Error(`The wasm has no section ${id}`);
+  return sections;
 }
 
-export const readSection = (wasm: Buffer, id: number) => new Reader(findSection(wasm, id).body);
-
-export function replaceSection(wasm: Buffer, id: number, body: Buffer): Buffer {
-  const { start, end } = findSection(wasm, id);
-  return Buffer.concat([wasm.subarray(0, start), ...sized(body), wasm.subarray(end)]);
-}
-
-/** `index` counts the functions that have a body, so it leaves out imports. */
-export function mapFunctions(wasm: Buffer, edit: (body: Buffer, index: number) => Buffer): Buffer {
-  const reader = readSection(wasm, SECTION.code);
-  const count = reader.number();
-  const bodies = Array.from({ length: count }, (_, index) => sized(edit(reader.sized(), index)));
-  const section = Buffer.concat([Buffer.from(leb128(count)), ...bodies.flat()]);
-  return replaceSection(wasm, SECTION.code, section);
-}
-
-/** A function body without locals of its own. */
-export const functionBody = (code: number[]) => Buffer.from([0, ...code, OP.end]);
-
-/** Instructions that call the host with the address that `address` leaves on the stack. */
-export function callHost(call: keyof typeof HOST_CALL, address: number[]): number[] {
-  return [OP.i32Const, HOST_CALL[call], ...address, OP.call, 0];
-}
+export const writeSections = (sections: Sections) =>
+  concat(
+    HEADER,
+    ...[...sections].flatMap(([id, body]) => [
+      [typeof id === "string" ? SECTION.custom : id, ...leb128(body.length)],
+      body,
+    ]),
+  );

@@ -1,58 +1,43 @@
-import {
-  callHost,
-  leb128,
-  mapFunctions,
-  OP,
-  type Patch,
-  readSection,
-  replaceSection,
-  SECTION,
-} from "./binary.ts";
-import { eachInstruction } from "./instructions.ts";
+import { HOST_CALL, HOST_IMPORT } from "../../sandbox/host-calls.ts";
+import { eachInstruction, encode, OP } from "./instructions.ts";
+import type { RubyWasm } from "./ruby-wasm.ts";
 
-const PASSES_PER_BEAT = [OP.i32Const, ...leb128(131_072)];
-const MUTABLE_I32 = [0x7f, 1];
+const PASSES_PER_BEAT = 131_072;
 const NO_RESULT = 0x40;
-const LOOSENERS = new Set<number>([OP.loop, OP.call, OP.callIndirect]);
+const CALLS_AND_LOOPS = new Set<number>([OP.loop, OP.call, OP.callIndirect]);
 
 /**
- * A busy script never returns to JavaScript, so its output would not show and WebKit could not stop
+ * A busy script never returns to JavaScript, so its output would not show and nothing could stop
  * it. Every loop in the wasm now counts down a new global, and calls the host when it runs out.
  * A tight loop only counts: it ends soon by itself, and a call would cost it its registers.
  */
-export const addHeartbeat: Patch = (wasm) => {
-  const globals = readSection(wasm, SECTION.global);
-  const counter = globals.number();
-  const section = [counter + 1, ...globals.rest(), ...MUTABLE_I32, ...PASSES_PER_BEAT, OP.end];
-  const count = Buffer.from([
-    OP.globalGet,
-    counter,
-    OP.i32Const,
-    1,
-    OP.i32Sub,
-    OP.globalSet,
-    counter,
-  ]);
-  const beat = Buffer.from(
+export function addHeartbeat(ruby: RubyWasm): void {
+  const counter = ruby.globals.push({ mutable: 1, initial: PASSES_PER_BEAT }) - 1;
+  const [get, set] = [encode(OP.globalGet, counter), encode(OP.globalSet, counter)];
+  const constant = (value: number) => encode(OP.i32Const, value);
+  const count = Buffer.from([get, constant(1), OP.i32Sub, set].flat());
+  const countAndBeat = Buffer.from(
     [
       [...count],
-      [OP.globalGet, counter, OP.i32Const, 0, OP.i32LessThan, OP.if, NO_RESULT],
-      [...PASSES_PER_BEAT, OP.globalSet, counter],
-      callHost("heartbeat", [OP.i32Const, 0]),
+      [get, constant(0), OP.i32LessThan, OP.if, NO_RESULT],
+      [constant(PASSES_PER_BEAT), set],
+      [constant(HOST_CALL.heartbeat), constant(0), encode(OP.call, ruby.indexOf(HOST_IMPORT))],
       [OP.end],
-    ].flat(),
+    ].flat(2),
   );
 
-  return mapFunctions(replaceSection(wasm, SECTION.global, Buffer.from(section)), (body) => {
+  for (const edited of ruby.functions) {
+    const { body } = edited;
+    if (body.length === 0) continue;
     const parts: Buffer[] = [];
     let copied = 0;
     for (const { start, isTight } of findLoops(body)) {
-      parts.push(body.subarray(copied, start), isTight ? count : beat);
+      parts.push(body.subarray(copied, start), isTight ? count : countAndBeat);
       copied = start;
     }
-    return Buffer.concat([...parts, body.subarray(copied)]);
-  });
-};
+    edited.body = Buffer.concat([...parts, body.subarray(copied)]);
+  }
+}
 
 type Loop = { start: number; isTight: boolean };
 
@@ -61,9 +46,9 @@ function findLoops(body: Buffer): Loop[] {
   const loops: Loop[] = [];
   /** For each open block, the innermost loop that it is or is in. */
   const open: (Loop | undefined)[] = [];
-  eachInstruction(body, (opcode, end) => {
+  eachInstruction(body, ({ opcode, end }) => {
     const current = open.at(-1);
-    if (current && LOOSENERS.has(opcode)) current.isTight = false;
+    if (current && CALLS_AND_LOOPS.has(opcode)) current.isTight = false;
     if (opcode === OP.loop) {
       loops.push({ start: end, isTight: true });
       open.push(loops.at(-1));

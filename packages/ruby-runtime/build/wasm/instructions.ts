@@ -1,4 +1,28 @@
-import { Reader } from "./binary.ts";
+import { leb128, Reader } from "./binary.ts";
+
+export const OP = {
+  block: 0x02,
+  loop: 0x03,
+  if: 0x04,
+  end: 0x0b,
+  call: 0x10,
+  callIndirect: 0x11,
+  drop: 0x1a,
+  globalGet: 0x23,
+  globalSet: 0x24,
+  i32Store: 0x36,
+  i32Const: 0x41,
+  i32LessThan: 0x48,
+  i32Sub: 0x6b,
+} as const;
+
+/** `operand` is the last immediate, read as unsigned: an index, a constant or a memory offset. */
+export type Instruction = { opcode: number; operand: number; start: number; end: number };
+
+export const encode = (opcode: number, ...immediates: number[]) => [
+  opcode,
+  ...immediates.flatMap(leb128),
+];
 
 const BULK_PREFIX = 0xfc;
 const BRANCH_TABLE = 0x0e;
@@ -27,22 +51,39 @@ const COUNT_BY_OPCODE = Array.from(
 /** Eight saturating conversions, then memory.init, data.drop, memory.copy and memory.fill. */
 const BULK_COUNTS = [0, 0, 0, 0, 0, 0, 0, 0, 2, 1, 2, 1];
 
-/** Visits each instruction of a function body, with the offset just after it. */
-export function eachInstruction(body: Buffer, visit: (opcode: number, end: number) => void): void {
+export function eachInstruction(body: Buffer, visit: (instruction: Instruction) => void): void {
   const reader = new Reader(body);
-  for (let groups = reader.number(); groups > 0; groups--) {
-    reader.number();
-    reader.byte();
-  }
+  // The body starts with its locals, as pairs of a count and a type.
+  reader.vector(() => [reader.number(), reader.byte()]);
   while (!reader.done) {
+    const start = reader.offset;
     const opcode = reader.byte();
     let count = COUNT_BY_OPCODE[opcode];
     if (opcode === BRANCH_TABLE) count = reader.number() + 1;
     else if (opcode === BULK_PREFIX) count = BULK_COUNTS[reader.number()];
-    else if (opcode in FLOAT_BYTES)
-      [count, reader.offset] = [0, reader.offset + FLOAT_BYTES[opcode]];
+    else if (opcode in FLOAT_BYTES) {
+      count = 0;
+      reader.offset += FLOAT_BYTES[opcode];
+    }
     if (count === undefined) throw new Error(`Unknown wasm opcode 0x${opcode.toString(16)}`);
-    for (; count > 0; count--) reader.number();
-    visit(opcode, reader.offset);
+    let operand = 0;
+    for (; count > 0; count--) operand = reader.number();
+    visit({ opcode, operand, start, end: reader.offset });
   }
+}
+
+/** A function body in which each instruction that `replace` returns bytes for is replaced. */
+export function rewrite(
+  body: Buffer,
+  replace: (instruction: Instruction) => number[] | undefined,
+): Buffer {
+  const parts: Buffer[] = [];
+  let copied = 0;
+  eachInstruction(body, (instruction) => {
+    const bytes = replace(instruction);
+    if (!bytes) return;
+    parts.push(body.subarray(copied, instruction.start), Buffer.from(bytes));
+    copied = instruction.end;
+  });
+  return Buffer.concat([...parts, body.subarray(copied)]);
 }
