@@ -1,10 +1,10 @@
 import { useSelector } from "@legendapp/state/react";
 import { useState } from "react";
 
-import { useSubmit } from "@/components/files/use-submit";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { useSubmit } from "@/components/ui/use-submit";
 import type { FileEntry } from "@/lib/files/entry";
 import { formatSize } from "@/lib/format";
 import { notify } from "@/state/messages/notices";

@@ -1,12 +1,12 @@
 import { useState } from "react";
 
-import { useSubmit } from "@/components/files/use-submit";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Group } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
+import { useSubmit } from "@/components/ui/use-submit";
 import type { FileEntry } from "@/lib/files/entry";
 import { useFile } from "@/state/files/file-index";
 import {

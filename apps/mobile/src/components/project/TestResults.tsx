@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { nameOf } from "@/lib/files/paths";
+import { describePlace, innermostPerFile } from "@/lib/console/places";
 import { counted } from "@/lib/format";
 
 export type ShowPlace = (place: Place, message?: string) => void;
@@ -18,9 +18,6 @@ const LOOKS = {
 
 function Failure({ failure, onShowPlace }: { failure: TestFailure; onShowPlace?: ShowPlace }) {
   const { name, message, help, places } = failure;
-  const innermostByFile = places.filter(
-    (place) => places.find(({ path }) => path === place.path) === place,
-  );
   return (
     <View className="gap-1 border-t border-line pt-2">
       <Text className="text-[13px] font-semibold">{name}</Text>
@@ -30,10 +27,10 @@ function Failure({ failure, onShowPlace }: { failure: TestFailure; onShowPlace?:
       {help ? <Text className="text-[13px]">{help}</Text> : null}
       <View className="min-h-1 flex-row flex-wrap gap-x-2">
         {onShowPlace &&
-          innermostByFile.map((place) => (
+          innermostPerFile(places).map((place) => (
             <Chip
               key={place.path}
-              label={`${nameOf(place.path)} line ${place.line}`}
+              label={describePlace(place)}
               onPress={() => onShowPlace(place, message)}
             />
           ))}

@@ -106,5 +106,3 @@ export class ProjectRun {
     this.notes$.set([...this.fileNotes, ...(this.changes?.notes$.peek() ?? [])]);
   }
 }
-
-export const prepareRun = async (request: ProjectRequest) => new ProjectRun(request);
