@@ -3,7 +3,14 @@ import { expect, test } from "vitest";
 
 import type { FileEntry } from "@/lib/files/entry";
 import { kindOf, kindOfText } from "@/lib/files/kinds";
-import { fileNameSchema, fitName, numberedName, renamedTo, withExtension } from "@/lib/files/names";
+import {
+  fileNameSchema,
+  fitName,
+  newFileName,
+  numberedName,
+  renamedTo,
+  withExtension,
+} from "@/lib/files/names";
 import { sortFiles } from "@/lib/files/order";
 
 test.each(["a", "a b.rb", "50% #1?.rb", "😀.rb", "x".repeat(100), "é".repeat(100)])(
@@ -103,4 +110,13 @@ test("folders come first, then names as people count them, or the newest", () =>
   const names = (order: "name" | "date") => sortFiles(entries, order).map(({ name }) => name);
   expect(names("name")).toEqual(["Zoo", "d.rb", "Éa.rb", "f2.rb", "f10.rb"]);
   expect(names("date")).toEqual(["Zoo", "Éa.rb", "f10.rb", "d.rb", "f2.rb"]);
+});
+
+test.each([
+  ["page2", ".html", "", "page2.html"],
+  ["shop", ".rb", "shop/bin", "shop"],
+  ["shop.rb", ".rb", "exe", "shop.rb"],
+  ["shop", ".rb", "bin/lib", "shop.rb"],
+])("a new %s from a %s template in %j is %s", (typed, extension, folder, name) => {
+  expect(newFileName(typed, extension, folder)).toBe(name);
 });

@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { disk } from "@/lib/disk";
 import { isEditable } from "@/lib/files/entry";
-import { splitName, withExtension } from "@/lib/files/names";
+import { newFileName, splitName } from "@/lib/files/names";
 import { sortFiles } from "@/lib/files/order";
 import { parentOf } from "@/lib/files/paths";
 import { encodeText } from "@/lib/files/text";
@@ -38,21 +38,19 @@ export function TemplatePicker({ folder, onClose }: { folder: string; onClose: (
   const marked = useFiles().filter((entry) => entry.isTemplate);
   const templates: Template[] = [
     ...BUILT_IN,
-    ...sortFiles(marked, "name").map(({ id, name, path }) => {
-      return {
-        id,
-        name,
-        extension: splitName(name)[1],
-        meta: parentOf(path),
-        read: () => disk.read(path),
-      };
-    }),
+    ...sortFiles(marked, "name").map(({ id, name, path }) => ({
+      id,
+      name,
+      extension: splitName(name)[1],
+      meta: parentOf(path),
+      read: () => disk.read(path),
+    })),
   ];
   const [chosenId, setChosenId] = useState(BUILT_IN[0].id);
   const chosen = templates.find(({ id }) => id === chosenId) ?? BUILT_IN[0];
 
   async function create(typed: string) {
-    const name = withExtension(typed, chosen.extension);
+    const name = newFileName(typed, chosen.extension, folder);
     const entry = await identifyFile(await createFile(folder, name, await chosen.read()));
     onClose();
     if (isEditable(entry)) editFile(entry);

@@ -34,12 +34,12 @@ export function kindOf(name: string): FileKind {
   return KIND_BY_EXTENSION.get(extensionOf(name)) ?? "other";
 }
 
-/** Where Ruby projects keep their commands. */
-const COMMAND_FOLDERS = ["bin", "exe"];
+/** Where Ruby projects keep their commands, which are scripts without an extension. */
+export const isCommandFolder = (folder: string) => ["bin", "exe"].includes(nameOf(folder));
 
 /** The kind of a text file whose name says nothing, such as `bin/shop`. */
 export function kindOfText(path: string, text: string): FileKind {
   if (text.startsWith("#!")) return /^#!.*ruby/.test(text) ? "ruby" : "text";
-  const isCommand = COMMAND_FOLDERS.includes(nameOf(parentOf(path))) && !extensionOf(path);
+  const isCommand = isCommandFolder(parentOf(path)) && !extensionOf(path);
   return isCommand ? "ruby" : "text";
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { kindOf } from "./kinds";
+import { isCommandFolder, kindOf } from "./kinds";
 import { byteLength } from "./text";
 
 const MAX_NAME_LENGTH = 100;
@@ -35,6 +35,10 @@ export function withExtension(typed: string, extension: string): string {
   if (!name || name.startsWith(".") || isComplete) return name;
   return name.replace(/\.$/, "") + extension;
 }
+
+/** A new file gets its template's extension, except a script such as `bin/shop`. */
+export const newFileName = (typed: string, extension: string, folder: string) =>
+  withExtension(typed, extension === ".rb" && isCommandFolder(folder) ? "" : extension);
 
 /** A new name keeps the old extension, unless taking that off is the only change. */
 export function renamedTo(typed: string, oldName: string): string {
