@@ -4,14 +4,13 @@ export { mapOffset, type Change, type ChangeSet, type Span } from "./text/change
 export { TextDocument, type Position } from "./text/document.ts";
 export type { EditKind } from "./text/history.ts";
 export { lineSpan, mapMarks, mapRow } from "./text/marks.ts";
-export { hasLongLine, sameText } from "./text/queries.ts";
+export { longestLineLength, sameText } from "./text/queries.ts";
 export { caretAt, selectionSpan, type Selection } from "./text/selection.ts";
 
 // Ruby. `state.syntax.line(row)` gives an editor's tokens; `highlight(text)` colours any text.
 export { colourRuns, highlight, tokenize, type ColourRun } from "./ruby/highlight.ts";
 export { indentationFor } from "./ruby/indentation.ts";
 export { matchingPair } from "./ruby/matching.ts";
-export { blockMissingEnd, type OpenBlock } from "./ruby/missing-end.ts";
 export type { Frame, FrameKind, LineState } from "./ruby/nesting.ts";
 export { repairPaste, type PasteProblem, type PasteRepair } from "./ruby/paste/repair.ts";
 export { Syntax, type Language } from "./ruby/syntax.ts";

@@ -1,5 +1,5 @@
 import { lineSpan } from "../text/marks.ts";
-import { selectionSpan } from "../text/selection.ts";
+import { selectedRows } from "./block.ts";
 import { select, type EditorState } from "./state.ts";
 
 export const caretRow = ({ document, selection }: EditorState) =>
@@ -10,15 +10,17 @@ export function goToRow(state: EditorState, row: number): EditorState {
   return select(state, lineSpan(state.document, row).from);
 }
 
-/** Selects a row. A selection that lies elsewhere grows to take it in. */
-export function selectRow(state: EditorState, row: number): EditorState {
-  const { document } = state;
-  const { from, to } = selectionSpan(state.selection);
-  const start = document.lineStart(row);
-  const end = document.lineEnd(row);
-  if (from === to || (start <= to && end >= from)) return select(state, start, end);
-  const rowAt = (offset: number) => document.positionAt(offset).row;
-  return start > to
-    ? select(state, document.lineStart(rowAt(from)), end)
-    : select(state, document.lineEnd(rowAt(to)), start);
+/**
+ * Selects a row, or grows a selection that lies elsewhere to take it in. `grows` makes a caret count
+ * as a selection, which is all that an empty last line can hold.
+ */
+export function selectRow(state: EditorState, row: number, grows = false): EditorState {
+  const { document, selection } = state;
+  const { first, last } = selectedRows(state);
+  const startOf = (at: number) => document.lineStart(at);
+  // An empty line has only its line break to select.
+  const endOf = (at: number) => startOf(at) + Math.max(1, document.line(at).length);
+  const isSelection = grows || selection.anchor !== selection.head;
+  if (isSelection && row < first) return select(state, endOf(last), startOf(row));
+  return select(state, startOf(isSelection && row > last ? first : row), endOf(row));
 }

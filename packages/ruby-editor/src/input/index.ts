@@ -1,8 +1,9 @@
 export { difference } from "../text/difference.ts";
+export { wrapWidthIn, type Breaks } from "./line-breaks.ts";
+export { LineLayout } from "./line-layout.ts";
+export { LineWrapper } from "./line-wrapper.ts";
 export {
-  columnAt,
   gridMetrics,
-  textWidth,
   WEB_TAB_COLUMNS,
   widthLimit,
   type MeasuredFont,
@@ -11,4 +12,4 @@ export {
 export { InputReconciler } from "./reconciler.ts";
 export type { Slice } from "./slice.ts";
 export { spanBetween, type InputPlatform, type Snapshot } from "./snapshot.ts";
-export { reveal, rowsToDraw, type Axis } from "./viewport.ts";
+export { boxToReveal, reveal, rowsToDraw, type Axis } from "./viewport.ts";

@@ -16,9 +16,9 @@ export interface Slice extends Snapshot {
 /** A phone copies an input's whole text several times per key, so larger files are sliced. */
 const WHOLE_FILE = { rows: 500, length: 25_000 };
 /** How far a slice reaches past the selection. Long lines shorten it to `fewestRows`. */
-const MARGIN = { rows: 50, fewestRows: 20, length: 5_000 };
-/** A selection this close to the edge of its slice gets a new one. */
-const EDGE_ROWS = 10;
+const MARGIN = { rows: 50, fewestRows: 2, length: 5_000 };
+/** A selection that has only this share of a margin left gets a new slice. */
+const EDGE_SHARE = 0.2;
 
 export function sliceOfRows({ document, selection }: EditorState, rows: Span): Slice {
   const span = { from: document.lineStart(rows.from), to: document.lineEnd(rows.to - 1) };
@@ -52,15 +52,14 @@ export function rowsToHold(state: EditorState, previous?: Slice, mayShrink = tru
     from: Math.max(0, first - above),
     to: Math.min(lineCount, last + 1 + below),
   });
-  const fresh = around(
-    margin(first - rowAt(from - MARGIN.length)),
-    margin(rowAt(to + MARGIN.length) - last),
-  );
+  const rowsAbove = margin(first - rowAt(from - MARGIN.length));
+  const rowsBelow = margin(rowAt(to + MARGIN.length) - last);
+  const fresh = around(rowsAbove, rowsBelow);
   if (!previous) return fresh;
 
   const addedRows = lineCount - previous.document.lineCount;
   const kept = { from: previous.rows.from, to: previous.rows.to + addedRows };
-  const needed = around(EDGE_ROWS, EDGE_ROWS);
+  const needed = around(Math.ceil(rowsAbove * EDGE_SHARE), Math.ceil(rowsBelow * EDGE_SHARE));
   const serves = kept.from <= needed.from && kept.to >= needed.to;
   const tooMany = kept.to - kept.from > 2 * (fresh.to - fresh.from);
   return serves && !(mayShrink && tooMany) ? kept : fresh;

@@ -1,4 +1,7 @@
 import type { Span } from "../text/change.ts";
+import { selectionSpan, type Selection } from "../text/selection.ts";
+import type { LineLayout } from "./line-layout.ts";
+import { spanBetween } from "./snapshot.ts";
 
 /** One axis of a scroll view. */
 export interface Axis {
@@ -18,15 +21,44 @@ export function reveal({ offset, size }: Axis, target: Span, margin: number): nu
   return Math.max(0, isFar ? target.from - Math.max(0, spare) / 2 : nearest);
 }
 
-/** Rows are mounted this many at a time, so most scroll events change nothing. */
+/** Lines are mounted this many screen rows at a time, so most scroll events change nothing. */
 const ROW_STEP = 8;
 
 /** The lines to draw, end excluded: those on screen, and enough around them to cover a fling. */
-export function rowsToDraw({ offset, size }: Axis, pitch: number): Span {
-  const first = Math.floor(Math.max(0, offset) / pitch / ROW_STEP) * ROW_STEP;
-  const showing = Math.ceil(size / pitch);
+export function rowsToDraw({ offset, size }: Axis, layout: LineLayout): Span {
+  const step = ROW_STEP * layout.wrapper.metrics.pitch;
+  const top = Math.floor(offset / step) * step;
+  return { from: layout.rowAt(top - 2 * step), to: layout.rowAt(top + size + 3 * step) + 1 };
+}
+
+/**
+ * What to bring into a view of this size, on each axis: the selection where it fits, and otherwise
+ * its moving end. Whole lines are shown from their start.
+ */
+export function boxToReveal(
+  selection: Selection,
+  layout: LineLayout,
+  room: { width: number; height: number },
+): { x: Span; y: Span } {
+  const { document } = layout;
+  const { pitch } = layout.wrapper.metrics;
+  const { from, to } = selectionSpan(selection);
+  const start = layout.pointAt(from);
+  const end = from === to ? start : layout.pointAt(to);
+  const head = selection.head === from ? start : end;
+  const fitting = (all: Span, part: Span, size: number) => (all.to - all.from <= size ? all : part);
+
+  const last = document.positionAt(to);
+  const endsLine = last.column === 0 || to === document.lineEnd(last.row);
+  const wholeLines = from < to && document.positionAt(from).column === 0 && endsLine;
   return {
-    from: Math.max(0, first - 2 * ROW_STEP),
-    to: first + showing + 3 * ROW_STEP,
+    x: wholeLines
+      ? spanBetween(0)
+      : fitting(spanBetween(start.x, end.x), spanBetween(head.x), room.width),
+    y: fitting(
+      spanBetween(start.y, end.y + pitch),
+      spanBetween(head.y, head.y + pitch),
+      room.height,
+    ),
   };
 }

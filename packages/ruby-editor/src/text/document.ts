@@ -146,7 +146,7 @@ function toChunks(all: readonly string[]): Chunk[] {
   return chunks;
 }
 
-function lastAtOrBelow(ascending: readonly number[], value: number): number {
+export function lastAtOrBelow(ascending: readonly number[], value: number): number {
   let low = 0;
   let high = ascending.length - 1;
   while (low < high) {

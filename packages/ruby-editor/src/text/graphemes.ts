@@ -11,6 +11,11 @@ export function characterStarts(line: string): number[] {
   return starts;
 }
 
+/** The column at which the character that holds `column` starts. */
+export function characterStart(line: string, column: number): number {
+  return column < line.length ? previousCharacter(line, column + 1) : column;
+}
+
 /** The column of the character before `column`, which must be above 0. */
 export function previousCharacter(line: string, column: number): number {
   if (line.charCodeAt(column - 1) < 128) return column - 1;

@@ -1,19 +1,20 @@
-import type { TextDocument } from "./document.ts";
+import type { Chunk, TextDocument } from "./document.ts";
 
 export function sameText(a: TextDocument, b: TextDocument): boolean {
   return a === b || (a.length === b.length && a.toString() === b.toString());
 }
 
-/** Past this, one line would make the coloured layer wider than a phone can draw. */
-const LONGEST_COLOURED_LINE = 1000;
+const longestIn = new WeakMap<Chunk, number>();
 
-const longLineIn = new WeakMap<object, boolean>();
-
-export function hasLongLine({ chunks }: TextDocument): boolean {
-  return chunks.some((chunk) => {
-    const found =
-      longLineIn.get(chunk) ?? chunk.lines.some((line) => line.length > LONGEST_COLOURED_LINE);
-    longLineIn.set(chunk, found);
-    return found;
-  });
+export function longestLineLength({ chunks }: TextDocument): number {
+  let longest = 0;
+  for (const chunk of chunks) {
+    let length = longestIn.get(chunk);
+    if (length === undefined) {
+      length = Math.max(...chunk.lines.map((line) => line.length));
+      longestIn.set(chunk, length);
+    }
+    longest = Math.max(longest, length);
+  }
+  return longest;
 }

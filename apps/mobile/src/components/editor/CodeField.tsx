@@ -3,13 +3,13 @@ import { caretRow } from "@workbench/ruby-editor";
 import { useEffect, useEffectEvent, useRef, type ComponentRef } from "react";
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 
+import { metrics$ } from "@/state/editor/font";
 import { useEditor, type EditorSession, type FieldKeys } from "@/state/editor/session";
-import { settings$ } from "@/state/settings/settings";
 
-import { codeStyle, INVISIBLE, TINTS } from "./surface/code-style";
+import { codeStyle, TINTS } from "./surface/code-style";
 import { CodeInput } from "./surface/CodeInput";
 import { CodeRow } from "./surface/CodeRow";
-import { FontRuler, useMetrics } from "./surface/FontRuler";
+import { FontRuler } from "./surface/FontRuler";
 import { useCodeTheme } from "./surface/use-code-theme";
 
 const MIN_HEIGHT = 44;
@@ -27,8 +27,7 @@ type Props = FieldKeys & {
 export function CodeField({ session, label, testID, placeholder, maxRows = 5, ...keys }: Props) {
   const state = useEditor(session, (view) => view.state);
   const plain = useEditor(session, (view) => view.plain);
-  const fontSize = useSelector(settings$.fontSize);
-  const [{ lineHeight, pitch }, onMeasure] = useMetrics(fontSize);
+  const { fontSize, lineHeight, pitch } = useSelector(metrics$);
   const theme = useCodeTheme();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
 
@@ -52,7 +51,7 @@ export function CodeField({ session, label, testID, placeholder, maxRows = 5, ..
   };
   return (
     <View className="min-w-0 flex-1">
-      <FontRuler fontSize={fontSize} onMeasure={onMeasure} />
+      <FontRuler />
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="always"
@@ -91,7 +90,6 @@ export function CodeField({ session, label, testID, placeholder, maxRows = 5, ..
             ...style,
             ...StyleSheet.absoluteFill,
             paddingTop: padding,
-            color: plain ? theme.plain : INVISIBLE,
           }}
         />
       </ScrollView>

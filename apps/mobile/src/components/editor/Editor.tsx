@@ -22,7 +22,6 @@ import { ConflictNotice } from "./ConflictNotice";
 import { FileTabs } from "./FileTabs";
 import { PinnedTask, type Exercise } from "./PinnedTask";
 import { CodeSurface } from "./surface/CodeSurface";
-import { PlainSurface } from "./surface/PlainSurface";
 import { useAutosave } from "./use-autosave";
 import { useShortcuts } from "./use-shortcuts";
 
@@ -31,7 +30,6 @@ type Props = { session: EditorSession; file: FileEntry; exercise?: Exercise };
 export function Editor({ session, file, exercise }: Props) {
   const landscape = useLandscape();
   const onScreen = useIsFocused();
-  const plain = useEditor(session, (view) => view.plain);
   const focused = useEditor(session, (view) => view.focused);
   const repairable = useEditor(session, (view) => view.repair !== null);
   const run = useShownRun(session.owner);
@@ -42,7 +40,8 @@ export function Editor({ session, file, exercise }: Props) {
   const isRuby = file.kind === "ruby";
   useEffect(() => (isRuby ? watchProblems(session) : undefined), [session, isRuby]);
 
-  const typing = focused || !run;
+  const searching = useEditor(session, (view) => view.query !== null);
+  const typing = focused || (!run && !searching);
 
   // The same tree serves both orientations, so that turning the phone keeps the input mounted.
   return (
@@ -56,7 +55,7 @@ export function Editor({ session, file, exercise }: Props) {
       <ConflictNotice session={session} />
       <Well className="min-h-0 flex-1 overflow-hidden border-y border-line">
         <View key={file.id} className="flex-1">
-          {plain ? <PlainSurface session={session} /> : <CodeSurface session={session} />}
+          <CodeSurface session={session} />
         </View>
         {typing && repairable && <RepairOffer session={session} />}
         {layout.inTopRow !== "hint" && !repairable && <Hint session={session} floating />}

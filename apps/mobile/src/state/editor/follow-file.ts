@@ -6,7 +6,7 @@ import { Refusal } from "@/lib/refusal";
 
 import { readText } from "../files/file-actions";
 import { fileById } from "../files/file-index";
-import { languageOf } from "./load";
+import { languageOf, refuseOverlongLine } from "./load";
 import type { EditorSession } from "./session";
 
 /**
@@ -17,6 +17,7 @@ export async function readChanges(session: EditorSession, file: FileEntry): Prom
   try {
     const { text, format } = await readText(file);
     const onDisk = TextDocument.from(text);
+    refuseOverlongLine(onDisk);
     const { saved, dirty } = session.view;
     session.format = format;
     if (sameText(saved, onDisk)) return true;

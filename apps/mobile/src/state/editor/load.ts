@@ -1,7 +1,15 @@
-import { applyEdit, createEditorState, select, type Language } from "@workbench/ruby-editor";
+import {
+  applyEdit,
+  createEditorState,
+  select,
+  type Language,
+  type TextDocument,
+} from "@workbench/ruby-editor";
 import { difference } from "@workbench/ruby-editor/input";
 
+import { hasOverlongLine, LINE_TOO_LONG } from "@/lib/editor/long-lines";
 import type { FileEntry } from "@/lib/files/entry";
+import { Refusal } from "@/lib/refusal";
 
 import { readText } from "../files/file-actions";
 import { changedUnderDraft } from "./draft";
@@ -10,19 +18,24 @@ import { EditorSession } from "./session";
 
 export const languageOf = (file: FileEntry): Language => (file.kind === "ruby" ? "ruby" : "text");
 
+export function refuseOverlongLine(document: TextDocument): void {
+  if (hasOverlongLine(document)) throw new Refusal(`It has a very long line. ${LINE_TOO_LONG}`);
+}
+
 /** Reads a file into a new session, as the user left it. Refuses one that is too large or not text. */
 export async function loadSession(file: FileEntry): Promise<EditorSession> {
   const { text, format } = await readText(file);
   const onDisk = createEditorState(text, { language: languageOf(file) });
   const stored = editorStates.get(file.id);
-  if (!stored) return new EditorSession(file.id, onDisk, onDisk.document, format);
-
   // The draft is an edit, so that undo leads from it back to the file.
-  const changes = stored.draft === null ? [] : [difference(text, stored.draft)];
-  const state = applyEdit(onDisk, { changes });
+  const draft = stored?.draft ?? null;
+  const state = applyEdit(onDisk, { changes: draft === null ? [] : [difference(text, draft)] });
+  refuseOverlongLine(state.document);
+  if (!stored) return new EditorSession(file.id, state, onDisk.document, format);
+
   const caret = state.document.offsetAt({ row: stored.cursorLine, column: stored.cursorCol });
   const session = new EditorSession(file.id, select(state, caret), onDisk.document, format);
-  session.scrolledTo(stored.scrollY);
+  session.scrollY = stored.scrollY;
   session.set({
     query: stored.searchQuery || null,
     conflict: changedUnderDraft(stored, file, text),

@@ -7,7 +7,6 @@ import {
   changesBetween,
   createEditorState,
   findMatches,
-  hasLongLine,
   mapMarks,
   moveCaret,
   offerRepair,
@@ -17,7 +16,6 @@ import {
   type Command,
   type Direction,
   type EditorState,
-  type OpenBlock,
   type RepairOffer,
   type Span,
   type TextDocument,
@@ -26,6 +24,7 @@ import {
 import {
   difference,
   InputReconciler,
+  type Breaks,
   type InputPlatform,
   type Slice,
   type Snapshot,
@@ -33,8 +32,10 @@ import {
 import { Platform } from "react-native";
 
 import { forgetTap } from "@/lib/double-tap";
+import { hasLongLine, hasOverlongLine, LINE_TOO_LONG } from "@/lib/editor/long-lines";
 import { PLAIN_FORMAT, type TextFormat } from "@/lib/files/text";
 
+import { notify } from "../messages/notices";
 import { moveMarks, NO_MARKS, type Mark, type MarkKind, type Marks } from "./marks";
 
 export const inputPlatform = Platform.OS as InputPlatform;
@@ -50,22 +51,23 @@ export type EditorView = {
   dirty: boolean;
   /** Something else wrote to the file while this text was unsaved. */
   conflict: boolean;
-  /** The input shows its own uncoloured, wrapped text: by choice, or for a very long line. */
+  /** The input shows its own uncoloured, wrapped text: by choice, or as the last resort. */
   plain: boolean;
   plainChosen: boolean;
+  /** The input and the coloured rows broke this text's lines at different places. */
+  wrappingFailed: boolean;
   focused: boolean;
   /** Null while the search bar is closed. */
   query: string | null;
   matches: readonly Span[];
   marks: Marks;
-  /** These two describe one version of the text, and go when it is edited. */
-  error: { row: number; message: string; openBlock?: OpenBlock } | null;
+  /** An offer to mend pasted code, which the next edit withdraws. */
   repair: RepairOffer | null;
 };
 
 type Settable = Pick<
   EditorView,
-  "saved" | "conflict" | "marks" | "plainChosen" | "focused" | "query" | "error" | "repair"
+  "saved" | "conflict" | "marks" | "plainChosen" | "wrappingFailed" | "focused" | "query" | "repair"
 >;
 
 /** The keys that mean something else in a field, such as a prompt, than in a file. */
@@ -93,7 +95,10 @@ export class EditorSession {
   /** The view a frame late, for work that must never delay a typed character. */
   readonly painted$;
   format: TextFormat;
+  /** How far the text is scrolled, as if no line were wrapped. */
   scrollY = 0;
+  /** Where the screen wraps a line, which the up and down keys follow. */
+  breaksOf?: (line: string) => Breaks;
   /** The end of the queue of saves and reads, which run one at a time. It never rejects. */
   diskWork: Promise<unknown> = Promise.resolve();
   /** Set while the session's input is on screen. */
@@ -104,6 +109,7 @@ export class EditorSession {
   private readonly editListeners = new Set<(edits: ChangeSet[]) => void>();
   private readonly input: InputReconciler;
   private awaitsPaint = false;
+  private selectionMoved = false;
 
   constructor(fileId: string, state: EditorState, saved: TextDocument, format: TextFormat) {
     this.fileId = fileId;
@@ -119,11 +125,11 @@ export class EditorSession {
         conflict: false,
         plain: false,
         plainChosen: false,
+        wrappingFailed: false,
         focused: false,
         query: null,
         matches: [],
         marks: NO_MARKS,
-        error: null,
         repair: null,
       }),
     );
@@ -146,15 +152,14 @@ export class EditorSession {
     const { document } = state;
     const edited = document !== before.state.document;
     const afterEdit = edited && {
-      error: null,
       repair: null,
       marks: moveMarks(before.marks, before.state, state),
     };
     const view = { ...before, ...afterEdit, ...changes, state };
 
-    view.plain = view.plainChosen || hasLongLine(document);
-    if (view.plain !== before.plain) this.input.restart(view.plain || this.fileId === "");
+    view.plain = view.plainChosen || (view.wrappingFailed && hasLongLine(document));
     view.slice = this.input.slice;
+    if (view.slice !== before.slice) this.selectionMoved = true;
     if (edited || view.query !== before.query)
       view.matches = findMatches(document, view.query ?? "");
     if (edited || view.saved !== before.saved) view.dirty = !sameText(document, view.saved);
@@ -222,7 +227,7 @@ export class EditorSession {
   /** An arrow key of ours. */
   pressArrow(direction: Direction): void {
     if (this.recall(direction)) this.focus();
-    else this.press((state) => moveCaret(state, direction));
+    else this.press((state) => moveCaret(state, direction, false, this.breaksOf));
   }
 
   /** Passes an arrow that would leave a field's text to its `onRecall`. Returns whether it did. */
@@ -262,6 +267,10 @@ export class EditorSession {
     const inserted = this.input.changed(after, pasted);
     if (this.submit(before, inserted)) return this.replaceText("");
     const { state } = this.input;
+    if (hasOverlongLine(state.document) && !hasOverlongLine(before.document)) {
+      notify(LINE_TOO_LONG, "error");
+      return this.dispatch(() => before);
+    }
     const to = state.selection.head;
     const from = Math.max(0, to - inserted.length);
     const repair = inserted.length > 1 && offerRepair(state, { from, to });
@@ -285,8 +294,11 @@ export class EditorSession {
     return this.input.rendered(slice);
   }
 
-  scrolledTo(y: number): void {
-    this.scrollY = y;
+  /** Whether an edit or a command has placed the selection since the last call. */
+  takeSelectionMove(): boolean {
+    const moved = this.selectionMoved;
+    this.selectionMoved = false;
+    return moved;
   }
 
   attach(keyboard: EditorSession["keyboard"]): void {

@@ -17,6 +17,7 @@ const theme = Object.fromEntries(
 export const editorSettingsShape = {
   fontSize: z.int().min(FONT_SIZES.min).max(FONT_SIZES.max).catch(14),
   theme: eachOrDefault(theme),
+  wrapLinesOn: on,
   completionOn: on,
   pairSymbolsOn: on,
   pairs: eachOrDefault({

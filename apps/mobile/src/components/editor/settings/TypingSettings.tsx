@@ -13,6 +13,7 @@ import { PairSwitches } from "./PairSwitches";
 
 type SwitchProps = Omit<ComponentProps<typeof SwitchRow>, "value" | "onChange"> & {
   setting:
+    | "wrapLinesOn"
     | "completionOn"
     | "pairSymbolsOn"
     | "predictSymbolsOn"
@@ -43,9 +44,15 @@ export function TypingSettings({ label, preview, colours }: Props) {
   );
   return (
     <Group label={label}>
-      {preview}
       <Row icon="fontSize" title="Font size" trailing={stepper} />
+      {preview}
       {colours}
+      <SettingSwitch
+        setting="wrapLinesOn"
+        icon="wrap"
+        title="Wrap lines"
+        subtitle="Keep long lines on the screen"
+      />
       <SettingSwitch
         setting="completionOn"
         icon="completion"
@@ -85,7 +92,7 @@ export function TypingSettings({ label, preview, colours }: Props) {
         setting="plainEditorOn"
         icon="text"
         title="Plain editor"
-        subtitle="Wraps lines, without colours"
+        subtitle="No colours, if the caret is out of place"
       />
     </Group>
   );

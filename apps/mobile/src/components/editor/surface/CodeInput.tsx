@@ -1,6 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
 import { useIsFocused } from "expo-router";
-import { useLayoutEffect, useRef } from "react";
+import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from "react";
 import { Platform, TextInput, type TextInputProps, type TextStyle } from "react-native";
 
 import { useColour } from "@/components/ui/use-colour";
@@ -8,11 +8,14 @@ import { useEditor, type EditorSession } from "@/state/editor/session";
 import { settings$ } from "@/state/settings/settings";
 
 import type { Input } from "./adapter-contract";
+import { INVISIBLE } from "./code-style";
 import { adapter } from "./input-adapter";
+import { useCodeTheme } from "./use-code-theme";
 
 /** Turns off all that a keyboard does for prose, as far as props can. */
 const FOR_CODE = {
   multiline: true,
+  scrollEnabled: false,
   allowFontScaling: false,
   autoCapitalize: "none",
   autoComplete: "off",
@@ -24,37 +27,36 @@ const FOR_CODE = {
   submitBehavior: "newline",
   keyboardAppearance: "dark",
   textBreakStrategy: "simple",
-  underlineColorAndroid: "transparent",
+  underlineColorAndroid: INVISIBLE,
   rejectResponderTermination: false,
 } satisfies TextInputProps;
 
-const CODE_KEYBOARD = Platform.select({
-  ios: "ascii-capable",
-  android: "visible-password",
-} as const);
+/** Android's `visible-password` clears the input's text class, and with it the Return key. */
+const CODE_KEYBOARD = Platform.select({ ios: "ascii-capable", android: "email-address" } as const);
 
-type Props = {
+type Props = Pick<TextInputProps, "testID" | "onContentSizeChange"> & {
   session: EditorSession;
   style: TextStyle;
-  wraps?: boolean;
-  scrolls?: boolean;
+  wraps: boolean;
   label?: string;
-  testID?: string;
+  inputRef?: Ref<Input | null>;
 };
 
 /** The source of keys, caret and selection handles. It has no children and no `selection` prop. */
-export function CodeInput({
-  session,
-  style,
-  wraps = false,
-  scrolls = false,
-  label = "Code",
-  testID = "editor-input",
-}: Props) {
+export function CodeInput(props: Props) {
+  const keyboardType = useSelector(settings$.codeKeyboardOn) ? CODE_KEYBOARD : undefined;
+  // Android never clears a keyboard's type, so another type needs another input.
+  return <SessionInput key={keyboardType} keyboardType={keyboardType} {...props} />;
+}
+
+function SessionInput(props: Props & Pick<TextInputProps, "keyboardType">) {
+  const { session, style, wraps, label = "Code", testID = "editor-input" } = props;
   const slice = useEditor(session, (view) => view.slice);
-  const ref = useRef<Input>(null);
+  const plain = useEditor(session, (view) => view.plain);
+  const theme = useCodeTheme();
   const caretColour = useColour("blue");
-  const codeKeyboard = useSelector(settings$.codeKeyboardOn);
+  const ref = useRef<Input>(null);
+  useImperativeHandle<Input | null, Input | null>(props.inputRef, () => ref.current, []);
 
   // A screen under this one may show the same session, and only one input can be in step with it.
   const onScreen = useIsFocused();
@@ -83,12 +85,17 @@ export function CodeInput({
       testID={testID}
       aria-label={label}
       {...FOR_CODE}
-      {...adapter.props(session, slice.text, caretColour)}
-      keyboardType={codeKeyboard ? CODE_KEYBOARD : undefined}
-      scrollEnabled={scrolls}
+      {...adapter.props(session, caretColour)}
+      value={adapter.controlled ? slice.text : undefined}
+      onContentSizeChange={adapter.controlled ? props.onContentSizeChange : undefined}
+      keyboardType={props.keyboardType}
       onFocus={() => session.set({ focused: true })}
       onBlur={() => session.set({ focused: false })}
-      style={[style, adapter.inputStyle(caretColour, wraps)]}
+      style={[
+        style,
+        { color: plain ? theme.plain : INVISIBLE },
+        adapter.inputStyle(caretColour, wraps),
+      ]}
     />
   );
 }

@@ -1,50 +1,50 @@
-import { colourRuns, type Token, type TokenKind } from "@workbench/ruby-editor";
+import { colourRuns, type Token } from "@workbench/ruby-editor";
 import { memo } from "react";
 import { Text, type TextStyle } from "react-native";
 
-import { markRuns, type Mark } from "@/lib/editor/row-marks";
+import { highlightRuns, type Highlight, type Piece } from "@/lib/editor/highlights";
 
-export type CodeTheme = Record<TokenKind, string>;
+import { CODE_TEXT } from "./code-style";
+import { TextRun } from "./TextRun";
+import type { CodeTheme } from "./use-code-theme";
+
+export const NO_TOKENS: readonly Token[] = [];
+/** A line with more tokens than this is data rather than code, and too slow to colour. */
+const MAX_TOKENS = 1000;
 
 type Props = {
   text: string;
   tokens: readonly Token[];
-  marks?: readonly Mark[];
+  highlights?: readonly Highlight[];
   theme: CodeTheme;
   style: TextStyle;
 };
 
-/** One line as one Text, so that the platform places its glyphs just as it does the input's. */
-function Row({ text, tokens, marks = [], theme, style }: Props) {
+const styleOf = ({ kind, background, underline }: Piece, theme: CodeTheme): TextStyle => ({
+  ...(kind !== "plain" && { color: theme[kind] }),
+  ...(background && { backgroundColor: background }),
+  ...(underline && { textDecorationLine: "underline", textDecorationColor: underline }),
+});
+
+/** One line as one Text, so that the platform places and wraps its glyphs as it does the input's. */
+function Row({ text, tokens, highlights = [], theme, style }: Props) {
+  const runs = colourRuns(text, tokens.length > MAX_TOKENS ? NO_TOKENS : tokens);
   return (
-    <Text
-      testID="code-row"
-      allowFontScaling={false}
-      selectable={false}
-      style={[style, { color: theme.plain }]}
-    >
-      {markRuns(colourRuns(text, tokens), marks).map((piece, index) =>
-        piece.kind === "plain" && !piece.background && !piece.underline ? (
+    <Text testID="code-row" {...CODE_TEXT} style={[{ color: theme.plain }, style]}>
+      {highlightRuns(runs, highlights).map((piece, index) =>
+        piece.kind === "plain" && !piece.background ? (
           piece.text
         ) : (
-          <Text
-            key={index}
-            style={{
-              color: theme[piece.kind],
-              backgroundColor: piece.background,
-              ...(piece.underline && {
-                textDecorationLine: "underline",
-                textDecorationColor: piece.underline,
-              }),
-            }}
-          >
+          <TextRun key={index} style={styleOf(piece, theme)}>
             {piece.text}
-          </Text>
+          </TextRun>
         ),
       )}
     </Text>
   );
 }
+
+const sameValue = (a: unknown, b: unknown) => a === b || JSON.stringify(a) === JSON.stringify(b);
 
 export const CodeRow = memo(
   Row,
@@ -52,6 +52,6 @@ export const CodeRow = memo(
     a.text === b.text &&
     a.theme === b.theme &&
     a.style === b.style &&
-    (a.tokens === b.tokens || JSON.stringify(a.tokens) === JSON.stringify(b.tokens)) &&
-    JSON.stringify(a.marks) === JSON.stringify(b.marks),
+    sameValue(a.tokens, b.tokens) &&
+    sameValue(a.highlights, b.highlights),
 );

@@ -1,32 +1,40 @@
 import { caretRow, matchingPair, selectionSpan, type Span } from "@workbench/ruby-editor";
-import type { Metrics } from "@workbench/ruby-editor/input";
 import { useMemo } from "react";
 import { View } from "react-native";
 
-import { marksByRow, type Mark } from "@/lib/editor/row-marks";
-import { useEditor, type EditorSession, type EditorView } from "@/state/editor/session";
+import { highlightsByRow, type Highlight } from "@/lib/editor/highlights";
+import { INSET } from "@/state/editor/frame";
+import { useEditor, type EditorView } from "@/state/editor/session";
+import type { Viewport } from "@/state/editor/viewport";
 
-import { codeStyle, INSET, TINTS } from "./code-style";
-import { CodeRow } from "./CodeRow";
+import { codeStyle, INVISIBLE, TINTS } from "./code-style";
+import { CodeRow, NO_TOKENS } from "./CodeRow";
 import { adapter } from "./input-adapter";
 import { useCodeTheme } from "./use-code-theme";
+import { useFrame } from "./use-viewport";
 
-function marksIn({ state, matches, focused }: EditorView, rows: Span): Mark[] {
+/** Android draws an underline in the text's own colour, so a problem is tinted as well. */
+const PROBLEM = { background: TINTS.problem, underline: TINTS.problemUnderline };
+
+function highlightsIn({ state, matches, marks, focused }: EditorView, rows: Span): Highlight[] {
   const selected = selectionSpan(state.selection);
+  const isCaret = selected.from === selected.to;
   const start = state.document.lineStart(rows.from);
   const end = state.document.lineEnd(rows.to - 1);
-  const marks = matches
+  const found = matches
     .filter(({ from, to }) => to > start && from < end)
     .map(({ from, to }) => {
       const current = from === selected.from && to === selected.to;
       return { from, to, background: current ? TINTS.currentMatch : TINTS.match };
     });
-  // An input draws its selection only while it has the keyboard.
-  if (selected.from < selected.to) {
-    return focused ? marks : [...marks, { ...selected, background: TINTS.selection }];
-  }
-  const pair = (focused && matchingPair(state.syntax, selected.from)) || [];
-  return [...marks, ...pair.map((span) => ({ ...span, background: TINTS.pair }))];
+  const pair = (focused && isCaret && matchingPair(state.syntax, selected.from)) || [];
+  return [
+    ...found,
+    // An input draws its selection only while it has the keyboard.
+    ...(focused || isCaret ? [] : [{ ...selected, background: TINTS.selection }]),
+    ...pair.map((span) => ({ ...span, background: TINTS.pair })),
+    ...marks.problem.map(({ from, to }) => ({ from, to, ...PROBLEM })),
+  ];
 }
 
 /**
@@ -43,32 +51,31 @@ function keysFor(lines: string[], typedOn: number): string[] {
   });
 }
 
-type Props = { session: EditorSession; rows: Span; metrics: Metrics; width: number };
-
-/** The coloured text under the input. Screen readers get the input's text instead. */
-export function CodeRows({ session, rows, metrics, width }: Props) {
-  const view = useEditor(session, (all) => all);
+/**
+ * The coloured text under the input. Screen readers get the input's text instead. In the plain
+ * editor the input shows the lines that it holds, and their rows add only the highlights.
+ */
+export function CodeRows({ viewport }: { viewport: Viewport }) {
+  const view = useEditor(viewport.session, (all) => all);
+  const { rows, metrics, textWidth, wraps } = useFrame(viewport);
   const { document, syntax } = view.state;
-  const { fontSize, lineHeight, pitch } = metrics;
   const theme = useCodeTheme();
-  const style = useMemo(
-    () => ({ ...codeStyle(fontSize, lineHeight), height: pitch }),
-    [fontSize, lineHeight, pitch],
-  );
-  const marks = marksByRow(document, rows, [
-    ...marksIn(view, rows),
-    ...view.marks.problem.map(({ from, to }) => ({ from, to, underline: TINTS.problem })),
-  ]);
+  const styles = useMemo(() => {
+    const { fontSize, lineHeight, pitch } = metrics;
+    const shown = { ...codeStyle(fontSize, lineHeight), [wraps ? "minHeight" : "height"]: pitch };
+    return { shown, hidden: { ...shown, color: INVISIBLE } };
+  }, [metrics, wraps]);
+  const highlights = highlightsByRow(document, rows, highlightsIn(view, rows));
   const keys = keysFor(document.lines(rows.from, rows.to), caretRow(view.state) - rows.from);
-  const top = INSET.top + rows.from * pitch;
+  const held = view.slice.rows;
   return (
     <View
       aria-hidden
       style={{
         position: "absolute",
-        top,
+        top: rows.top,
         left: INSET.left,
-        width,
+        width: textWidth,
         pointerEvents: "none",
         ...adapter.layerStyle,
       }}
@@ -80,10 +87,10 @@ export function CodeRows({ session, rows, metrics, width }: Props) {
           <CodeRow
             key={key}
             text={text}
-            tokens={tokens}
-            marks={marks.get(row)}
+            tokens={view.plain ? NO_TOKENS : tokens}
+            highlights={highlights.get(row)}
             theme={theme}
-            style={style}
+            style={view.plain && held.from <= row && row < held.to ? styles.hidden : styles.shown}
           />
         );
       })}

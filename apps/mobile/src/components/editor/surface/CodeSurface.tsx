@@ -1,125 +1,83 @@
 import { useSelector } from "@legendapp/state/react";
-import { caretRow, select, type Span, type TextDocument } from "@workbench/ruby-editor";
-import { columnAt, widthLimit, type Metrics } from "@workbench/ruby-editor/input";
-import { ScrollView, View } from "react-native";
+import { useLayoutEffect, type ReactNode } from "react";
+import { ScrollView, View, type ScrollViewProps } from "react-native";
 
-import { useEditor, type EditorSession } from "@/state/editor/session";
-import { settings$ } from "@/state/settings/settings";
+import type { Scroller } from "@/state/editor/scroller";
+import type { EditorSession } from "@/state/editor/session";
+import type { Viewport } from "@/state/editor/viewport";
 
-import { CaretLines } from "./CaretLines";
-import { codeStyle, INSET, INVISIBLE } from "./code-style";
-import { CodeInput } from "./CodeInput";
-import { CodeRows } from "./CodeRows";
-import { FontRuler, useMetrics } from "./FontRuler";
-import { Gutter, gutterWidth } from "./Gutter";
+import { LINE_TINTS } from "./code-style";
+import { FontRuler } from "./FontRuler";
+import { Gutter } from "./Gutter";
 import { adapter } from "./input-adapter";
-import { TapArea } from "./TapArea";
-import { BOTTOM_ROOM, useViewport } from "./use-viewport";
+import { LineRuler } from "./LineRuler";
+import { TextLayers } from "./TextLayers";
+import { useFrame, useViewport } from "./use-viewport";
 
-/** The input is sized a render late. With this much to spare it neither wraps nor scrolls itself. */
-const SPARE = { rows: 4, columns: 24 };
+const scrollProps = (scroller: Scroller) =>
+  ({
+    ref: scroller.attach,
+    keyboardShouldPersistTaps: "always",
+    // Android would scroll to the whole input when it gains focus.
+    scrollsChildToFocus: false,
+    scrollEventThrottle: 16,
+    onScrollBeginDrag: scroller.dragged,
+    onContentSizeChange: scroller.contentResized,
+  }) satisfies ScrollViewProps & { ref: unknown };
 
-function widestLine(document: TextDocument, rows: Span, metrics: Metrics): number {
-  const lines = document.lines(rows.from, rows.to);
-  return lines.reduce((widest, line) => Math.max(widest, widthLimit(line, metrics)), 0);
+/** What scrolls up and down: tinted lines, the gutter and, as children, the text. */
+function Page({ viewport, children }: { viewport: Viewport; children: ReactNode }) {
+  const frame = useFrame(viewport);
+  const moves = useSelector(viewport.moves$);
+  useLayoutEffect(() => viewport.flush(), [viewport, moves]);
+  return (
+    <View style={[{ height: frame.height, flexDirection: "row" }, adapter.pageStyle]}>
+      {frame.tints.map(({ kind, top, height }, index) => (
+        <View
+          key={index}
+          style={{
+            position: "absolute",
+            left: 0,
+            right: 0,
+            top,
+            height,
+            backgroundColor: LINE_TINTS[kind],
+          }}
+        />
+      ))}
+      <Gutter viewport={viewport} frame={frame} />
+      {children}
+    </View>
+  );
 }
-
-const roundUp = (value: number, step: number) => Math.ceil(value / step) * step;
 
 /** A transparent input over coloured rows. Both scroll in the same views, so they cannot drift. */
 export function CodeSurface({ session }: { session: EditorSession }) {
-  // Only numbers are read here, so that most keys render the rows and the input and nothing else.
-  const lineCount = useEditor(session, ({ state }) => state.document.lineCount);
-  const firstHeld = useEditor(session, ({ slice }) => slice.rows.from);
-  const endHeld = useEditor(session, ({ slice }) => slice.rows.to);
-  const currentRow = useEditor(session, ({ state }) => caretRow(state));
-  const errorRow = useEditor(session, ({ error, marks, state }) =>
-    marks.error.length > 0 ? state.document.positionAt(marks.error[0].from).row : error?.row,
-  );
-  const fontSize = useSelector(settings$.fontSize);
-  const [metrics, onMeasure] = useMetrics(fontSize);
-  const { pitch, advance } = metrics;
-  const { rows, size, vertical, horizontal, revealCaret } = useViewport(
-    session,
-    lineCount,
-    metrics,
-  );
-
-  const topOf = (row: number) => INSET.top + row * pitch;
-  const height = Math.max(size.height, topOf(lineCount) + BOTTOM_ROOM);
-  const widest = useEditor(session, ({ slice }) => {
-    const widths = [slice.rows, rows].map((span) => widestLine(slice.document, span, metrics));
-    return roundUp(Math.max(...widths) + 5 * advance, 8 * advance);
-  });
-  const width = Math.max(size.width, widest);
-  const textWidth = roundUp(width + SPARE.columns * advance, SPARE.columns * advance);
-  const sliceTop = topOf(firstHeld);
-  const sliceBottom = topOf(endHeld);
-  const holdsEnd = endHeld === lineCount;
-
-  const placeCaret = (x: number, y: number) => {
-    const row = Math.max(0, Math.min(Math.floor((y - INSET.top) / pitch), lineCount - 1));
-    const column = columnAt(session.view.state.document.line(row), x - INSET.left, metrics);
-    session.press((now) => select(now, now.document.offsetAt({ row, column })));
-  };
-
+  const viewport = useViewport(session);
   return (
     <>
-      <FontRuler fontSize={fontSize} onMeasure={onMeasure} />
-      <ScrollView testID="editor-scroll" indicatorStyle="white" {...vertical}>
-        <View style={{ height, flexDirection: "row" }}>
-          <CaretLines
-            session={session}
-            metrics={metrics}
-            laidOut={size.height > 0}
-            onCaretMoved={revealCaret}
-          />
-          <Gutter
-            session={session}
-            width={gutterWidth(lineCount, metrics)}
-            from={rows.from}
-            to={rows.to}
-            caretRow={currentRow}
-            errorRow={errorRow}
-            metrics={metrics}
-          />
+      <FontRuler />
+      <LineRuler viewport={viewport} />
+      <ScrollView
+        testID="editor-scroll"
+        indicatorStyle="white"
+        {...scrollProps(viewport.down)}
+        onLayout={({ nativeEvent }) => viewport.resized(nativeEvent.layout)}
+        onScroll={({ nativeEvent }) => viewport.scrolled(nativeEvent.contentOffset.y)}
+      >
+        <Page viewport={viewport}>
           <ScrollView
             testID="editor-scroll-x"
             horizontal
             bounces={false}
             showsHorizontalScrollIndicator={false}
             style={{ flex: 1 }}
-            {...horizontal}
+            {...scrollProps(viewport.across)}
+            onScroll={({ nativeEvent }) => viewport.across.scrolled(nativeEvent.contentOffset.x)}
           >
-            <View style={[{ width, height }, adapter.clipStyle]}>
-              <CodeRows session={session} rows={rows} metrics={metrics} width={textWidth} />
-              <CodeInput
-                session={session}
-                style={{
-                  ...codeStyle(fontSize, metrics.lineHeight),
-                  color: INVISIBLE,
-                  position: "absolute",
-                  top: sliceTop,
-                  left: INSET.left,
-                  width: textWidth,
-                  height: (holdsEnd ? height : sliceBottom) - sliceTop + SPARE.rows * pitch,
-                }}
-              />
-              {firstHeld > 0 && (
-                <TapArea
-                  style={{ position: "absolute", top: 0, width, height: sliceTop }}
-                  onTap={placeCaret}
-                />
-              )}
-              {!holdsEnd && (
-                <TapArea
-                  style={{ position: "absolute", top: sliceBottom, width, bottom: 0 }}
-                  onTap={(x, y) => placeCaret(x, y + sliceBottom)}
-                />
-              )}
-            </View>
+            <TextLayers viewport={viewport} />
           </ScrollView>
-        </View>
+        </Page>
       </ScrollView>
     </>
   );

@@ -1,64 +1,61 @@
-import { selectRow } from "@workbench/ruby-editor";
+import { selectRow, type Selection } from "@workbench/ruby-editor";
 import type { Metrics } from "@workbench/ruby-editor/input";
+import { useRef } from "react";
 import { Text } from "react-native";
 
 import { useColour } from "@/components/ui/use-colour";
-import type { EditorSession } from "@/state/editor/session";
+import { GUTTER_PADDING, INSET, type Frame } from "@/state/editor/frame";
+import type { Viewport } from "@/state/editor/viewport";
 
-import { codeStyle, INSET, TINTS } from "./code-style";
+import { CODE_TEXT, codeStyle, TINTS } from "./code-style";
 import { TapArea } from "./TapArea";
 
-const PADDING = { left: 10, right: 6 };
+type NumbersProps = { text: string; top: number; colour: string; metrics: Metrics };
 
-export const gutterWidth = (lineCount: number, { advance }: Metrics) =>
-  Math.ceil(Math.max(2, String(lineCount).length) * advance) + PADDING.left + PADDING.right;
-
-type NumbersProps = { from: number; to: number; colour: string; metrics: Metrics };
-
-function Numbers({ from, to, colour, metrics }: NumbersProps) {
+function Numbers({ text, top, colour, metrics }: NumbersProps) {
   return (
     <Text
-      allowFontScaling={false}
-      selectable={false}
+      {...CODE_TEXT}
       style={{
         ...codeStyle(metrics.fontSize, metrics.lineHeight),
         position: "absolute",
-        top: INSET.top + from * metrics.pitch,
+        top,
         left: 0,
-        right: PADDING.right,
+        right: GUTTER_PADDING.right,
         textAlign: "right",
         color: colour,
       }}
     >
-      {Array.from({ length: to - from }, (_, index) => from + index + 1).join("\n")}
+      {text}
     </Text>
   );
 }
 
-type Props = Omit<NumbersProps, "colour"> & {
-  session: EditorSession;
-  width: number;
-  caretRow: number;
-  errorRow?: number;
-};
-
 /** Line numbers. A tap on one selects its line, and a tap on another takes in all between. */
-export function Gutter({ session, width, from, to, caretRow, errorRow, metrics }: Props) {
-  const ink = useColour("ink");
-  const red = useColour("red");
+export function Gutter({ viewport, frame }: { viewport: Viewport; frame: Frame }) {
+  const { gutterWidth, numbers, rows, tints, metrics } = frame;
+  const colours = { caret: useColour("ink"), step: useColour("blue"), error: useColour("red") };
+  const lastTapped = useRef<Selection>(null);
   const selectAt = (_x: number, y: number) => {
-    const row = Math.max(0, Math.floor((y - INSET.top) / metrics.pitch));
-    if (row >= session.view.state.document.lineCount) return;
-    if (session.onLineTap) session.onLineTap(row);
-    else session.dispatch((state) => selectRow(state, row));
+    const { session, layout } = viewport;
+    if (y > INSET.top + layout.height) return;
+    const row = layout.rowAt(y - INSET.top);
+    if (session.onLineTap) return session.onLineTap(row);
+    session.dispatch((state) => selectRow(state, row, state.selection === lastTapped.current));
+    lastTapped.current = session.view.state.selection;
   };
   return (
-    <TapArea style={{ width }} onTap={selectAt}>
-      <Numbers from={from} to={to} colour={TINTS.lineNumber} metrics={metrics} />
-      <Numbers from={caretRow} to={caretRow + 1} colour={ink} metrics={metrics} />
-      {errorRow !== undefined && (
-        <Numbers from={errorRow} to={errorRow + 1} colour={red} metrics={metrics} />
-      )}
+    <TapArea style={{ width: gutterWidth }} onTap={selectAt}>
+      <Numbers text={numbers} top={rows.top} colour={TINTS.lineNumber} metrics={metrics} />
+      {tints.map(({ kind, row, top }, index) => (
+        <Numbers
+          key={index}
+          text={`${row + 1}`}
+          top={top}
+          colour={colours[kind]}
+          metrics={metrics}
+        />
+      ))}
     </TapArea>
   );
 }

@@ -13,9 +13,15 @@ export type InputAdapter = {
   clipStyle: ViewStyle;
   /** For a view whose changes need not lay out or paint its neighbours again. */
   layerStyle: ViewStyle;
+  /** For the content of the view that scrolls up and down. */
+  pageStyle: ViewStyle;
   inputStyle(caretColour: string, wraps: boolean): TextStyle;
-  /** The props that give the input its text and caret colour, and pass its events to the session. */
-  props(session: EditorSession, text: string, caretColour: string): TextInputProps;
+  /** Whether the input takes its text as `value`, and reports its height by itself. */
+  controlled: boolean;
+  /** The props that give the input its caret colour, and pass its events to the session. */
+  props(session: EditorSession, caretColour: string): TextInputProps;
+  /** The height of the input's text, where it can be asked for. */
+  contentHeight(input: Input | null): number | undefined;
   /** Listens for events that no prop reports. Returns how to stop. */
   listen(input: Input, session: EditorSession): () => void;
   /** Completes the write that a render began, in a layout effect of that render. */

@@ -18,9 +18,11 @@ export const adapter: InputAdapter = {
   textStyle: {},
   clipStyle: { overflow: "hidden" },
   layerStyle: {},
+  pageStyle: {},
   inputStyle: () => ({}),
-  props: (session, text, caretColour) => ({
-    value: text,
+  controlled: true,
+  contentHeight: () => undefined,
+  props: (session, caretColour) => ({
     // iOS tints the caret with this and fades it for selections. Android paints it as it is.
     selectionColor: Platform.OS === "ios" ? caretColour : `${caretColour}59`,
     cursorColor: caretColour,

@@ -1,3 +1,4 @@
+import "./code-input.css";
 import { redo, undo } from "@workbench/ruby-editor";
 import { difference, spanBetween, WEB_TAB_COLUMNS } from "@workbench/ruby-editor/input";
 import type { TextStyle, ViewStyle } from "react-native";
@@ -39,13 +40,28 @@ export const adapter: InputAdapter = {
   // Unlike hidden overflow, this cannot be scrolled by the browser's own search for the caret.
   clipStyle: { overflow: "clip" } as unknown as ViewStyle,
   layerStyle: { contain: "content" } as ViewStyle,
+  // The viewport keeps the user's place itself.
+  pageStyle: { overflowAnchor: "none" } as ViewStyle,
   inputStyle: (caretColor, wraps) =>
     ({
       caretColor,
       outlineStyle: "none",
-      ...(!wraps && { whiteSpace: "pre", overflow: "hidden" }),
+      overflow: "hidden",
+      resize: "none",
+      whiteSpace: wraps ? "pre-wrap" : "pre",
     }) as unknown as TextStyle,
+  controlled: false,
+  contentHeight(input) {
+    if (!input) return undefined;
+    const area = textarea(input);
+    // `scrollHeight` is never less than the textarea's own height.
+    area.style.maxHeight = "0";
+    const height = area.scrollHeight;
+    area.style.maxHeight = "";
+    return height;
+  },
   props: (session) => ({
+    className: "code-input",
     onKeyPress: ({ nativeEvent }) => session.keyPressed(nativeEvent.key),
     onChange: ({ target, nativeEvent }) => {
       if (typingIn) return;
@@ -58,11 +74,14 @@ export const adapter: InputAdapter = {
     const area = textarea(input);
     const listeners = new AbortController();
     const { signal } = listeners;
+    const readSelection = (event: Event) => {
+      // A browser selects the word being composed just before it replaces it.
+      if ((event as InputEvent).inputType === "insertCompositionText") return;
+      session.selected(selectionOf(area), area.value);
+    };
     // `selectionchange` comes late, so a key must look for itself.
-    for (const type of ["selectionchange", "select", "beforeinput", "blur"]) {
-      area.addEventListener(type, () => session.selected(selectionOf(area), area.value), {
-        signal,
-      });
+    for (const type of ["selectionchange", "select", "beforeinput", "compositionstart", "blur"]) {
+      area.addEventListener(type, readSelection, { signal });
     }
     // React Native for Web ends any press on `select`, which would stop a held arrow key at once.
     area.addEventListener("select", (event) => event.stopPropagation(), { signal });
@@ -75,7 +94,7 @@ export const adapter: InputAdapter = {
     const recall = (event: KeyboardEvent) => {
       const direction = VERTICAL_ARROWS[event.key];
       if (!direction || event.shiftKey || event.isComposing) return;
-      session.selected(selectionOf(area), area.value);
+      readSelection(event);
       if (session.recall(direction)) event.preventDefault();
     };
     area.addEventListener("keydown", recall, { signal });

@@ -1,13 +1,17 @@
+import { computed, opaqueObject } from "@legendapp/state";
 import { useSelector } from "@legendapp/state/react";
-import { useMemo } from "react";
+import { tokenKinds, type TokenKind } from "@workbench/ruby-editor";
 
+import { readableOnWell } from "@/lib/editor/code-colour";
 import { settings$ } from "@/state/settings/settings";
 
-import type { CodeTheme } from "./CodeRow";
+export type CodeTheme = Record<TokenKind, string>;
 
-/** The user's colours, as an object that is new only when one of them changes. */
-export function useCodeTheme(): CodeTheme {
-  // Legend changes the stored object in place, so its identity says nothing.
-  const json = useSelector(() => JSON.stringify(settings$.theme.get()));
-  return useMemo(() => JSON.parse(json) as CodeTheme, [json]);
-}
+const theme$ = computed(() => {
+  const chosen = settings$.theme.get();
+  const colours = tokenKinds.map((kind) => [kind, readableOnWell(chosen[kind])]);
+  return opaqueObject(Object.fromEntries(colours) as CodeTheme);
+});
+
+/** The user's colours as they are shown, in an object that is new only when one of them changes. */
+export const useCodeTheme = (): CodeTheme => useSelector(() => theme$.get());
