@@ -1,6 +1,7 @@
 import { select, type EditorState } from "../commands/state.ts";
 import { mapOffset, type Span } from "../text/change.ts";
 import { difference } from "../text/difference.ts";
+import { withoutRepeat, wordAtCaret } from "./composition.ts";
 import { readChange } from "./infer-edit.ts";
 import { replay, wholeText } from "./replay.ts";
 import { rowsToHold, sliceOfRows, type Slice } from "./slice.ts";
@@ -25,7 +26,8 @@ export class InputReconciler {
   /** What the input should hold. A new object whenever the input may need a write. */
   slice: Slice;
   private readonly platform: InputPlatform;
-  private whole: boolean;
+  /** The input holds all the text, whatever its size. */
+  private readonly whole: boolean;
   /** What the input last reported, then each write since. */
   private bases: Base[] = [];
   private key: string | null = null;
@@ -36,6 +38,9 @@ export class InputReconciler {
   /** The model before the last change, if that deleted one space. */
   private beforeSpaceDeleted: EditorState | null = null;
 
+  /** Android: the word being typed, if the last correction moved it under the keyboard. */
+  private movedWord: string | null = null;
+
   constructor(state: EditorState, platform: InputPlatform, whole = false) {
     this.platform = platform;
     this.whole = whole;
@@ -43,22 +48,15 @@ export class InputReconciler {
     this.slice = this.cut();
   }
 
-  /** A new input took the old one's place. With `whole`, it holds the file whatever its size. */
-  restart(whole: boolean): void {
-    this.whole = whole;
-    this.bases = [];
-    this.apply(this.state);
-  }
-
   /** The input is gone, so the next `rendered` is the first write to a new one. */
   forgetInput(): void {
     this.bases = [];
-    this.echo = this.beforeMove = this.beforeSpaceDeleted = null;
+    this.forgetLastChange();
   }
 
   /** A change that did not come from the input: a command, a completion, undo. */
   apply(state: EditorState): void {
-    this.echo = this.beforeMove = this.beforeSpaceDeleted = null;
+    this.forgetLastChange();
     this.show(state);
   }
 
@@ -96,7 +94,8 @@ export class InputReconciler {
   changed(after: Snapshot, pasted = this.platform === "ios" && this.key === null): string {
     const replaced = this.beforeMove && !isCaret(this.beforeMove) ? [this.beforeMove] : [];
     const bases = this.bases.length > 0 ? [...replaced, ...this.bases] : [this.slice];
-    const reading = readChange<Base>(bases, after, this.key === "Backspace");
+    const read = readChange<Base>(bases, after, this.key === "Backspace");
+    const reading = this.movedWord ? withoutRepeat(read, this.movedWord) : read;
     const { base, change } = reading;
     const before = base.state ?? this.state;
 
@@ -112,6 +111,8 @@ export class InputReconciler {
     this.echo = after.selection;
     this.key = this.beforeMove = null;
     this.show(next, change.insert.includes("\n"));
+    const corrected = this.platform === "android" && this.slice.text !== after.text;
+    this.movedWord = corrected ? wordAtCaret(this.slice) : null;
     return change.insert;
   }
 
@@ -156,6 +157,10 @@ export class InputReconciler {
     } else {
       this.show(next);
     }
+  }
+
+  private forgetLastChange(): void {
+    this.echo = this.beforeMove = this.beforeSpaceDeleted = this.movedWord = null;
   }
 
   private show(state: EditorState, mayShrink = true): void {

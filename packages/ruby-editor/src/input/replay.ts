@@ -10,8 +10,10 @@ import type { Snapshot } from "./snapshot.ts";
 
 const ASCII_KEY = /^[\t\n -~]$/;
 const SMART_QUOTE = /^[“”„‘’‚«»]$/;
-/** A keyboard may hand over a word together with the key that ended it. */
-const WORD_THEN_KEY = /^(\w+)([\n -/:-@[-^`{-~])$/;
+/** A keyboard may hand over a whole word, with or without the key that ended it. */
+const WORD_THEN_KEY = /^\w+[\n -~]?$/;
+/** A composing keyboard may take in the indentation that was put before its word. */
+const COMPOSED_WORD = /^ *(\w+)$/;
 
 /**
  * Does on the model what the user did in the input. A key is pressed at the model's own caret, so
@@ -37,6 +39,10 @@ export function replay(
   const key = isRuby && !pasted ? keyBehindSubstitution(removed, insert) : null;
   if (key !== null) return key === "" ? state : typeText(state, key);
 
+  const word = pasted ? undefined : COMPOSED_WORD.exec(removed)?.[1];
+  if (word && insert.startsWith(word)) return enter(state, insert.slice(word.length));
+  if (word && insert !== "" && insert === word.slice(0, -1)) return pressBackspace(state);
+
   const selected = selectionSpan(state.selection);
   const span = { from: selected.from - removed.length, to: selected.to };
   const sameBeforeCaret = state.document.slice(span.from, selected.from) === removed;
@@ -45,11 +51,10 @@ export function replay(
   return replaceRange(state, span, insert, { kind: insert === "" ? "deletion" : "word" });
 }
 
-/** Text from the keyboard. Only a single key may pair or indent; an IME's text is literal. */
+/** Text from the keyboard. Only a key or a Latin word may pair or indent; other text is literal. */
 function enter(state: EditorState, text: string): EditorState {
-  if (ASCII_KEY.test(text) || SMART_QUOTE.test(text)) return typeText(state, text);
-  const [, word, lastKey] = WORD_THEN_KEY.exec(text) ?? [];
-  if (word) return typeText(replaceSelection(state, word, "word"), lastKey);
+  const isKeys = [ASCII_KEY, SMART_QUOTE, WORD_THEN_KEY].some((pattern) => pattern.test(text));
+  if (isKeys || text === "") return typeText(state, text);
   return replaceSelection(state, text, text.length <= 2 ? "word" : "single");
 }
 

@@ -35,23 +35,8 @@ export class FakePhone {
     this.corrections = 0;
   }
 
-  /** One key in the field. "\b" is Backspace. */
   press(key: string): void {
-    const { text, selection } = this.field;
-    const before = text.slice(0, selection.from);
-    const isCaret = selection.from === selection.to;
-    const composing = this.habits.composes && isCaret ? (/[a-z]*$/.exec(before)?.[0] ?? "") : "";
-    const word = { from: selection.from - composing.length, to: selection.to };
-    if (key === "\b") {
-      const last = isCaret ? (/.$/su.exec(before.slice(-2))?.[0] ?? "") : "";
-      const name = "Backspace";
-      if (composing) this.field.edit(word, composing.slice(0, -1), { name, late: true });
-      else this.field.edit({ from: selection.from - last.length, to: selection.to }, "", { name });
-    } else {
-      const report = { name: key === "\n" ? "Enter" : key, late: this.habits.composes };
-      if (/^[a-z]$/.test(key)) this.field.edit(word, composing + key, report);
-      else this.field.edit(selection, key, report);
-    }
+    this.field.press(key, this.habits.composes);
   }
 
   /** Keys with time between them for everything to arrive. */

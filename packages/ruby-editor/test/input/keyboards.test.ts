@@ -23,6 +23,8 @@ describe.each(["ios", "android"] as const)("%s", (platform) => {
     ["a deliberate period", (p) => p.type("a \b. "), "a. ‸"],
     ["a paste that is then replaced", (p) => p.paste("abc").rewrite(3, "abcd"), "abcd‸"],
     ["a word replaced by a quote", (p) => p.type("ab").rewrite(2, '"'), '"‸'],
+    ["a word that comes whole", (p) => p.type("if a\n").rewrite(0, "else"), "if a\nelse‸"],
+    ["a suggested word", (p) => p.type("if a\nel").rewrite(2, "elsif "), "if a\nelsif ‸"],
     ["a key over a selection", (p) => p.type("ab").tap(0, 2).settle().type("("), "(‸ab‸)"],
   ])("%s", (_name, act, expected) => expect(act(phone()).result()).toBe(expected));
 
@@ -68,6 +70,18 @@ describe.each(["ios", "android"] as const)("%s", (platform) => {
   test("plain text has no Ruby rules", () => {
     expect(new FakePhone(platform, "‸", {}, "text").type("def (“\n").result()).toBe("def (“\n‸");
   });
+});
+
+test.each([
+  [["end"], "end‸"],
+  [["end\n"], "end\n‸"],
+  [["en"], "  en‸"],
+  [["endi", "endin", "ending "], "  ending ‸"],
+])("Android goes on composing %j after end has moved out", (words, expected) => {
+  const typing = new FakePhone("android", "‸", { composes: true }).type("if a\nend");
+  expect(typing.result()).toBe("if a\nend‸");
+  for (const word of words) typing.rewrite(0, word).settle();
+  expect(typing.result()).toBe(`if a\n${expected}`);
 });
 
 test.each([2, 2.625, 3])(

@@ -31,6 +31,25 @@ export class NativeField {
     this.text = text;
   }
 
+  /** One key. "\b" is Backspace. A keyboard that `composes` replaces the whole word on each letter. */
+  press(key: string, composes = false): void {
+    const { text, selection } = this;
+    const before = text.slice(0, selection.from);
+    const isCaret = selection.from === selection.to;
+    const composing = composes && isCaret ? (/[a-z]*$/.exec(before)?.[0] ?? "") : "";
+    const word = { from: selection.from - composing.length, to: selection.to };
+    if (key === "\b") {
+      const last = isCaret ? (/.$/su.exec(before.slice(-2))?.[0] ?? "") : "";
+      const name = "Backspace";
+      if (composing) this.edit(word, composing.slice(0, -1), { name, late: true });
+      else this.edit({ from: selection.from - last.length, to: selection.to }, "", { name });
+    } else {
+      const report = { name: key === "\n" ? "Enter" : key, late: composes };
+      if (/^[a-z]$/.test(key)) this.edit(word, composing + key, report);
+      else this.edit(selection, key, report);
+    }
+  }
+
   /** A keyboard's edit. `key` is reported before it, or after it when the keyboard batches. */
   edit(range: Span, inserted: string, key?: { name: string; late?: boolean }): void {
     if (key && !key.late) this.emit({ type: "keyPress", key: key.name });
