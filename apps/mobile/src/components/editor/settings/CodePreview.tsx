@@ -1,6 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
 import { tokenize } from "@workbench/ruby-editor";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { Well } from "@/components/ui/Well";
 import { settings$ } from "@/state/settings/settings";
@@ -9,15 +9,14 @@ import { codeStyle } from "../surface/code-style";
 import { CodeRow } from "../surface/CodeRow";
 import { useCodeTheme } from "../surface/use-code-theme";
 
-/** Has every kind of token. */
-const SAMPLE = tokenize(`# Greets each friend
+/** Has every kind of token, in lines that fit a small phone at the default size. */
+const SAMPLE = tokenize(`# Greets a friend
 def greet(name, times: 2)
-  @seen = name.match?(/\\w+/)
-  puts "Hi, #{name}!" * times
-end
-Array.new(3) { greet :Ada }`);
+  @seen = name =~ /\\w+/
+  Kernel.puts "Hi" * times
+end`);
 
-/** Its height is fixed, so that the controls below stay under the thumb as the font grows. */
+/** It wraps and grows with the font, so put it below the control that sets the size. */
 export function CodePreview({ className }: { className?: string }) {
   const fontSize = useSelector(settings$.fontSize);
   const theme = useCodeTheme();
@@ -28,15 +27,11 @@ export function CodePreview({ className }: { className?: string }) {
         role="img"
         aria-label="Preview of the code's size and colours"
         testID="code-preview"
-        className="h-[134px] overflow-hidden"
+        className="p-3"
       >
-        <ScrollView horizontal scrollEnabled={false} showsHorizontalScrollIndicator={false}>
-          <View className="p-3">
-            {SAMPLE.map(({ text, tokens }) => (
-              <CodeRow key={text} text={text} tokens={tokens} theme={theme} style={style} />
-            ))}
-          </View>
-        </ScrollView>
+        {SAMPLE.map(({ text, tokens }) => (
+          <CodeRow key={text} text={text} tokens={tokens} theme={theme} style={style} />
+        ))}
       </View>
     </Well>
   );
