@@ -40,7 +40,7 @@ export function ConsoleHeader({ session, run, placement, expanded, outputWidth, 
   const active = isActive({ ...run, state });
   const { overflows, wraps, toggleWrap } = outputWidth;
   const offersPrompt = run.canPrompt && !run.prompt;
-  const crowded = useWindowDimensions().width < NARROW_WIDTH && overflows && offersPrompt;
+  const crowded = useWindowDimensions().width < NARROW_WIDTH && overflows;
   const isOnlyPrompt = run.prompt !== null && session.firstRequest.opensPrompt;
   const closeButton = (
     <IconButton label="Close console" icon="close" variant="quiet" onPress={on.onClose} />
@@ -58,7 +58,7 @@ export function ConsoleHeader({ session, run, placement, expanded, outputWidth, 
           </Text>
         )}
         <StateBadge session={session} testID="console-state" state={state} />
-        {!run.prompt && !run.replay && <ElapsedTime run={run} />}
+        {!run.prompt && !run.replay && !crowded && <ElapsedTime run={run} />}
       </View>
       {overflows && (
         <IconButton
@@ -68,7 +68,7 @@ export function ConsoleHeader({ session, run, placement, expanded, outputWidth, 
           onPress={toggleWrap}
         />
       )}
-      {!active && !crowded && (
+      {!active && !(crowded && offersPrompt) && (
         <IconButton
           label="Copy output"
           icon="copy"

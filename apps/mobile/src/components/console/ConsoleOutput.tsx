@@ -58,15 +58,17 @@ export function ConsoleOutput({ session, run, width }: Props) {
           keyExtractor={(block) => block.key}
           renderItem={({ item }) => <OutputBlock block={item} fontSize={fontSize} />}
           estimatedItemSize={outputLineHeight(fontSize) * BLOCK_ROWS}
+          // The short last block must not lower the estimate of the full ones.
+          getItemType={(block) => (block.isFull ? "full" : "last")}
           recycleItems
           maintainScrollAtEnd
           keyboardShouldPersistTaps="always"
-          contentContainerStyle={OUTPUT_PADDING}
+          contentContainerStyle={{ padding: OUTPUT_PADDING }}
           style={{ flex: 1 }}
         />
       </ScrollView>
       {blocks.length === 0 && (
-        <Text variant="note" className="absolute inset-x-3 top-2">
+        <Text variant="note" className="absolute inset-x-3 top-2.5">
           {placeholder(run)}
         </Text>
       )}

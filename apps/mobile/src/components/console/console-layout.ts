@@ -7,7 +7,7 @@ export type Size = Pick<LayoutRectangle, "width" | "height">;
 
 export const HEADER_HEIGHT = 48;
 export const BESIDE_SHARE = 0.45;
-export const OUTPUT_PADDING = { paddingHorizontal: 12, paddingVertical: 8 };
+export const OUTPUT_PADDING = 10;
 
 export const outputLineHeight = (fontSize: number) => Math.round(fontSize * 1.4);
 
@@ -15,12 +15,12 @@ export const outputLineHeight = (fontSize: number) => Math.round(fontSize * 1.4)
 const columnWidth = (fontSize: number) => fontSize * 0.6;
 
 export const widthOfColumns = (columns: number, fontSize: number) =>
-  columns * columnWidth(fontSize) + 2 * OUTPUT_PADDING.paddingHorizontal;
+  columns * columnWidth(fontSize) + 2 * OUTPUT_PADDING;
 
 /** Tells Ruby how many rows and columns fit an output area of this size, for `winsize`. */
 export function reportOutputSize({ width, height }: Size, fontSize: number): void {
-  const rows = (height - 2 * OUTPUT_PADDING.paddingVertical) / outputLineHeight(fontSize);
-  const columns = (width - 2 * OUTPUT_PADDING.paddingHorizontal) / columnWidth(fontSize);
+  const rows = (height - 2 * OUTPUT_PADDING) / outputLineHeight(fontSize);
+  const columns = (width - 2 * OUTPUT_PADDING) / columnWidth(fontSize);
   if (columns < 1) return;
   rubyRunner.setConsoleSize({ rows: Math.max(Math.floor(rows), 1), columns: Math.floor(columns) });
 }

@@ -11,7 +11,7 @@ import {
 } from "./line";
 
 /** Consecutive rows, drawn as one item of the list. A block is never changed in place. */
-export type Block = { key: string; spans: Span[] };
+export type Block = { key: string; spans: Span[]; isFull: boolean };
 
 /** What the console draws. `columns` is the width of the widest row of standard output. */
 export type Output = { blocks: Block[]; columns: number };
@@ -87,6 +87,7 @@ export class Transcript {
     for (let from = blocks.length * BLOCK_ROWS; from < shown; from += BLOCK_ROWS) {
       blocks.push({
         key: String(from),
+        isFull: from + BLOCK_ROWS <= shown,
         spans: this.join(from, Math.min(from + BLOCK_ROWS, shown)),
       });
     }

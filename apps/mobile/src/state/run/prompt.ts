@@ -45,6 +45,7 @@ export class Prompt {
     this.update({ unfinished: isUnfinished ? `${this.entry}\n` : "" });
     this.history.add(isUnfinished ? "" : this.entry);
     if (answer.kind === "value") this.printValue(answer.text);
+    if (answer.kind === "stopped") this.printNote("Stopped.");
     if (scope) this.enterScope(scope);
     else this.printNote("Ruby had to be ended, so the variables and methods are gone.");
   }
