@@ -18,7 +18,7 @@ function linesToOffer({ project, request }: RunSession, { places, suspect }: Run
     const isInScript = project.fileAt(place.path)?.id === request.sourceFileId;
     return { place, label: isInScript ? `Line ${place.line}` : describePlace(place) };
   });
-  if (suspect && places[0]) {
+  if (suspect && places[0] && suspect.line !== places[0].line) {
     const { text, line } = suspect;
     lines.unshift({ place: { ...places[0], line }, label: `Check ${text} on line ${line}` });
   }

@@ -41,8 +41,9 @@ async function start(request: RunRequest): Promise<void> {
   else if (failure) session.set({ repair: offerRepair(state, wholeOf(state)) });
 }
 
-function markFailure(run: RunSession, { places, message }: RunFailure): void {
-  for (const place of innermostPerFile(places)) {
+function markFailure(run: RunSession, { places, suspect, message }: RunFailure): void {
+  const cause = suspect && places[0] ? [{ ...places[0], line: suspect.line }] : [];
+  for (const place of innermostPerFile([...cause, ...places])) {
     const line = run.lineAt(place);
     if (line) markLine(line, { kind: "error", message });
   }
