@@ -43,7 +43,6 @@ test("Step through moves both ways, follows the run into another file and ends a
 }) => {
   await app.saveFile("helper.rb", "def half(n)\n  n / 2\nend");
   await app.newFile("a.rb", 'total = gets.to_i\nputs "got it"\nload "helper.rb"\np half(total)');
-  await app.button("Editor options").click();
   await app.button("Step through").click();
   await app.enter("10");
   await app.button("Next step").dblclick();

@@ -1,5 +1,5 @@
 import * as Clipboard from "expo-clipboard";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/Button";
 import { BackButton } from "@/components/ui/Header";
@@ -14,8 +14,9 @@ import { StateBadge } from "./StateBadge";
 import type { OutputWidth } from "./use-output-width";
 import { useSteadyState } from "./use-steady-state";
 
-/** A narrower header has room for five buttons. */
-const NARROW_WIDTH = 360;
+const BUTTON_WIDTH = 44;
+/** The badge of an ended run, and the header's padding. */
+const STATE_WIDTH = 92;
 
 async function copyOutput(session: RunSession) {
   const copied = await Clipboard.setStringAsync(session.terminal.text()).catch(() => false);
@@ -38,9 +39,11 @@ type Props = {
 export function ConsoleHeader({ session, run, placement, expanded, outputWidth, ...on }: Props) {
   const state = useSteadyState(run);
   const active = isActive({ ...run, state });
-  const { overflows, wraps, toggleWrap } = outputWidth;
+  const { width, overflows, wraps, toggleWrap } = outputWidth;
   const offersPrompt = run.canPrompt && !run.prompt;
-  const crowded = useWindowDimensions().width < NARROW_WIDTH && overflows;
+  const buttonCount = 3 + [overflows, offersPrompt, placement !== "beside"].filter(Boolean).length;
+  // Where the buttons do not fit, Copy gives way, since the output can also be selected.
+  const crowded = STATE_WIDTH + buttonCount * BUTTON_WIDTH > width;
   const isOnlyPrompt = run.prompt !== null && session.firstRequest.opensPrompt;
   const closeButton = (
     <IconButton label="Close console" icon="close" variant="quiet" onPress={on.onClose} />
@@ -51,7 +54,7 @@ export function ConsoleHeader({ session, run, placement, expanded, outputWidth, 
       style={{ minHeight: HEADER_HEIGHT }}
     >
       {placement === "alone" ? <BackButton /> : closeButton}
-      <View className="min-w-0 flex-1 flex-row flex-wrap items-center gap-x-2">
+      <View className="min-w-0 flex-1 flex-row flex-wrap items-center gap-x-2 overflow-hidden">
         {placement === "alone" && (
           <Text role="heading" variant="label" numberOfLines={1} className="pl-1.5">
             {session.name}
@@ -68,7 +71,7 @@ export function ConsoleHeader({ session, run, placement, expanded, outputWidth, 
           onPress={toggleWrap}
         />
       )}
-      {!active && !(crowded && offersPrompt) && (
+      {!active && !crowded && (
         <IconButton
           label="Copy output"
           icon="copy"

@@ -9,6 +9,8 @@ import { reportOutputSize, widthOfColumns, type Size } from "./console-layout";
 
 export type OutputWidth = {
   onLayout: (event: LayoutChangeEvent) => void;
+  /** In points. Infinite until it has been measured. */
+  width: number;
   /** A row of the output is wider than the console. */
   overflows: boolean;
   wraps: boolean;
@@ -23,11 +25,13 @@ export function useOutputWidth(terminal: Terminal): OutputWidth {
   useEffect(() => {
     if (size) reportOutputSize(size, fontSize);
   }, [size, fontSize]);
+  const width = size?.width || Infinity;
   const overflows = useSelector(
-    () => widthOfColumns(terminal.output$.get().columns, fontSize) > (size?.width ?? Infinity),
+    () => widthOfColumns(terminal.output$.get().columns, fontSize) > width,
   );
   return {
     onLayout: (event) => setSize(event.nativeEvent.layout),
+    width,
     overflows,
     wraps,
     toggleWrap: () => setWraps(!wraps),
