@@ -56,6 +56,7 @@ test("a photo is kept in Files, and the colour returns when it is deleted", asyn
   await expectCorner(page, CHARCOAL);
   await app.button(/^Background image/).click();
   await page.getByRole("dialog").getByRole("button", { name: "red.svg" }).click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 
   await page.goto("/");
   await expect.poll(redShows).toBe(true);
