@@ -12,3 +12,10 @@ test("a fresh install opens on Files, and every tab draws", async () => {
     expect(screen.getByRole("tab", { name, selected: true })).toBeTruthy();
   }
 });
+
+test("only a drag from the edge goes back, so that a drag across code does not", async () => {
+  await renderRouter("./src/app", { initialUrl: "/lesson?id=hello" });
+  await screen.findByRole("button", { name: "Try it" });
+  const stacked = screen.container.queryAll(({ props }) => "fullScreenSwipeEnabled" in props);
+  expect(stacked.at(-1)?.props.fullScreenSwipeEnabled).toBe("false");
+});
