@@ -83,5 +83,5 @@ test("an unknown lesson or page says so", async ({ app }) => {
   await app.page.goto("/lesson?id=none");
   await expect(app.text("There is no such lesson")).toBeVisible();
   await app.page.goto("/page?id=none");
-  await expect(app.text("This file was deleted.")).toBeVisible();
+  await expect(app.text("This is no longer here")).toBeVisible();
 });
