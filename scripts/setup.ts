@@ -16,7 +16,7 @@ function holderIsAlive(): boolean {
   }
 }
 
-/** Several commands may start at once in a fresh clone. No library is installed yet to lock with. */
+/** Several commands may start at once in a fresh clone. The lock is a file, as no package is installed yet. */
 async function takeLock(): Promise<void> {
   mkdirSync(join(root, ".cache"), { recursive: true });
   for (;;) {

@@ -2,7 +2,7 @@
 export function watchExamples(): void {
   let justRun: HTMLElement | undefined;
 
-  // Once the reader scrolls, their place counts for more than the last example.
+  // Once the reader scrolls, a resize no longer scrolls back to the example that was run.
   addEventListener("touchstart", () => (justRun = undefined), { passive: true });
   addEventListener("wheel", () => (justRun = undefined), { passive: true });
 

@@ -1,7 +1,7 @@
 import { createMMKV } from "react-native-mmkv";
 import type { z } from "zod";
 
-/** Stands in every record, so that a later release can tell what to migrate. */
+/** Written into every record, so that a later release can tell what to migrate. */
 const FORMAT_VERSION = 1;
 
 const storage = createMMKV({ id: "records" });

@@ -26,7 +26,7 @@ import { WatchHost } from "./WatchHost";
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Everything that stands once around the screens. The splash stays until fonts and files are read. */
+/** The providers and overlays around all screens. The splash stays until fonts and files are read. */
 export function AppShell() {
   const [fontLoaded, fontError] = useFonts({ [MONO_FONT]: GeistMono_400Regular });
   const [files, setFiles] = useState<"loading" | "loaded" | "failed">("loading");

@@ -10,7 +10,7 @@ import { Text } from "./Text";
 
 const OVERLAY = { alignItems: "center", justifyContent: "center" } as const;
 
-/** Shows the question that `ask` put. It stands once, at the root. */
+/** Shows the first question passed to `ask`. It is mounted once, at the root. */
 export function QuestionDialog() {
   const question = useSelector(() => questions$.get()[0]);
   const window = useWindowDimensions();

@@ -9,8 +9,8 @@ import { settings$ } from "@/state/settings/settings";
 import { Motion } from "./Motion";
 
 /**
- * The user's picture and animation. Both lie under a veil of the page's colour, so the palette
- * knows the worst ground that text can have.
+ * The user's picture and animation. A translucent layer of the page's colour covers both, which
+ * limits how far they can lower the contrast of text.
  */
 export function Backdrop() {
   const uri = useFileUri(useSelector(backgroundImage));

@@ -1,6 +1,6 @@
 import type { CSSAnimationKeyframes } from "react-native-reanimated";
 
-/** Vivid, because the veil lets little of it through. */
+/** Vivid, because the layer over the backdrop lets little of it through. */
 export const WATER = "#3d9bff";
 
 export type ShapesProps = { width: number; height: number; moving: boolean };
