@@ -10,7 +10,8 @@ const FRAME_FIELDS = { EC_FRAME: 8, FRAME_SP: 4 };
 export function addPreemption(ruby: RubyWasm): void {
   ruby.assumeUses("rb_threadptr_interrupt", INTERRUPT_FIELDS);
   ruby.assumeUses("rb_ec_initialize_vm_stack", FRAME_FIELDS);
-  link(ruby, readWat("preemption"), watConstants({ ...INTERRUPT_FIELDS, ...FRAME_FIELDS }));
+  const fields = watConstants({ ...INTERRUPT_FIELDS, ...FRAME_FIELDS });
+  link(ruby, fields, readWat("preemption"), readWat("host-code"));
   // A fiber checks for interrupts before it reads the value that it was resumed with, which our
   // handlers' own switch would overwrite. The check now waits for the next safe point.
   ruby.replaceCalls("fiber_switch", "rb_threadptr_execute_interrupts", encode(OP.drop));

@@ -1,7 +1,6 @@
 ;; WASI has no signals and no timer thread. With this, the host can have Ruby run two `trap` handlers
 ;; at the next point where native Ruby could switch threads.
 (import "ruby" "rb_current_ec_noinline" (func $current_ec (result i32)))
-(import "ruby" "rb_sourcefile" (func $current_path (result i32)))
 (import "ruby" "rb_ec_stack_check" (func $is_stack_full (param i32) (result i32)))
 (import "stock" "rb_get_next_signal" (func $stock.next_signal (result i32)))
 
@@ -26,6 +25,7 @@
       (global.set $pending (global.get $SWITCH_SIGNAL))
       (return (global.get $PREEMPT_SIGNAL))))
   (global.set $pending (i32.const 0))
+  ;; Our own Ruby has no locks, so threads never switch in it.
   (select (i32.const 0) (global.get $SWITCH_SIGNAL) (call $is_in_host_code)))
 
 ;; The handlers wait while they could overflow the C stack or the VM's stack.
@@ -41,8 +41,3 @@
           (i32.lt_u (i32.sub (local.get $frame)
                              (i32.load (i32.add (local.get $frame) (global.get $FRAME_SP))))
                     (global.get $HANDLER_BYTES))))
-
-;; Our own Ruby has no locks, so threads never switch in a path that starts with "<internal:h".
-(func $is_in_host_code (result i32)
-  ;; The constant is the bytes of "ternal:h".
-  (i64.eq (i64.load offset=3 (call $current_path)) (i64.const 0x683a6c616e726574)))
