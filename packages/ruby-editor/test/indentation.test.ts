@@ -82,6 +82,9 @@ describe("adding `end`", () => {
     ["", "a if b\n", "a if b\n‸"],
     ["", "def a = 1\n", "def a = 1\n‸"],
     ["", "if a\nending", "if a\n  ending‸\nend"],
+    ["", "puts <<~TEXT\n", "puts <<~TEXT\n  ‸\nTEXT"],
+    ["", "if a\np <<B\nBe", "if a\n  p <<B\nBe‸\nB\nend"],
+    ["p <<~A‸\n  b\nA", "\n", "p <<~A\n  ‸\n  b\nA"],
     ["", "if a\n↶", "if ‸"],
   ])("%j, %j", (before, keys, expected) => {
     expect(after(before, keys, { autoEnd: true })).toBe(expected);

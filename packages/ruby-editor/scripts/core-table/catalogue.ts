@@ -4,7 +4,7 @@ const CORE = [
   "Object", "Kernel", "Module", "Class", "Comparable", "Enumerable", "NilClass", "TrueClass", "String", "Symbol",
   "Numeric", "Integer", "Float", "Rational", "Complex", "Array", "Hash", "Range", "Set", "Enumerator",
   "Enumerator::Lazy", "Struct", "Data", "Proc", "Method", "Regexp", "MatchData", "Time", "IO", "File", "Dir",
-  "Pathname", "Math", "Random", "Fiber", "Marshal", "Exception",
+  "Pathname", "Math", "Random", "Fiber", "Thread", "Mutex", "Queue", "Marshal", "Exception",
 ];
 
 /** What `require` offers, likeliest first, with the classes that each one brings. */
@@ -39,7 +39,7 @@ const LIBRARIES: Record<string, string[]> = {
   zlib: [],
 };
 
-/** Methods that exist but need other programs, threads, signals or a terminal, or are relics. */
+/** Methods that exist but need other programs, signals or a terminal, or are relics. */
 // oxfmt-ignore
 const WITHHELD = [
   "system", "spawn", "exec", "fork", "syscall", "trap", "popen", "pipe", "exit!", "ioctl", "fcntl", "flock",

@@ -8,6 +8,7 @@ class Signatures
   LIBRARIES = %w[json date time csv yaml securerandom benchmark stringio strscan fileutils base64 erb logger].freeze
   ALIASES = { "bool" => "Boolean", "boolish" => "Boolean", "int" => "Integer", "string" => "String",
               "TrueClass" => "Boolean", "FalseClass" => "Boolean" }.freeze
+  RBS_NAMES = { "main" => "Object", "Module#body" => "Module", "Mutex" => "Thread::Mutex", "Queue" => "Thread::Queue" }.freeze
   NUMBERS = %w[Integer Float Rational Complex Numeric].freeze
 
   def initialize
@@ -39,7 +40,7 @@ class Signatures
   private
 
   def definition(key)
-    name = TypeName.parse("::#{{ "main" => "Object", "Module#body" => "Module" }.fetch(key, key).delete_suffix(".")}")
+    name = TypeName.parse("::#{key.delete_suffix(".").then { RBS_NAMES.fetch(_1, _1) }}")
     return unless @builder.env.class_decls.key?(name)
     key.end_with?(".") ? @builder.build_singleton(name) : @builder.build_instance(name)
   end
@@ -60,8 +61,10 @@ class Signatures
     [lists.include?("") && fullest.match?(/\A\w+\z/) ? "[#{fullest}]" : fullest, block]
   end
 
+  # Turns `name [, a [, b]]` into `name, [a], [b]`.
   def tidy(list)
-    list.gsub(/\$\W/, "nil").gsub(/ *= */, " = ").gsub(/ *\[, *([^\[\]]*?) *(?=[\[\]])/, ', [\1]').sub(/\]\]+\z/, "]")
+    list.gsub(/\$\W/, "nil").gsub(/ *= */, " = ").gsub(/ *\[, *([^\[\]]*?) *(?=[\[\]])/, ', [\1]')
+        .gsub(/(\[[^\[\]]*\])|\]/, '\1')
         .gsub(/,? *(\*\*|&)\w+/, "").squeeze(" ").strip
   end
 

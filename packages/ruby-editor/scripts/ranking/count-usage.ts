@@ -1,5 +1,6 @@
 import { receiverAt } from "../../src/completion/candidates/receiver.ts";
 import { contextAt } from "../../src/completion/context.ts";
+import { CompletionSession, finish } from "../../src/completion/index.ts";
 import { usageKeysAt } from "../../src/completion/ranking/usage-counts.ts";
 import { createEditorState, select } from "../../src/index.ts";
 import { wordsOf } from "./words.ts";
@@ -14,10 +15,11 @@ export function countUsage(projects: readonly (readonly string[])[]) {
   for (const [project, texts] of projects.entries()) {
     for (const text of texts) {
       const state = createEditorState(text);
+      const session = new CompletionSession();
       const pairs = new Set<string>();
       for (const word of wordsOf(text)) {
-        const context = contextAt(select(state, word.at + 1));
-        if (!context) continue;
+        const context = contextAt(finish(session.read(select(state, word.at + 1))));
+        if (!context || context.slot === "text") continue;
         const keys = usageKeysAt(
           context,
           context.slot === "member" ? receiverAt(context) : undefined,

@@ -1,4 +1,5 @@
 import { contextAt } from "../../src/completion/context.ts";
+import { CompletionSession, finish } from "../../src/completion/index.ts";
 import { createEditorState, select, tokenize } from "../../src/index.ts";
 
 export interface Word {
@@ -25,8 +26,10 @@ export function wordsOf(source: string): Word[] {
   return words;
 }
 
+const session = new CompletionSession();
+
 /** The context as it was when the file had been typed up to `letters` into the word. */
 export function contextOf(source: string, word: Word, letters: number) {
   const typed = source.slice(0, word.at + letters);
-  return contextAt(select(createEditorState(typed), typed.length));
+  return contextAt(finish(session.read(select(createEditorState(typed), typed.length))));
 }

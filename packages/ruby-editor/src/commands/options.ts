@@ -20,6 +20,10 @@ export interface EditorOptions {
   readonly pairs: Readonly<Record<PairName, boolean>>;
   /** Whether Return adds an `end` that is missing. */
   readonly autoEnd: boolean;
+  /** Whether suggestions hold symbols and spaces as well as words. */
+  readonly predictSymbols: boolean;
+  /** Whether a text file keeps the keyboard's curly quotes, which JSON or YAML must not. */
+  readonly curlyQuotes: boolean;
 }
 
 export const defaultOptions: EditorOptions = {
@@ -35,4 +39,6 @@ export const defaultOptions: EditorOptions = {
     interpolation: true,
   },
   autoEnd: false,
+  predictSymbols: true,
+  curlyQuotes: true,
 };

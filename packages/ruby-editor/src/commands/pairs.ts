@@ -5,7 +5,7 @@ import type { EditKind } from "../text/history.ts";
 import { caretAt, selectionSpan } from "../text/selection.ts";
 import type { CaretLine } from "./caret-line.ts";
 import { applyEdit } from "./edit.ts";
-import type { PairName } from "./options.ts";
+import type { EditorOptions, PairName } from "./options.ts";
 import type { EditorState, InsertedCloser } from "./state.ts";
 
 const PAIRS: ReadonlyMap<string, { name: PairName; closer: string }> = new Map([
@@ -17,8 +17,22 @@ const PAIRS: ReadonlyMap<string, { name: PairName; closer: string }> = new Map([
   ["|", { name: "pipes", closer: "|" }],
 ] as const);
 
-/** What may follow the caret for a closer to be added. Anything else is about to be enclosed. */
-const ROOM_FOR_CLOSER = /^(?:$|[\s)\]},;|])/;
+/** The closer of the pair that `key` opens, if that pair is switched on. */
+export function closerFor(options: EditorOptions, key: string): string | undefined {
+  const pair = PAIRS.get(key);
+  return pair && options.closePairs && options.pairs[pair.name] ? pair.closer : undefined;
+}
+
+/** The switch that governs a frame's closer. Undefined for `end`, `/` and the like. */
+export function pairOf({ kind, closer }: Frame): PairName | undefined {
+  if (kind === "interpolation") return kind;
+  return [...PAIRS.values()].find((pair) => pair.closer === closer)?.name;
+}
+
+/** False where the text after the caret is about to be enclosed. */
+export function hasRoomForCloser(state: EditorState, { after, to }: CaretLine): boolean {
+  return /^(?:$|[\s)\]},;|])/.test(after) || state.closers[0]?.at === to;
+}
 
 /** Typing a closer that the editor already wrote steps over it, or pulls it up from a later line. */
 export function stepOverCloser(
@@ -28,7 +42,7 @@ export function stepOverCloser(
 ): EditorState | null {
   const { from, to } = line;
   const closer = state.closers[0];
-  if (from !== to || closer?.text !== key) return null;
+  if (from !== to || closer?.text !== key || isWordCode(key.charCodeAt(0))) return null;
   const gap = state.document.slice(from, closer.at);
   const { open, next } = framesAround(line, key);
   if (!open || (next?.depth ?? 0) >= open.depth) return null;
@@ -36,7 +50,7 @@ export function stepOverCloser(
   // Spaces in a string are text, which no key may skip or remove.
   const layout = !open.literal || (pullsUp && open.kind !== "string");
   if (gap !== "" && (!layout || /\S/.test(gap))) return null;
-  const insert = pullsUp ? key : gap + key;
+  const insert = pullsUp || closer.padded ? key : gap + key;
   return applyEdit(state, {
     changes: [{ from, to: closer.at + 1, insert }],
     selection: caretAt(from + insert.length),
@@ -107,14 +121,15 @@ function frameOpenedBy({ options }: EditorState, line: CaretLine, key: string): 
   const { open, next } = framesAround(line, key);
   if (!next || next.depth <= (open?.depth ?? 0)) return null;
   if (next.kind === "interpolation") return options.pairs.interpolation ? next : null;
-  return options.pairs[pair.name] && !open?.literal && !line.before.endsWith("\\") ? next : null;
+  const isText = open?.literal || line.before.endsWith("\\");
+  return options.pairs[pair.name] && !isText ? next : null;
 }
 
 function wantsCloser(state: EditorState, line: CaretLine, key: string, frame: Frame): boolean {
   const { before, after } = line;
   if (frame.kind === "interpolation") {
     if (isWordCode(after.charCodeAt(0)) || after[0] === "@" || after[0] === "$") return false;
-  } else if (!ROOM_FOR_CLOSER.test(after) && state.closers[0]?.at !== line.to) return false;
+  } else if (!hasRoomForCloser(state, line)) return false;
   if (key === '"' || key === "'") {
     // The apostrophe of `don't` or of Pinyin, and the quote of a heredoc's name, `<<~'TEXT'`.
     if (isWordCode(before.charCodeAt(before.length - 1))) return false;

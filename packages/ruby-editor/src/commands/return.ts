@@ -3,19 +3,19 @@ import { indentationFor, indentsFreely } from "../ruby/indentation.ts";
 import type { LineState } from "../ruby/nesting.ts";
 import { tokenizeLine } from "../ruby/tokenize.ts";
 import { caretAt } from "../text/selection.ts";
+import { lastAssist } from "./assist.ts";
 import { addMissingEnd } from "./auto-end.ts";
 import { caretLine, type CaretLine } from "./caret-line.ts";
-import { applyEdit, replaceSelection } from "./edit.ts";
+import { applyEdit } from "./edit.ts";
 import { stepOverCloser } from "./pairs.ts";
+import { breakTextLine } from "./plain-text.ts";
 import type { EditorState } from "./state.ts";
 
-/** Breaks the line and indents the new one. In plain text it keeps the line's own indentation. */
+/** Breaks the line and indents the new one. */
 export function pressReturn(state: EditorState): EditorState {
   const line = caretLine(state);
   const { before, after, start } = line;
-  if (state.options.language === "text") {
-    return replaceSelection(state, `\n${before.slice(0, spaceEnd(before))}`, "separator");
-  }
+  if (state.options.language === "text") return breakTextLine(state, line);
   const above = tokenizeLine(before, start);
   const { end } = above;
   // In `do |x‸|` the parameters are complete, so the line breaks after them.
@@ -27,7 +27,8 @@ export function pressReturn(state: EditorState): EditorState {
   const rest = after.slice(gap);
   const waiting = state.closers[0]?.at === line.to + gap;
   const blank = spaceEnd(before) === before.length && indentsFreely(start);
-  const from = blank ? line.lineStart : line.from;
+  const unusedSpace = lastAssist(state).added === " " ? 1 : 0;
+  const from = blank ? line.lineStart : line.from - unusedSpace;
 
   const opensLine = closerMovesDown(line, end, rest, waiting);
   const first = `\n${spaces(widthBelow(line, end, opensLine || waiting ? "" : rest, blank))}`;
@@ -38,7 +39,8 @@ export function pressReturn(state: EditorState): EditorState {
     kind: "separator",
   });
   const openedHere = (end.frame?.depth ?? 0) > above.lowest;
-  return openedHere && (!rest || waiting) ? addMissingEnd(next) : next;
+  const wantsEnd = state.options.autoEnd && openedHere && (!rest || waiting);
+  return wantsEnd ? addMissingEnd(next) : next;
 }
 
 function widthBelow(line: CaretLine, end: LineState, text: string, blank: boolean): number {

@@ -7,9 +7,11 @@ import type { EditorState } from "./state.ts";
  * the quote key in some languages, so in a string they are text unless one of them opened it.
  */
 export function straightQuote(state: EditorState, line: CaretLine, key: string): string {
+  const { language, curlyQuotes } = state.options;
+  if (language === "text" && curlyQuotes) return key;
   if ("‘’‚".includes(key)) return "'";
   if ("“”„".includes(key)) return '"';
-  if (!"«»".includes(key)) return key;
+  if (language === "text" || !"«»".includes(key)) return key;
   const { before, start } = line;
   if (!stateAfter(before, start).frame?.literal || state.closers[0]?.guillemet) return '"';
   return key === "»" && before.lastIndexOf("«") <= before.lastIndexOf("»") ? '"' : key;

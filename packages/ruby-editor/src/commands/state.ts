@@ -1,3 +1,4 @@
+import { isWordCode } from "../ruby/characters.ts";
 import { Syntax } from "../ruby/syntax.ts";
 import type { ChangeLog } from "../text/change-log.ts";
 import type { Change } from "../text/change.ts";
@@ -14,6 +15,18 @@ export interface InsertedCloser {
   readonly opener: number;
   /** Set where the keyboard sent `«` for the opening quote. */
   readonly guillemet?: true;
+  /** Set where the editor also wrote the space before it, as in `{ |cat| ‸ }`. */
+  readonly padded?: true;
+}
+
+/** Something that the editor did unasked in making `document`. */
+export interface Assist {
+  readonly document: TextDocument;
+  readonly caret: number;
+  /** The space or `(` that a suggestion ended with. Typing it anyway changes nothing. */
+  readonly added?: string;
+  /** Set where a typed `end` took the place of the one that the editor had written below. */
+  readonly replacedCloser?: true;
 }
 
 /**
@@ -28,6 +41,9 @@ export interface EditorState {
   readonly selection: Selection;
   /** Those of the pairs around the selection, innermost first. */
   readonly closers: readonly InsertedCloser[];
+  readonly assist: Assist | null;
+  /** Where the caret was last placed, if that was inside a word. */
+  readonly placedInWord: number | null;
   /** The column, in whole characters, that a run of up and down moves aims for. */
   readonly goalColumn: number | null;
   /** How to put back the comment marks last removed, while the text and selection are these. */
@@ -50,6 +66,8 @@ export function createEditorState(text: string, options: Partial<EditorOptions> 
     syntax: Syntax.of(document, all.language),
     selection: caretAt(0),
     closers: [],
+    assist: null,
+    placedInWord: null,
     goalColumn: null,
     uncommented: null,
     history: emptyHistory,
@@ -79,9 +97,17 @@ export function select(state: EditorState, anchor: number, head = anchor): Edito
     ...state,
     selection,
     closers: closersAround(state.closers, selection),
+    assist: null,
+    placedInWord: splitsWord(state.document, selection.head) ? selection.head : null,
     goalColumn: null,
     history: closeStep(state.history),
   };
+}
+
+function splitsWord(document: TextDocument, offset: number): boolean {
+  const { row, column } = document.positionAt(offset);
+  const text = document.line(row);
+  return isWordCode(text.charCodeAt(column - 1)) && isWordCode(text.charCodeAt(column));
 }
 
 /** Once the selection leaves a pair, its closer is ordinary text. */

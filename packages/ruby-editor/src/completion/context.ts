@@ -1,17 +1,15 @@
 import type { EditorState } from "../commands/state.ts";
-import { isDigitCode, isWordCode } from "../ruby/characters.ts";
+import { isWordCode } from "../ruby/characters.ts";
 import type { LineState } from "../ruby/nesting.ts";
-import { nameEnd } from "../ruby/scan-word.ts";
-import { stateAfter } from "../ruby/tokenize.ts";
-import type { Span } from "../text/change.ts";
-import { Outline, placeAt, type Place } from "./outline/outline.ts";
-import { NO_TOKEN, LONGEST_LINE, type CodeToken } from "./outline/tokens.ts";
+import { stateAfter, tokenizeLine } from "../ruby/tokenize.ts";
+import { placeAt, type Outline, type Place } from "./outline/outline.ts";
+import { LONGEST_LINE, NO_TOKEN, type CodeToken } from "./outline/tokens.ts";
 import { parameterRole } from "./outline/uses.ts";
 import { receiverEnd } from "./outline/walk.ts";
 
 /** What kind of word belongs at the caret. */
 export type Slot =
-  /** After `.`, `&.` or `::`. */
+  /** After `.`, `&.`, `::` or `&:`. */
   | "member"
   | "statement"
   /** An argument or an operand. */
@@ -21,18 +19,29 @@ export type Slot =
   /** The name of a new parameter. */
   | "parameter"
   /** The name after `def`. */
-  | "definition";
+  | "definition"
+  /** Inside a string or another literal. */
+  | "text";
+
+/** A caret in a file that has been read. */
+export interface Caret {
+  readonly state: EditorState;
+  /** The file's path in its project, or "" if it has none. */
+  readonly path: string;
+  readonly outline: Outline;
+  readonly row: number;
+  readonly column: number;
+}
 
 /** The word at the caret, and the code around it. */
-export interface CompletionContext {
-  readonly state: EditorState;
-  readonly outline: Outline;
+export interface CompletionContext extends Caret {
   readonly slot: Slot;
-  /** The whole word, with its `@`, `$` or `:`, also past the caret. */
-  readonly span: Span;
-  /** The part of it before the caret. */
+  /** The word up to the caret, with its `@`, `$` or `:`. */
   readonly typed: string;
-  readonly row: number;
+  /** The line up to that word. */
+  readonly textBefore: string;
+  /** The line from the caret on. */
+  readonly textAfter: string;
   readonly place: Place;
   /** The tokenizer's state just before the word. */
   readonly before: LineState;
@@ -40,16 +49,17 @@ export interface CompletionContext {
   /** The normalised token before the word, and the two before it, as in a `Use`. */
   readonly preceding: string;
   readonly precedingPair: string;
-  /** Whether nothing but the word is on the line from here on. */
-  readonly endsLine: boolean;
 }
 
-const SIGIL = /(?:@@?|\$|(?:^|[^:\w)\]"'?]):)$/;
+const SIGIL = /(?:@@?|\$|(?:^|[^:\w)\]"'?&]):)$/;
 
-function wordStart(text: string, column: number): number {
-  let from = /\w[?!]$/.test(text.slice(Math.max(0, column - 2), column)) ? column - 1 : column;
+function wordStart(text: string, column: number, isCode: boolean): number {
+  const hasSuffix = isCode && /\w[?!]$/.test(text.slice(Math.max(0, column - 2), column));
+  let from = hasSuffix ? column - 1 : column;
   while (from > 0 && isWordCode(text.charCodeAt(from - 1))) from--;
-  const sigil = SIGIL.exec(text.slice(0, from))?.[0] ?? "";
+  // The `n` of `\n` is no part of the word after it.
+  if (!isCode) return text[from - 1] === "\\" ? Math.min(from + 1, column) : from;
+  const sigil = SIGIL.exec(text.slice(Math.max(0, from - 2), from))?.[0] ?? "";
   return from - (sigil.endsWith(":") ? 1 : sigil.length);
 }
 
@@ -59,6 +69,7 @@ function slotOf(
   before: LineState,
   previous: CodeToken,
 ): Slot {
+  if (before.frame?.literal) return "text";
   if (before.expecting === "definition") return "definition";
   if (previous.role === "dot") return "member";
   if (parameterRole(tokens, index, before.frame) && before.expecting !== "operator")
@@ -68,45 +79,50 @@ function slotOf(
   return previous.role === "break" || (index === 0 && previous.opens) ? "statement" : "value";
 }
 
-/** Null where no name can go: in a comment, a string, a number or a selection. */
-export function contextAt(state: EditorState): CompletionContext | null {
-  const { document, syntax, selection } = state;
-  if (state.options.language === "text" || selection.anchor !== selection.head) return null;
-  const { row, column } = document.positionAt(selection.head);
-  const line = syntax.line(row);
-  const { text, start } = line;
-  if (text.length > LONGEST_LINE) return null;
-  const comment = line.tokens.find(({ kind }) => kind === "comment");
-  const from = wordStart(text, column);
-  const before = stateAfter(text.slice(0, from), start);
-  if ((comment && comment.from < column) || before.frame?.literal) return null;
-  if (isDigitCode(text.charCodeAt(from))) return null;
+/** Null where nothing is suggested: in a comment, a decimal fraction or a very long line. */
+export function contextAt({ state, path, outline, row, column }: Caret): CompletionContext | null {
+  const { syntax, tokens } = outline.line(row);
+  const { text, start } = syntax;
+  if (text.length > LONGEST_LINE || start.frame?.literal?.colour === "comment") return null;
+  const touched = syntax.tokens.find(({ from, to }) => from < column && column <= to);
+  const from = wordStart(text, column, touched?.role !== "content");
+  if (touched?.kind === "comment" || (touched?.kind === "number" && touched.from < from))
+    return null;
 
-  const outline = new Outline(state, row);
-  const { tokens } = outline.line(row);
-  const index = tokens.filter((token) => token.from < from).length;
+  const textBefore = text.slice(0, from);
+  const before = stateAfter(textBefore, start);
+  // In `&:upcase` the word is a method's name, and its token starts at the colon.
+  const isBlockPass = textBefore.endsWith("&:") && !before.frame?.literal;
+  const index = tokens.filter((token) => token.from < (isBlockPass ? from - 1 : from)).length;
   const place = placeAt(row, index);
   const previous = outline.token(outline.previous(place));
   const precedingAt =
     previous.role === "dot" ? receiverEnd(outline, outline.previous(place)) : place - 1;
   const normalisedAt = (at: Place) => (index > 0 ? outline.token(at) : NO_TOKEN).normalised;
-  const hasWord = from < column || isWordCode(text.charCodeAt(column));
-  const to = hasWord && !/[?!]/.test(text[column - 1] ?? "") ? nameEnd(text, column) : column;
-  const lineStart = selection.head - column;
   return {
     state,
+    path,
     outline,
-    slot: slotOf(tokens, index, before, previous),
-    span: { from: lineStart + from, to: lineStart + to },
-    typed: text.slice(from, column),
     row,
+    column,
+    slot: isBlockPass ? "member" : slotOf(tokens, index, before, previous),
+    typed: text.slice(from, column),
+    textBefore,
+    textAfter: text.slice(column),
     place,
     before,
     previous,
     preceding: normalisedAt(precedingAt),
     precedingPair: `${normalisedAt(precedingAt - 1)} ${normalisedAt(precedingAt)}`,
-    endsLine: text.slice(to).trim() === "",
   };
+}
+
+/** The context that there would be if the line ended with `text` in place of the typed word. */
+export function contextAfter(context: CompletionContext, text: string): CompletionContext | null {
+  const { state, path, outline, row, textBefore } = context;
+  const line = tokenizeLine(textBefore + text, outline.line(row).syntax.start);
+  const column = line.text.length;
+  return contextAt({ state, path, outline: outline.withCaretLine(row, line), row, column });
 }
 
 /** The letter that a word is filed under: its first, in lower case, after any `@`, `$` or `:`. */

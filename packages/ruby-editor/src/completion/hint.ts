@@ -1,90 +1,79 @@
 import type { EditorState } from "../commands/state.ts";
-import { everydayMethods, type CoreMethod } from "./core/core-table.ts";
+import { acceptSuggestion } from "./chips/accept.ts";
+import type { Suggestion } from "./chips/suggestion.ts";
+import type { Caret } from "./context.ts";
 import { asReceiver, describeType, readType } from "./core/ruby-type.ts";
-import { coreMethodOf, definitionOf } from "./inference/calls.ts";
-import { createInferrer } from "./inference/expression.ts";
-import type { Call } from "./inference/inferrer.ts";
-import {
-  NOWHERE,
-  Outline,
-  placeAt,
-  rowOf,
-  type LocatedUse,
-  type Place,
-} from "./outline/outline.ts";
-import { closerOf, openerOf } from "./outline/walk.ts";
+import { callAround, callAt, type ResolvedCall } from "./inference/call-around.ts";
+import { placeAt, rowOf, type Outline } from "./outline/outline.ts";
+import type { CompletionSession } from "./session.ts";
+import { finish } from "./task.ts";
 
-/** The most tokens before the caret that are searched for the call. */
-const MAX_TOKENS_BACK = 60;
+/** A keyword or method that the user can ask about. */
+export interface Subject {
+  readonly name: string;
+  /** The type that the method is called on, such as "String" or "File.", if it is known. */
+  readonly receiver?: string;
+  /** Where the user defines it. Without a path, that is in the open file. */
+  readonly definition?: { readonly path?: string; readonly row: number };
+}
 
-function coreSignature(method: CoreMethod, { receiver }: Call): string {
-  const { name, parameters, block } = method;
-  const notation = (block && method.resultWithBlock) || method.result || method.resultWithArguments;
-  const self = receiver ? asReceiver(receiver) : undefined;
+export interface Hint extends Subject {
+  /** Such as `split([separator]) → Array of String`. */
+  readonly signature: string;
+}
+
+function describe({ call, signature: { parameters, core } }: ResolvedCall): string {
+  const head = call.name + (parameters && `(${parameters})`);
+  if (!core) return head;
+  const { block } = core;
+  const notation = (block && core.resultWithBlock) || core.result || core.resultWithArguments;
+  const self = call.receiver ? asReceiver(call.receiver) : undefined;
   const result = readType(notation, (variable) =>
     variable === "self" ? self : self?.parts[Number(variable.slice(1))],
   );
   return (
-    name +
-    (parameters && `(${parameters})`) +
+    head +
     (block && ` { ${block.trim() && `|${block}| `}… }`) +
     (result ? ` → ${describeType(result)}` : "")
   );
 }
 
-/** The parameters as the file's own `def` spells them. */
-function ownSignature(
-  { document }: EditorState,
-  outline: Outline,
-  name: string,
-  { use, place }: LocatedUse,
-) {
-  const list = outline.token(place + 1);
-  if (use.role === "attribute" || list.role === "break" || list.text === "=") return name;
-  const text = document.line(rowOf(place)).slice(list.from);
-  if (!list.opens) return `${name}(${text.replace(/\s*[;#].*/, "")})`;
-  const closer = closerOf(outline, place + 1);
-  const onLine = rowOf(closer) === rowOf(place);
-  return name + (onLine ? text.slice(0, outline.token(closer).from - list.from + 1) : `${text}…)`);
+function subjectOfCall(outline: Outline, { call, signature }: ResolvedCall): Subject {
+  const { name, receiver } = call;
+  if (!signature.definition)
+    return { name, receiver: receiver ? asReceiver(receiver).name : undefined };
+  const { place } = signature.definition;
+  const { path, first } = outline.fileAt(place);
+  return { name, definition: { path, row: path ? rowOf(place) - first : rowOf(place) } };
 }
 
-function signatureAt(state: EditorState, outline: Outline, place: Place): string | undefined {
-  const { call } = createInferrer(outline).chainEndingAt(place);
-  if (call?.place !== place) return undefined;
-  const definition = definitionOf(outline, call);
-  if (definition && (call.name !== "new" || call.receiver))
-    return ownSignature(state, outline, call.name, definition);
-  const method =
-    call.receiver === undefined ? everydayMethods().get(call.name) : coreMethodOf(outline, call);
-  return method && coreSignature(method, call);
+/** The call whose name or arguments are being typed. */
+export function hintAt(caret: Caret): Hint | undefined {
+  const { syntax, selection } = caret.state;
+  if (syntax.tokenBefore(selection.head)?.kind === "comment") return undefined;
+  const found = callAround(caret);
+  return found && { ...subjectOfCall(caret.outline, found), signature: describe(found) };
 }
 
-/** The signature of the call whose name or arguments are being typed, such as `split([separator]) → Array of String`. */
-export function hintFor(state: EditorState): string | undefined {
-  const { document, syntax, selection, options } = state;
-  if (options.language === "text" || syntax.tokenBefore(selection.head)?.kind === "comment")
-    return undefined;
-  const { row, column } = document.positionAt(selection.head);
-  const outline = new Outline(state, row);
-  const written = outline.line(row).tokens.filter(({ from }) => from < column).length;
-  let follower: Place = NOWHERE;
-  let at = outline.previous(placeAt(row, written));
-  for (let left = MAX_TOKENS_BACK; left > 0 && at !== NOWHERE; left--) {
-    const { role, closes } = outline.token(at);
-    if (role === "break" || role === "modifier") break;
-    if (closes) at = openerOf(outline, closes, at);
-    else if (role === "call" || role === "name") {
-      const next = outline.token(follower);
-      const isOpen = next.opens && !outline.token(closerOf(outline, follower)).closes;
-      const encloses =
-        next.opens && (isOpen || closerOf(outline, follower) >= placeAt(row, written));
-      const takesArguments = next.spaced && next.kind !== "operator" && next.role !== "dot";
-      const signature =
-        (follower === NOWHERE || encloses || takesArguments) && signatureAt(state, outline, at);
-      if (signature) return signature;
-    }
-    follower = at;
-    at = outline.previous(at);
+/** The first keyword or method that a chip would write. */
+export function subjectOf(
+  state: EditorState,
+  suggestion: Suggestion,
+  session: CompletionSession,
+): Subject | undefined {
+  const { column: start } = state.document.positionAt(
+    state.selection.head - suggestion.replaces.before,
+  );
+  const { outline, row, column } = finish(
+    session.read(acceptSuggestion(state, { ...suggestion, block: undefined })),
+  );
+  const words: readonly string[] = suggestion.label.match(/\w+[?!]?/g) ?? [];
+  for (const [index, { kind, role, text, from }] of outline.line(row).tokens.entries()) {
+    if (from >= column || !words.includes(text)) continue;
+    if (kind === "keyword") return { name: text };
+    if (from + text.length < start || (role !== "call" && role !== "name")) continue;
+    const found = callAt(outline, placeAt(row, index));
+    if (found) return subjectOfCall(outline, found);
   }
   return undefined;
 }

@@ -1,4 +1,10 @@
-export { acceptSuggestion } from "./accept.ts";
-export { hintFor } from "./hint.ts";
-export { suggestionsFor } from "./suggest.ts";
-export type { Suggestion, SuggestionKind } from "./suggestion.ts";
+export { acceptSuggestion } from "./chips/accept.ts";
+export type { Suggestion } from "./chips/suggestion.ts";
+export { subjectOf, type Hint, type Subject } from "./hint.ts";
+export type { LiveScope } from "./live-scope.ts";
+export { tokenizeUpTo } from "./outline/outline-reader.ts";
+export { Project } from "./project/project.ts";
+export { scriptsToLearn } from "./project/script-paths.ts";
+export { CompletionSession } from "./session.ts";
+export { complete, type Completions } from "./suggest.ts";
+export { finish, type Task } from "./task.ts";

@@ -1,70 +1,80 @@
+import { lastAssist } from "../commands/assist.ts";
 import type { EditorState } from "../commands/state.ts";
-import { librarySuggestions } from "./candidates/libraries.ts";
+import { chooseChips } from "./chips/choose.ts";
+import type { Proposal, Suggestion } from "./chips/suggestion.ts";
 import { contextAt, type CompletionContext } from "./context.ts";
-import { candidatesAt } from "./ranking/candidates.ts";
-import { PREFIX } from "./ranking/match.ts";
-import { USAGE_COUNTS, WEIGHTS } from "./ranking/model.generated.ts";
-import { usageTable } from "./ranking/usage-counts.ts";
-import { snippetFor } from "./snippets.ts";
-import type { Suggestion } from "./suggestion.ts";
+import { hintAt, type Hint } from "./hint.ts";
+import { idiomsAt } from "./idioms/index.ts";
+import { librarySuggestions } from "./idioms/libraries.ts";
+import { searchContinuations, tapsFor } from "./prediction/search.ts";
+import { suffixFor } from "./prediction/spacing.ts";
+import { predictWords } from "./prediction/words.ts";
+import type { CompletionSession } from "./session.ts";
+import type { Task } from "./task.ts";
 
-const MOST_SUGGESTIONS = 8;
-/** About this many chips show without scrolling. */
-const IN_VIEW = 3;
-/** A name that the file does not have yet gives way to every word that works already. */
-const UNDEFINED = -100;
-/** `end` is a candidate only while a block lacks one. */
-const FIRST = 1000;
-
-const usageFor = usageTable(USAGE_COUNTS);
-
-/** Straight after a value, as in `puts(1)‸`, nothing is being started. */
-function invitesWord({ typed, slot, span, state, previous }: CompletionContext): boolean {
-  const touches =
-    previous.role !== "break" && !/\s/.test(state.document.slice(span.from - 1, span.from));
-  return typed !== "" || slot !== "follower" || !touches;
+export interface Completions {
+  /** In the order of the chip bar. */
+  readonly suggestions: readonly Suggestion[];
+  readonly hint?: Hint;
 }
 
-/** What could go at the caret, best first. `files` are the paths beside the script. */
-export function suggestionsFor(
-  state: EditorState,
-  { files = [] }: { files?: readonly string[] } = {},
+const MAX_WORDS = 9;
+/** The likeliest word that was begun has a chip to itself, unless it is less likely than this. */
+const LEAST_TO_PIN = 0.1;
+
+/** What could go at the caret, and the signature of the call around it. */
+export function* complete(state: EditorState, session: CompletionSession): Task<Completions> {
+  if (state.options.language === "text") return { suggestions: [] };
+  const caret = yield* session.read(state);
+  yield;
+  const context = state.selection.anchor === state.selection.head ? contextAt(caret) : null;
+  const suggestions =
+    context &&
+    (librarySuggestions(context, session.project) ??
+      chipsAt(context, session, skippedKeyChips(state)));
+  return { suggestions: suggestions ?? [], hint: hintAt(caret) };
+}
+
+/** Typing the space or `(` that a chip has just added does nothing, so a second one gets a chip. */
+function skippedKeyChips(state: EditorState): Suggestion[] {
+  const { added } = lastAssist(state);
+  return added
+    ? [{ label: added === " " ? "␣" : added, keys: added, replaces: { before: 0, after: 0 } }]
+    : [];
+}
+
+function chipsAt(
+  context: CompletionContext,
+  session: CompletionSession,
+  reserved: readonly Suggestion[],
 ): Suggestion[] {
-  const libraries = librarySuggestions(state, files);
-  if (libraries) return libraries.slice(0, MOST_SUGGESTIONS);
-  const context = contextAt(state);
-  if (!context || !invitesWord(context)) return [];
+  const { typed, textAfter, slot } = context;
+  const { predictSymbols } = context.state.options;
+  const { predictor, start, lexemes, words } = predictWords(context, session);
+  // Several tokens are safe only where nothing but closers follows them.
+  const allowsPhrases =
+    predictSymbols && (slot === "text" ? /^(?:["'][\s)\]}]*)?$/ : /^[\s)\]}|"']*$/).test(textAfter);
 
-  const { typed, span } = context;
-  const { entries, receiver, situation, extractFeatures } = candidatesAt(context, usageFor);
-  const weights = WEIGHTS[situation];
-  const isWhole = entries.some(({ candidate }) => candidate.label === typed);
-  let score = 0;
-  const add = (feature: string, value: number) => {
-    score += (weights[feature] ?? 0) * value;
-  };
-  const words = entries
-    .filter(
-      ({ candidate, quality }) => candidate.label !== typed && (quality === PREFIX || !isWhole),
-    )
-    .map(({ candidate, quality }) => {
-      const isNew =
-        context.slot === "statement" && candidate.kind === "local" && candidate.source === "usual";
-      score =
-        candidate.kind === "keyword" && candidate.label === "end" ? FIRST : isNew ? UNDEFINED : 0;
-      extractFeatures(candidate, add);
-      return { candidate, quality, score };
-    })
-    .sort((a, b) => b.quality - a.quality || b.score - a.score)
-    .slice(0, MOST_SUGGESTIONS)
-    .map(({ candidate: { label, kind } }): Suggestion => ({ label, kind, span }));
-
-  // A snippet leads once its word is typed out, and otherwise follows the likeliest words.
-  const own = isWhole ? snippetFor(typed, context, receiver?.type) : undefined;
-  const near = words.slice(0, IN_VIEW);
-  const snippets = near.flatMap(({ label }) => snippetFor(label, context, receiver?.type) ?? []);
-  return [...(own ? [own] : []), ...near, ...snippets.slice(0, 1), ...words.slice(IN_VIEW)].slice(
-    0,
-    MOST_SUGGESTIONS,
+  const names = words
+    .filter(({ lexeme }) => lexeme !== typed)
+    .slice(0, MAX_WORDS)
+    .map(({ lexeme, probability }, rank): Proposal => ({
+      text: predictSymbols ? lexeme + suffixFor(predictor.grammar, start, lexeme) : lexeme,
+      probability,
+      taps: tapsFor(start, lexeme),
+      isPinned: rank === 0 && typed !== "" && probability > LEAST_TO_PIN,
+    }));
+  const idioms = idiomsAt(
+    { context, bindingOf: predictor.grammar.bindingOf, words },
+    allowsPhrases,
+  );
+  const continuations = allowsPhrases ? searchContinuations(predictor, start, lexemes) : [];
+  // At a prompt Return runs the entry, which a chip must not.
+  const phrases = continuations.filter(({ text }) => !session.isPrompt || !text.endsWith("\n"));
+  return chooseChips(
+    context,
+    [...names, ...idioms, ...phrases],
+    [...names.slice(0, 3), ...idioms, ...names],
+    reserved,
   );
 }

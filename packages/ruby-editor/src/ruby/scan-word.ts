@@ -3,7 +3,7 @@ import { keywordRules } from "./keywords.ts";
 import type { Scanner } from "./scanner.ts";
 
 /** Calls that look like locals when they have no arguments or no parentheses. */
-const COMMANDS = new Set(
+export const COMMANDS = new Set(
   `puts print pp printf gets require require_relative raise loop lambda proc rand sleep exit
    attr_reader attr_writer attr_accessor include extend private protected public`.split(/\s+/),
 );

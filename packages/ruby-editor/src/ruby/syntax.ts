@@ -3,12 +3,12 @@ import { initialState, sameState, type LineState } from "./nesting.ts";
 import type { Token } from "./token.ts";
 import { stateAfter, tokenizeLine, type LineSyntax } from "./tokenize.ts";
 
-/** Plain text has no colours, indentation rules, pairs or completion. */
+/** Plain text has no colours, indentation rules or completion. */
 export type Language = "ruby" | "text";
 
 /** What is known of one chunk of lines. Versions of a document share it, so it only ever grows. */
-interface Page {
-  /** Null until the page is first read. */
+interface ChunkSyntax {
+  /** Null until the chunk is first read. */
   readonly start: LineState | null;
   /** The lines read so far from `start`. */
   readonly lines: LineSyntax[];
@@ -16,7 +16,7 @@ interface Page {
   readonly earlier: readonly (LineSyntax | undefined)[];
 }
 
-const BLANK_PAGE: Page = { start: null, lines: [], earlier: [] };
+const UNREAD: ChunkSyntax = { start: null, lines: [], earlier: [] };
 
 /**
  * The tokens of one version of a document. Lines are read on demand, no further than asked, and
@@ -25,19 +25,24 @@ const BLANK_PAGE: Page = { start: null, lines: [], earlier: [] };
 export class Syntax {
   readonly document: TextDocument;
   readonly language: Language;
-  private readonly pages: Page[];
-  /** How many leading pages are known to start in the right state. */
+  private readonly chunkSyntax: ChunkSyntax[];
+  /** How many leading chunks are known to start in the right state. */
   private settled: number;
 
   static of(document: TextDocument, language: Language = "ruby"): Syntax {
-    const pages = document.chunks.map(() => BLANK_PAGE);
-    return new Syntax(document, language, pages, 0);
+    const chunkSyntax = document.chunks.map(() => UNREAD);
+    return new Syntax(document, language, chunkSyntax, 0);
   }
 
-  private constructor(document: TextDocument, language: Language, pages: Page[], settled: number) {
+  private constructor(
+    document: TextDocument,
+    language: Language,
+    chunkSyntax: ChunkSyntax[],
+    settled: number,
+  ) {
     this.document = document;
     this.language = language;
-    this.pages = pages;
+    this.chunkSyntax = chunkSyntax;
     this.settled = settled;
   }
 
@@ -47,8 +52,21 @@ export class Syntax {
    */
   line(row: number): LineSyntax {
     const index = this.document.chunkIndex(row);
-    while (this.settled <= index) this.settleNextPage();
+    while (this.settled <= index) this.settleNextChunk();
     return this.read(index, row - this.document.chunkRows[index]);
+  }
+
+  /** Tokenizes at most one more chunk above `row`. Returns whether any is left. */
+  readTowards(row: number): boolean {
+    const target = this.document.chunkIndex(row);
+    while (this.settled <= target) {
+      const above = this.settled - 1;
+      const wasRead =
+        this.chunkSyntax[above]?.lines.length === this.document.chunks[above]?.lines.length;
+      this.settleNextChunk();
+      if (!wasRead) break;
+    }
+    return this.settled <= target;
   }
 
   /** The state that the lines above `row` leave, without reading the row itself. */
@@ -71,17 +89,17 @@ export class Syntax {
 
   /** The syntax of `next`, which one change from `fromRow` to `toRow` made of this document. */
   edited(next: TextDocument, fromRow: number, toRow: number): Syntax {
-    const { document, pages } = this;
+    const { document, chunkSyntax } = this;
     const first = document.chunkIndex(fromRow);
     const last = document.chunkIndex(toRow);
     const base = document.chunkRows[first];
-    const known = pages.slice(first, last + 1).flatMap((page, index) => {
-      return latestLines(page, document.chunks[first + index].lines.length);
+    const known = chunkSyntax.slice(first, last + 1).flatMap((entry, index) => {
+      return latestLines(entry, document.chunks[first + index].lines.length);
     });
     const addedRows = next.lineCount - document.lineCount;
     const lastNewRow = toRow + addedRows;
-    const fresh: Page[] = [];
-    for (let index = first; index <= last + next.chunks.length - pages.length; index++) {
+    const fresh: ChunkSyntax[] = [];
+    for (let index = first; index <= last + next.chunks.length - chunkSyntax.length; index++) {
       const earlier = next.chunks[index].lines.map((text, line) => {
         const row = next.chunkRows[index] + line;
         const below = known[row - addedRows - base];
@@ -89,27 +107,27 @@ export class Syntax {
       });
       fresh.push({ start: null, lines: [], earlier });
     }
-    const all = pages.slice(0, first).concat(fresh, pages.slice(last + 1));
+    const all = chunkSyntax.slice(0, first).concat(fresh, chunkSyntax.slice(last + 1));
     return new Syntax(next, this.language, all, Math.min(this.settled, first));
   }
 
-  private settleNextPage(): void {
+  private settleNextChunk(): void {
     const { chunks } = this.document;
     const index = this.settled++;
     const start = index
       ? this.read(index - 1, chunks[index - 1].lines.length - 1).end
       : initialState;
-    const page = this.pages[index];
-    if (page.start && sameState(page.start, start)) return;
-    this.pages[index] = {
+    const entry = this.chunkSyntax[index];
+    if (entry.start && sameState(entry.start, start)) return;
+    this.chunkSyntax[index] = {
       start,
       lines: [],
-      earlier: latestLines(page, chunks[index].lines.length),
+      earlier: latestLines(entry, chunks[index].lines.length),
     };
   }
 
   private read(index: number, line: number): LineSyntax {
-    const { start, lines, earlier } = this.pages[index];
+    const { start, lines, earlier } = this.chunkSyntax[index];
     if (line < lines.length) return lines[line];
     const texts = this.document.chunks[index].lines;
     let state = lines.length > 0 ? lines[lines.length - 1].end : (start ?? initialState);
@@ -134,7 +152,7 @@ function readLine(text: string, start: LineState, language: Language): LineSynta
   return { text, tokens: text ? [token] : [], start, end: start, lowest: 0 };
 }
 
-function latestLines({ lines, earlier }: Page, count: number): (LineSyntax | undefined)[] {
+function latestLines({ lines, earlier }: ChunkSyntax, count: number): (LineSyntax | undefined)[] {
   const latest: (LineSyntax | undefined)[] = lines.slice();
   for (let index = lines.length; index < count; index++) latest[index] = earlier[index];
   return latest;

@@ -44,7 +44,7 @@ test("the bundled Ruby has every method, constant and library in the table", asy
   expect(await askBundledRuby(FIND_MISSING, [...steps])).toEqual([absent]);
 }, 120_000);
 
-test("nothing that needs threads, sockets or other programs is in the table", () => {
+test("nothing that needs sockets or other programs is in the table", () => {
   const offered = [
     ...coreMethods(FUNCTIONS).keys(),
     ...coreMethods("IO.").keys(),
@@ -52,6 +52,14 @@ test("nothing that needs threads, sockets or other programs is in the table", ()
     ...coreConstants("Object.").keys(),
     ...LIBRARIES,
   ];
-  const unusable = /^(system|spawn|fork|exec|popen|trap|Thread|Mutex|Ractor|socket|open3|net\/)/;
+  const unusable = /^(system|spawn|fork|exec|popen|trap|Ractor|socket|open3|net\/)/;
   expect(offered.filter((name) => unusable.test(name))).toEqual([]);
+});
+
+test("every signature's brackets balance", () => {
+  const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
+  const unbalanced = coreTypeNames()
+    .flatMap((type) => [...coreMethods(type).values()])
+    .filter(({ parameters }) => count(parameters, /[[({]/g) !== count(parameters, /[\])}]/g));
+  expect(unbalanced).toEqual([]);
 });

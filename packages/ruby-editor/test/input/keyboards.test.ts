@@ -68,7 +68,7 @@ describe.each(["ios", "android"] as const)("%s", (platform) => {
   });
 
   test("plain text has no Ruby rules", () => {
-    expect(new FakePhone(platform, "‸", {}, "text").type("def (“\n").result()).toBe("def (“\n‸");
+    expect(new FakePhone(platform, "‸", {}, "text").type("def (“\n").result()).toBe("def (“\n‸)");
   });
 });
 

@@ -1,4 +1,4 @@
-import type { SuggestionKind } from "../suggestion.ts";
+type Kind = "keyword" | "local" | "variable" | "method" | "constant" | "symbol";
 
 /** Why a word can go at the caret. */
 export type Source =
@@ -18,6 +18,6 @@ export type Source =
 
 export interface Candidate {
   readonly label: string;
-  readonly kind: SuggestionKind;
+  readonly kind: Kind;
   readonly source: Source;
 }

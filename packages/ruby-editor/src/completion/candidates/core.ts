@@ -1,17 +1,19 @@
-import { coreMethods, everydayMethods, LIBRARIES, type CoreMethod } from "../core/core-table.ts";
+import { coreMethods, everydayMethods, type CoreMethod } from "../core/core-table.ts";
 import type { Outline } from "../outline/outline.ts";
 import type { Candidate } from "./candidate.ts";
 
 type CoreCandidate = Candidate & Pick<CoreMethod, "library">;
 
-/** The libraries that the file requires, and "" for what needs none. */
-export function loadedLibraries(outline: Outline): Set<string> {
-  const named = outline.usesOf("require").map(({ place }) => {
+/** What each `require` in the outline names. */
+export function requiredNames(outline: Outline, method = "require"): string[] {
+  return outline.usesOf(method).map(({ place }) => {
     const quote = outline.token(place + 1).text === "(" ? place + 2 : place + 1;
     return outline.token(quote + 1).text;
   });
-  return new Set(["", ...named.filter((name) => LIBRARIES.includes(name))]);
 }
+
+/** The libraries that the file requires, and "" for what needs none. */
+export const loadedLibraries = (outline: Outline) => new Set(["", ...requiredNames(outline)]);
 
 const candidateCache = new Map<string, CoreCandidate[]>();
 

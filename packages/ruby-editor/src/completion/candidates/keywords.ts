@@ -1,4 +1,4 @@
-import { lacksEnd } from "../../commands/auto-end.ts";
+import { frameLeftOpen, layoutCloses } from "../../commands/auto-end.ts";
 import { clauses } from "../../ruby/keywords.ts";
 import type { CompletionContext } from "../context.ts";
 import { innermost, isClassBody, isDefinitionBody } from "../outline/uses.ts";
@@ -7,17 +7,20 @@ const VALUES = ["true", "false", "nil", "self"];
 const FOLLOWERS = ["do", "if", "unless", "and", "or", "while", "until", "then", "in"];
 const OPENERS = ["if", "unless", "while", "until", "case", "for", "begin"];
 
+/** With more lines than this below the caret, counting their `end`s would delay the suggestions. */
+const MAX_LINES_COUNTED = 150;
+
 /** Whether the caret's line could be the `end` that the construct around it still needs. */
-function needsEnd({
-  slot,
-  before: { frame },
-  state,
-  row,
-  place,
-  outline,
-}: CompletionContext): boolean {
+function needsEnd({ slot, before, state, row, place, outline }: CompletionContext): boolean {
+  const { frame } = before;
   if (slot !== "statement" || frame?.closer !== "end") return false;
-  return outline.token(place - 1).text === ";" || lacksEnd(state, row, frame, row + 1);
+  if (outline.token(place - 1).text === ";") return true;
+  // Just above an `end` that the editor wrote, it steps over that one.
+  const { document, selection, closers } = state;
+  if (closers[0]?.text === "end" && !document.slice(selection.head, closers[0].at).trim())
+    return true;
+  if (layoutCloses(state, row, frame, row + 1)) return false;
+  return document.lineCount - row > MAX_LINES_COUNTED || frameLeftOpen(state) !== null;
 }
 
 /** The keywords that Ruby allows at the caret. */

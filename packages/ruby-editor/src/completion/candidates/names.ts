@@ -11,6 +11,7 @@ import { coreCandidates, loadedLibraries } from "./core.ts";
 import { keywordsAt } from "./keywords.ts";
 import { isConstantName } from "./members.ts";
 import type { Occurrences } from "./occurrences.ts";
+import { testHelpersAt } from "./test-helpers.ts";
 
 const GLOBALS = ["$stdin", "$stdout", "$stderr"];
 
@@ -28,7 +29,9 @@ export function nameCandidates(
   const names = context.slot === "parameter" || context.slot === "definition";
   return [
     ...keywords,
-    ...(names ? newNames(context, seen) : [...fileNames(context, seen), ...coreNames(context)]),
+    ...(names
+      ? newNames(context, seen)
+      : [...fileNames(context, seen), ...coreNames(context), ...testNames(context)]),
   ];
 }
 
@@ -54,10 +57,16 @@ function fileNames(context: CompletionContext, seen: Map<string, Occurrences>): 
       ? "own"
       : "declared";
   };
+  /** A method of a class in another script cannot be called here without a receiver. */
+  const isOutOfReach = ({ place: at }: LocatedUse) =>
+    outline.fileAt(at).path !== undefined &&
+    innermost(outline.token(at).frame, isClassBody) !== null &&
+    !belongsTo(ancestry, at);
   const found: Candidate[] = [];
   for (const [label, { declarations }] of seen) {
     if (label[0] === "." || isKeyword(label)) continue;
     const methods = declarations.filter(({ use }) => declaresMethod(use));
+    if (methods.length > 0 && declarations.every(isOutOfReach)) continue;
     if (label[0] === ":" || label.endsWith(":")) {
       if (context.slot === "value" || label[0] === typed[0])
         found.push({ label, kind: "symbol", source: "seen" });
@@ -111,6 +120,15 @@ function coreNames({ outline, before, typed, slot }: CompletionContext): Candida
       found.unshift({ label, kind: "constant", source: "core" });
   }
   return found;
+}
+
+function testNames(context: CompletionContext): Candidate[] {
+  if (!context.typed) return [];
+  return [...testHelpersAt(context).keys()].map((label) => ({
+    label,
+    kind: "method",
+    source: "own",
+  }));
 }
 
 const isKeyword = (word: string) => keywordRules.has(word);

@@ -1,4 +1,5 @@
 import { initialOf, type CompletionContext } from "../context.ts";
+import { BARE_NAMES, isExported, MEMBERS } from "../outline/chunk-summary.ts";
 import { placeAt, type LocatedUse } from "../outline/outline.ts";
 
 /** Within this many lines every use counts. Further off, each name counts once per chunk. */
@@ -26,15 +27,15 @@ const RECENT_LINES = 12;
 export function occurrencesAround(context: CompletionContext): Map<string, Occurrences> {
   const occurrences = new Map<string, Occurrences>();
   const initial = initialOf(context.typed);
-  const group = initial || (context.slot === "member" ? "." : "*");
-  for (const { summary, row } of context.outline.sections) {
+  const group = initial || (context.slot === "member" ? MEMBERS : BARE_NAMES);
+  for (const { summary, row, file } of context.outline.sections) {
     const gap = Math.max(row - context.row, context.row - row - summary.lines.length);
-    const isNear = gap <= (group === "*" ? NEAR_UNTYPED : NEAR);
+    const isNear = !file.path && gap <= (group === BARE_NAMES ? NEAR_UNTYPED : NEAR);
     for (const { use, line } of (isNear
       ? summary.usesInGroup(group)
       : summary.distinctUses(initial)) ?? []) {
       const place = placeAt(row + line, use.index);
-      if (place === context.place) continue;
+      if (place === context.place || (file.path && !isExported(use))) continue;
       let seen = occurrences.get(use.spelling);
       if (!seen) {
         seen = {

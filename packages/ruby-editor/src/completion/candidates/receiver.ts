@@ -1,9 +1,9 @@
 import type { CompletionContext } from "../context.ts";
 import { coreMethods } from "../core/core-table.ts";
 import { asReceiver, type RubyType } from "../core/ruby-type.ts";
-import { LIKELY_RECEIVERS } from "../inference/calls.ts";
+import { LIKELY_RECEIVERS, yieldedBy } from "../inference/calls.ts";
 import { createInferrer } from "../inference/expression.ts";
-import { receiverEnd } from "../outline/walk.ts";
+import { openerOf, receiverEnd } from "../outline/walk.ts";
 
 /** What the value before the dot is. */
 export interface Receiver {
@@ -17,10 +17,32 @@ export interface Receiver {
 const VAGUE_TYPES = new Set(["NilClass", "Class"]);
 const MOST_CALLS = 24;
 
-export function receiverAt({ outline, place }: CompletionContext): Receiver {
+const receivers = new WeakMap<CompletionContext, Receiver>();
+
+/** For a context whose slot is "member". */
+export function receiverAt(context: CompletionContext): Receiver {
+  const infer = context.previous.role === "dot" ? valueBeforeDot : blockArgument;
+  const receiver = receivers.get(context) ?? infer(context);
+  receivers.set(context, receiver);
+  return receiver;
+}
+
+const usableType = (type: RubyType | undefined) =>
+  type && !VAGUE_TYPES.has(type.name) ? asReceiver(type) : undefined;
+
+/** In `words.map(&:`, each of the words. */
+function blockArgument({ outline, place, before }: CompletionContext): Receiver {
+  const { frame } = before;
+  const argumentsStart =
+    frame?.kind === "parentheses" ? openerOf(outline, frame, place) : place - 1;
+  const inferrer = createInferrer(outline);
+  const { call } = inferrer.chainEndingAt(outline.previous(argumentsStart));
+  return { type: usableType(call && yieldedBy(inferrer, call)[0]), possible: [] };
+}
+
+function valueBeforeDot({ outline, place }: CompletionContext): Receiver {
   const last = receiverEnd(outline, outline.previous(place));
-  const found = createInferrer(outline).chainEndingAt(last).type;
-  const type = found && !VAGUE_TYPES.has(found.name) ? asReceiver(found) : undefined;
+  const type = usableType(createInferrer(outline).chainEndingAt(last).type);
   const { text, closes } = outline.token(last);
   if (type || closes) return { type, possible: [] };
 

@@ -14,7 +14,7 @@ freeze			self
 frozen?			Boolean
 hash			Integer
 inspect			String
-instance_eval	string, [filename], [lineno]]]			?	$block	self
+instance_eval	string, [filename], [lineno]			?	$block	self
 instance_exec	arg...	 			$block
 instance_of?	class			Boolean
 instance_variable_defined?	symbol			Boolean
@@ -82,6 +82,7 @@ MatchData	MatchData.
 Math	Math.
 Method	Method.
 Module	Module.
+Mutex	Mutex.
 NameError	NameError.
 NilClass	NilClass.
 NoMatchingPatternError	NoMatchingPatternError.
@@ -93,6 +94,7 @@ Numeric	Numeric.
 Object	Object.
 Pathname	Pathname.
 Proc	Proc.
+Queue	Queue.
 RUBY_COPYRIGHT	String
 RUBY_DESCRIPTION	String
 RUBY_ENGINE	String
@@ -125,6 +127,7 @@ SystemCallError	SystemCallError.
 SystemExit	SystemExit.
 SystemStackError	SystemStackError.
 TOPLEVEL_BINDING	Binding
+Thread	Thread.
 Time	Time.
 TrueClass	TrueClass.
 TypeError	TypeError.
@@ -1638,10 +1641,10 @@ Constants	File::Constants.
 PATH_SEPARATOR	String
 SEPARATOR	String
 Separator	String
-Stat	File::Stat.`, methods: `absolute_path	file_name, [dir_string]]			String
+Stat	File::Stat.`, methods: `absolute_path	file_name, [dir_string]			String
 absolute_path?	file_name			Boolean
 atime	file_name			Time
-basename	file_name, [suffix]]			String
+basename	file_name, [suffix]			String
 blockdev?	filepath			Boolean
 chardev?	filepath			Boolean
 chmod	mode_int, file_name, ...			Integer
@@ -1654,7 +1657,7 @@ empty?	file_name			Boolean
 executable?	file_name			Boolean
 executable_real?	file_name			Boolean
 exist?	path			Boolean
-expand_path	file_name, [dir_string]]			String
+expand_path	file_name, [dir_string]			String
 extname	path			String
 file?	file			Boolean
 fnmatch	pattern, path, [flags]			Boolean
@@ -1968,9 +1971,79 @@ blocking?			?
 current			Fiber
 new	blocking: false, storage: true	 			Fiber
 yield	args, ...		?	?` },
+"Thread": { parent: `Object`, methods: `[]	value			?
+abort_on_exception			Boolean
+add_trace_func	proc			?
+alive?			Boolean
+backtrace			Array[?]	Array[?]
+backtrace_locations	*args		Array[?]	Array[?]
+exit			Thread
+fetch	sym, default		?	?
+group			ThreadGroup
+join	[limit]		Thread	Thread
+key?	sym			Boolean
+keys			Array[Symbol]
+kill			Thread
+name			String
+pending_interrupt?	error = nil		Boolean	Boolean
+priority			Integer
+raise	exception, [string], [array]		NilClass	NilClass
+report_on_exception			Boolean
+run			Thread
+status			?
+stop?			Boolean
+terminate			Thread
+thread_variable?	key			Boolean
+thread_variable_get	key			?
+thread_variable_set	key, value			?
+thread_variables			Array[Symbol]
+value			?
+wakeup			Thread` },
+"Thread.": { parent: `Object.`, constants: `Backtrace	Thread::Backtrace.
+ConditionVariable	Thread::ConditionVariable.
+Mutex	Thread::Mutex.
+Queue	Thread::Queue.
+SizedQueue	Thread::SizedQueue.`, methods: `abort_on_exception			?
+current			Thread
+each_caller_location	...	loc			NilClass	Thread::Backtrace::Location
+exit			?
+handle_interrupt	hash			?
+ignore_deadlock
+kill	thread			?
+list			?
+main			Thread
+new	*args	args			Thread
+pass			?
+pending_interrupt?	error = nil		Boolean	Boolean
+report_on_exception			?
+start	[args]*	args			Thread
+stop			?` },
+"Mutex": { parent: `Object`, methods: `lock			self
+locked?			Boolean
+owned?			Boolean
+sleep	secs = nil		?	?
+synchronize		 			$block
+try_lock			Boolean
+unlock			self` },
+"Mutex.": { parent: `Object.`, methods: `new			Thread::Mutex` },
+"Queue": { parent: `Object`, methods: `clear			?
+close			self
+closed?			Boolean
+deq	non_block = false, timeout: nil		$0	$0
+empty?			Boolean
+enq	object			?
+freeze			?
+length			Integer
+marshal_dump
+num_waiting			Integer
+pop	non_block = false, timeout: nil		$0	$0
+push	object			?
+shift	non_block = false, timeout: nil		$0	$0
+size			Integer` },
+"Queue.": { parent: `Object.`, methods: `new			Thread::Queue[?]` },
 "Marshal": {  },
 "Marshal.": { parent: `Module`, constants: `MAJOR_VERSION	Integer
-MINOR_VERSION	Integer`, methods: `dump	obj, [anIO]] , limit = -1			?
+MINOR_VERSION	Integer`, methods: `dump	obj, [anIO] , limit = -1			?
 load	source, proc = nil, freeze: false			?
 restore	source, proc = nil, freeze: false			?` },
 "Exception": { parent: `Object`, methods: `backtrace			Array[String]
@@ -2225,7 +2298,7 @@ mjd			Integer
 mon			Integer
 monday?			Boolean
 month			Integer
-new_start	start = Date::ITALY]		Date	Date
+new_start	start = Date::ITALY		Date	Date
 next			Date
 next_day	n = 1		Date	Date
 next_month	n = 1		Date	Date
@@ -2306,18 +2379,18 @@ zone			String` },
 "DateTime.": { parent: `Date.`, library: `date`, lacks: `today`, methods: `civil	*args		DateTime	DateTime
 commercial	[cwyear = -4712, [cweek = 1], [cwday = 1], [hour = 0], [minute = 0], [second = 0], [offset = 0], [start = Date::ITALY]		DateTime	DateTime
 httpdate	string = 'Mon, 01 Jan -4712 00:00:00 GMT', [start = Date::ITALY]			DateTime
-iso8601	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY]], limit: 128			DateTime
+iso8601	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY], limit: 128			DateTime
 jd	[jd = 0, [hour = 0], [minute = 0], [second = 0], [offset = 0], [start = Date::ITALY]		DateTime	DateTime
-jisx0301	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY]], limit: 128			DateTime
+jisx0301	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY], limit: 128			DateTime
 new	*args		DateTime	DateTime
 now	[start = Date::ITALY]		DateTime	DateTime
 ordinal	[year = -4712, [yday = 1], [hour = 0], [minute = 0], [second = 0], [offset = 0], [start = Date::ITALY]		DateTime	DateTime
-parse	string = '-4712-01-01T00:00:00+00:00', [comp = true], [start = Date::ITALY]]], limit: 128			DateTime
-rfc2822	string = 'Mon, 1 Jan -4712 00:00:00 +0000', [start = Date::ITALY]], limit: 128			DateTime
-rfc3339	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY]], limit: 128			DateTime
-rfc822	string = 'Mon, 1 Jan -4712 00:00:00 +0000', [start = Date::ITALY]], limit: 128			DateTime
+parse	string = '-4712-01-01T00:00:00+00:00', [comp = true], [start = Date::ITALY], limit: 128			DateTime
+rfc2822	string = 'Mon, 1 Jan -4712 00:00:00 +0000', [start = Date::ITALY], limit: 128			DateTime
+rfc3339	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY], limit: 128			DateTime
+rfc822	string = 'Mon, 1 Jan -4712 00:00:00 +0000', [start = Date::ITALY], limit: 128			DateTime
 strptime	[string = '-4712-01-01T00:00:00+00:00', [format = '%FT%T%z'][ ,start = Date::ITALY]			DateTime
-xmlschema	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY]], limit: 128			DateTime` },
+xmlschema	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY], limit: 128			DateTime` },
 "CSV": { parent: `Object`, library: `csv`, methods: `add_row	*objects
 all?	[pattern]		Boolean		Boolean	?
 any?	[pattern]		Boolean		Boolean	?
@@ -2691,7 +2764,7 @@ hash!
 init_with	coder
 init_with!	coder
 inspect!
-instance_eval!	string, [filename], [lineno]]]
+instance_eval!	string, [filename], [lineno]
 instance_exec!	arg...
 instance_variable_get!	value
 instance_variable_set!	value, value

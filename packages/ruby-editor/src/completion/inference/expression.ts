@@ -2,7 +2,7 @@ import { commonType, isNumber, rubyType } from "../core/ruby-type.ts";
 import { NOWHERE, type Outline, type Place } from "../outline/outline.ts";
 import { isBlock, type CodeToken } from "../outline/tokens.ts";
 import { isAssignment } from "../outline/uses.ts";
-import { appliesTo, chainStart, itemStarts, stepOver } from "../outline/walk.ts";
+import { appliesTo, chainStart, itemStarts, startsArgument, stepOver } from "../outline/walk.ts";
 import { resultOf } from "./calls.ts";
 import type { Call, Chain, MaybeType, TypeInferrer } from "./inferrer.ts";
 import { literalType } from "./literals.ts";
@@ -112,12 +112,6 @@ export function createInferrer(outline: Outline): TypeInferrer {
   }
 
   return inferrer;
-}
-
-/** The argument of a call without parentheses, as in `line.split ","`. */
-function startsArgument({ kind, role, spaced, opens }: CodeToken): boolean {
-  if (!spaced || isBlock(opens) || kind === "keyword" || kind === "operator") return false;
-  return role === "open" || role === "name" || role === "simple";
 }
 
 function holdsRange(outline: Outline, start: Place = NOWHERE): boolean {

@@ -1,97 +1,93 @@
-import { depthOf, type LineState } from "../../ruby/nesting.ts";
-import type { LineSyntax } from "../../ruby/tokenize.ts";
+import { depthOf, initialState, type LineState } from "../../ruby/nesting.ts";
+import { tokenizeLine, type LineSyntax } from "../../ruby/tokenize.ts";
 import { codeTokensOf, type CodeToken } from "./tokens.ts";
 import { usesOf, type Use } from "./uses.ts";
 
 export interface CodeLine {
+  readonly syntax: LineSyntax;
   readonly tokens: readonly CodeToken[];
   readonly uses: readonly Use[];
   /** The least depth of nesting on the line, by which a search for an opener or closer skips it. */
   readonly shallowest: number;
 }
 
-/** A use and the row that it is on, counted from the top of its summary. */
-export interface ChunkUse {
+/** A use and the line that it is on, counted from the top of its chunk. */
+interface ChunkUse {
   readonly use: Use;
   readonly line: number;
 }
 
 const codeLines = new WeakMap<LineSyntax, CodeLine>();
 
-export function codeLineOf(line: LineSyntax): CodeLine {
-  let code = codeLines.get(line);
-  if (!code) {
-    const tokens = codeTokensOf(line);
-    let shallowest = depthOf(line.start);
-    for (const { closes } of tokens)
-      if (closes) shallowest = Math.min(shallowest, closes.depth - 1);
-    codeLines.set(line, (code = { tokens, uses: usesOf(tokens), shallowest }));
-  }
-  return code;
+export function codeLineOf(syntax: LineSyntax): CodeLine {
+  const known = codeLines.get(syntax);
+  if (known) return known;
+  const tokens = codeTokensOf(syntax);
+  let shallowest = depthOf(syntax.start);
+  for (const { closes } of tokens) if (closes) shallowest = Math.min(shallowest, closes.depth - 1);
+  const line = { syntax, tokens, uses: usesOf(tokens), shallowest };
+  codeLines.set(syntax, line);
+  return line;
 }
 
-/** What one chunk of the document holds. It lasts until a line of that chunk is edited. */
+export const NO_LINE = codeLineOf(tokenizeLine("", initialState));
+
+/** Groups of uses besides those by initial: what can follow a dot, and what needs no dot. */
+export const MEMBERS = ".";
+export const BARE_NAMES = "*";
+
+/** The tokens and names of a run of lines. It lasts until one of those lines is edited. */
 export class ChunkSummary {
   readonly start: LineState;
   readonly end: LineState;
   readonly lines: readonly CodeLine[];
-  private stems: Map<string, ChunkUse[]> | undefined;
-  private groups: Map<string, ChunkUse[]> | undefined;
-  private distinct: Map<string, ChunkUse[]> | undefined;
+  private readonly byStem = new Map<string, ChunkUse[]>();
+  private readonly byGroup = new Map<string, ChunkUse[]>();
+  private readonly distinct = new Map<string, ChunkUse[]>();
 
   constructor(lines: readonly LineSyntax[]) {
     this.start = lines[0].start;
     this.end = lines[lines.length - 1].end;
     this.lines = lines.map(codeLineOf);
+    const read = new Set<string>();
+    this.lines.forEach(({ uses }, line) => uses.forEach((use) => this.index({ use, line }, read)));
+  }
+
+  private index(entry: ChunkUse, read: Set<string>): void {
+    const { use } = entry;
+    const isCalled = use.spelling[0] === ".";
+    const isConstant = use.stem[0] !== use.initial;
+    addTo(this.byStem, use.stem, entry);
+    addTo(this.byGroup, use.initial, entry);
+    if (isCalled || isConstant || declaresMethod(use)) addTo(this.byGroup, MEMBERS, entry);
+    if (!isCalled) addTo(this.byGroup, BARE_NAMES, entry);
+    if (declaresMethod(use)) addTo(this.distinct, "", entry);
+    if (use.role !== "read" || !read.has(use.spelling)) addTo(this.distinct, use.initial, entry);
+    if (use.role === "read") read.add(use.spelling);
+  }
+
+  /** Whether it was made from exactly these lines. */
+  holds(texts: readonly string[]): boolean {
+    const { lines } = this;
+    return (
+      texts.length === lines.length && texts.every((text, at) => text === lines[at].syntax.text)
+    );
   }
 
   usesOf(stem: string): readonly ChunkUse[] | undefined {
-    if (!this.stems) {
-      this.stems = new Map();
-      for (let line = 0; line < this.lines.length; line++) {
-        for (const use of this.lines[line].uses) addToGroup(this.stems, use.stem, { use, line });
-      }
-    }
-    return this.stems.get(stem);
+    return this.byStem.get(stem);
   }
 
-  /** Every use of the names that start with a letter. "." has what can follow a dot, and "*" what needs none. */
-  usesInGroup(key: string): readonly ChunkUse[] | undefined {
-    if (!this.groups) {
-      this.groups = new Map();
-      for (let line = 0; line < this.lines.length; line++) {
-        for (const use of this.lines[line].uses) {
-          const entry = { use, line };
-          const isCalled = use.spelling[0] === ".";
-          addToGroup(this.groups, use.initial, entry);
-          if (isCalled || declaresMethod(use) || /^[A-Z]/.test(use.stem))
-            addToGroup(this.groups, ".", entry);
-          if (!isCalled) addToGroup(this.groups, "*", entry);
-        }
-      }
-    }
-    return this.groups.get(key);
+  /** `group` is a name's initial, `MEMBERS` or `BARE_NAMES`. */
+  usesInGroup(group: string): readonly ChunkUse[] | undefined {
+    return this.byGroup.get(group);
   }
 
   /**
-   * The declarations and one reading of each name that starts with `initial`.
-   * With no initial, just the methods and attributes that the summary declares.
+   * The declarations and one read of each name that starts with `initial`.
+   * With no initial, just the declarations of methods and attributes.
    */
   distinctUses(initial: string): readonly ChunkUse[] | undefined {
-    if (!this.distinct) {
-      this.distinct = new Map();
-      const read = new Set<string>();
-      for (let line = 0; line < this.lines.length; line++) {
-        for (const use of this.lines[line].uses) {
-          if (use.role === "read") {
-            if (read.has(use.spelling)) continue;
-            read.add(use.spelling);
-          }
-          addToGroup(this.distinct, use.initial, { use, line });
-          if (declaresMethod(use)) addToGroup(this.distinct, "", { use, line });
-        }
-      }
-    }
     return this.distinct.get(initial);
   }
 }
@@ -100,7 +96,13 @@ export function declaresMethod({ role }: Use): boolean {
   return role === "method" || role === "classMethod" || role === "attribute";
 }
 
-function addToGroup(groups: Map<string, ChunkUse[]>, key: string, entry: ChunkUse): void {
+/** Whether another script that requires this one can refer to what `use` declares. */
+export function isExported(use: Use): boolean {
+  const isGlobal = use.role === "assigned" && /^[A-Z$]/.test(use.spelling);
+  return isGlobal || use.role === "class" || declaresMethod(use);
+}
+
+function addTo(groups: Map<string, ChunkUse[]>, key: string, entry: ChunkUse): void {
   const group = groups.get(key);
   if (group) group.push(entry);
   else groups.set(key, [entry]);

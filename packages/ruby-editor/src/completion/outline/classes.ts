@@ -40,7 +40,7 @@ function bodyOf(outline: Outline, { use, place }: LocatedUse): Body {
     .line(row)
     .tokens.findIndex(({ opens }) => opens && (use.role === "class" || opens.kind === "do"));
   const to = opener < 0 ? placeAt(row + 1, 0) : closerOf(outline, placeAt(row, opener));
-  return { from: place, to: to === NOWHERE ? Infinity : to };
+  return { from: place, to: to === NOWHERE ? placeAt(outline.fileAt(place).last + 1, 0) : to };
 }
 
 const MOST_ANCESTORS = 16;

@@ -1,8 +1,5 @@
-import type { EditorState } from "../../commands/state.ts";
-import { sameState, type LineState } from "../../ruby/nesting.ts";
-import { tokenizeLine } from "../../ruby/tokenize.ts";
-import type { Chunk } from "../../text/document.ts";
-import { ChunkSummary, type CodeLine } from "./chunk-summary.ts";
+import type { LineSyntax } from "../../ruby/tokenize.ts";
+import { ChunkSummary, NO_LINE, type CodeLine } from "./chunk-summary.ts";
 import { NO_TOKEN, type CodeToken } from "./tokens.ts";
 import type { Use } from "./uses.ts";
 
@@ -20,59 +17,56 @@ export interface LocatedUse {
   readonly place: Place;
 }
 
-/** How many lines each way from the caret are read. */
-export const REACH = 2000;
+/** The rows of an outline that one file fills. Only a required script has a path. */
+export interface FileRows {
+  readonly path?: string;
+  readonly first: number;
+  readonly last: number;
+}
 
-const NO_LINE: CodeLine = { tokens: [], uses: [], shallowest: 0 };
-const summaryCache = new WeakMap<Chunk, ChunkSummary>();
+export interface Section {
+  readonly summary: ChunkSummary;
+  readonly row: number;
+  readonly file: FileRows;
+}
 
-/** The code around the caret, as tokens to walk over and names to look up. */
+/**
+ * The code around the caret, as tokens to walk over and names to look up. The scripts that the
+ * file requires follow it, on rows past its end.
+ */
 export class Outline {
-  readonly sections: { readonly summary: ChunkSummary; readonly row: number }[] = [];
-  readonly firstRow: number;
-  readonly lastRow: number;
+  /** In the order of their rows. The caret's line is a section of its own. */
+  readonly sections: readonly Section[];
   private current = 0;
-  private readonly found = new Map<string, LocatedUse[]>();
+  private readonly usesByStem = new Map<string, LocatedUse[]>();
 
-  constructor({ document, syntax }: Pick<EditorState, "document" | "syntax">, caretRow: number) {
-    const own = document.chunkIndex(caretRow);
-    const last = document.chunkIndex(caretRow + REACH);
-    for (let index = document.chunkIndex(Math.max(0, caretRow - REACH)); index <= last; index++) {
-      const chunk = document.chunks[index];
-      const row = document.chunkRows[index];
-      let summary = summaryCache.get(chunk);
-      if (index <= own) {
-        if (!summary || !sameState(summary.start, syntax.line(row).start)) {
-          summary = new ChunkSummary(chunk.lines.map((_, line) => syntax.line(row + line)));
-        }
-      } else {
-        const start = this.sections[this.sections.length - 1].summary.end;
-        const fits = index === own + 1 ? canReuseBelowCaret : sameState;
-        if (!summary || !fits(summary.start, start)) summary = summarise(chunk, start);
-      }
-      summaryCache.set(chunk, summary);
-      this.sections.push({ summary, row });
-    }
-    this.firstRow = this.sections[0].row;
-    this.lastRow = document.chunkRows[last] + document.chunks[last].lines.length - 1;
+  constructor(sections: readonly Section[]) {
+    this.sections = sections;
+  }
+
+  /** The outline as it would be if the caret's line read `line`. */
+  withCaretLine(row: number, line: LineSyntax): Outline {
+    const summary = new ChunkSummary([line]);
+    return new Outline(this.sections.map((old) => (old.row === row ? { ...old, summary } : old)));
   }
 
   line(row: number): CodeLine {
-    if (row < this.firstRow || row > this.lastRow) return NO_LINE;
-    let section = this.sections[this.current];
-    while (row < section.row) section = this.sections[--this.current];
-    while (row >= section.row + section.summary.lines.length)
-      section = this.sections[++this.current];
-    return section.summary.lines[row - section.row];
+    const section = this.nearestSection(row);
+    return section.summary.lines[row - section.row] ?? NO_LINE;
   }
 
   token(place: Place): CodeToken {
     return this.line(rowOf(place)).tokens[place % ROW] ?? NO_TOKEN;
   }
 
+  fileAt(place: Place): FileRows {
+    return this.nearestSection(rowOf(place)).file;
+  }
+
   previous(place: Place): Place {
     if (place % ROW > 0) return place - 1;
-    for (let row = rowOf(place) - 1; row >= this.firstRow; row--) {
+    const { first } = this.fileAt(place);
+    for (let row = rowOf(place) - 1; row >= first; row--) {
       const { length } = this.line(row).tokens;
       if (length > 0) return placeAt(row, length - 1);
     }
@@ -82,7 +76,8 @@ export class Outline {
   next(place: Place): Place {
     if (place === NOWHERE) return NOWHERE;
     if (this.token(place + 1) !== NO_TOKEN) return place + 1;
-    for (let row = rowOf(place) + 1; row <= this.lastRow; row++) {
+    const { last } = this.fileAt(place);
+    for (let row = rowOf(place) + 1; row <= last; row++) {
       if (this.line(row).tokens.length > 0) return placeAt(row, 0);
     }
     return NOWHERE;
@@ -90,36 +85,25 @@ export class Outline {
 
   /** Every use of a name, under any spelling, in reading order. */
   usesOf(stem: string): readonly LocatedUse[] {
-    let all = this.found.get(stem);
-    if (all) return all;
-    this.found.set(stem, (all = []));
-    for (const { summary, row } of this.sections) {
-      for (const { use, line } of summary.usesOf(stem) ?? []) {
+    const known = this.usesByStem.get(stem);
+    if (known) return known;
+    const all: LocatedUse[] = [];
+    for (let index = 0; index < this.sections.length; index++) {
+      const { summary, row } = this.sections[index];
+      summary.usesOf(stem)?.forEach(({ use, line }) => {
         all.push({ use, place: placeAt(row + line, use.index) });
-      }
+      });
     }
+    this.usesByStem.set(stem, all);
     return all;
   }
-}
 
-/**
- * Half-typed code leaves a block or bracket open, which changes the depth of every line below but
- * none of its names. The sections below are kept as they were, so that such a key stays quick.
- */
-function canReuseBelowCaret(cached: LineState, now: LineState): boolean {
-  const literal = cached.frame?.literal ?? now.frame?.literal;
-  const isBalancedAgain = now.frame === null && cached.frame !== null;
-  if (literal || isBalancedAgain) return sameState(cached, now);
-  return true;
-}
-
-function summarise({ lines }: Chunk, start: LineState): ChunkSummary {
-  let state = start;
-  return new ChunkSummary(
-    lines.map((text) => {
-      const line = tokenizeLine(text, state);
-      state = line.end;
-      return line;
-    }),
-  );
+  private nearestSection(row: number): Section {
+    const { sections } = this;
+    let index = this.current;
+    while (index > 0 && row < sections[index].row) index--;
+    while (index + 1 < sections.length && row >= sections[index + 1].row) index++;
+    this.current = index;
+    return sections[index];
+  }
 }

@@ -7,7 +7,8 @@ const LONGEST_WALK = 200;
 
 /** Where `frame`, which is open at `from`, was opened. */
 export function openerOf(outline: Outline, frame: Frame, from: Place): Place {
-  for (let row = rowOf(from); row >= outline.firstRow; row--) {
+  const { first } = outline.fileAt(from);
+  for (let row = rowOf(from); row >= first; row--) {
     const { tokens, shallowest } = outline.line(row);
     if (shallowest >= frame.depth) continue;
     for (
@@ -24,7 +25,8 @@ export function openerOf(outline: Outline, frame: Frame, from: Place): Place {
 /** Where the construct that opens at `opener` closes. */
 export function closerOf(outline: Outline, opener: Place): Place {
   const depth = outline.token(opener).opens?.depth ?? 0;
-  for (let row = rowOf(opener); depth > 0 && row <= outline.lastRow; row++) {
+  const { last } = outline.fileAt(opener);
+  for (let row = rowOf(opener); depth > 0 && row <= last; row++) {
     const { tokens, shallowest } = outline.line(row);
     if (shallowest >= depth) continue;
     for (
@@ -102,4 +104,27 @@ export function itemStarts(outline: Outline, first: Place, stop: Place = Infinit
     startsItem = text === "," && role === "punctuation";
   }
   return starts;
+}
+
+/** Whether `token` starts the argument of a call without parentheses, as in `line.split ","`. */
+export function startsArgument({ kind, role, spaced, opens }: CodeToken): boolean {
+  if (!spaced || isBlock(opens) || kind === "keyword" || kind === "operator") return false;
+  return role === "open" || role === "name" || role === "simple";
+}
+
+/** Whether `place` is among the arguments of a call without parentheses, which a `do` there would go to. */
+export function isCommandArgument(outline: Outline, place: Place): boolean {
+  for (let at = place - 1; rowOf(at) === rowOf(place) && indexOf(at) > 0; at--) {
+    const { closes, opens, role } = outline.token(at);
+    if (opens || role === "break" || role === "modifier") return false;
+    if (closes) at = openerOf(outline, closes, at);
+    const token = outline.token(at);
+    const callee = outline.token(at - 1).role;
+    if (
+      (callee === "name" || callee === "call") &&
+      (startsArgument(token) || token.role === "label")
+    )
+      return true;
+  }
+  return false;
 }

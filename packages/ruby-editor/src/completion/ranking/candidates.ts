@@ -10,7 +10,7 @@ import { featureExtractor } from "./features.ts";
 import { matchQuality } from "./match.ts";
 import { usageKeysAt, type UsageCounts } from "./usage-counts.ts";
 
-/** A word that comes from several sources counts as from the surest. */
+/** A word that comes from several sources counts as from the highest. */
 const SOURCE_PRIORITY: Record<Source, number> = {
   usual: 0,
   seen: 1,
@@ -31,7 +31,7 @@ function usualNames(context: CompletionContext, counts: UsageCounts | undefined)
     .map((label) => ({ label, kind, source: "usual" }));
 }
 
-/** The words that can go at a context and fit what was typed, with the means to weigh them. */
+/** The words that are valid at the caret and match what was typed, and how to get their features. */
 export function candidatesAt(
   context: CompletionContext,
   usageFor: (key: string) => UsageCounts | undefined,

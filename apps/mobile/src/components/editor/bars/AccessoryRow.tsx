@@ -1,7 +1,6 @@
 import {
   canRedo,
   canUndo,
-  moveCaret,
   pressTab,
   redo,
   shiftLeft,
@@ -11,11 +10,12 @@ import {
   undo,
   type Command,
 } from "@workbench/ruby-editor";
-import { ScrollView, View } from "react-native";
+import { SINGLE_KEYS } from "@workbench/ruby-editor/keys";
 
 import { useEditor, type EditorSession } from "@/state/editor/session";
 
 import { Key } from "./Key";
+import { KeyScroller } from "./KeyScroller";
 
 const ARROWS = [
   ["left", "back"],
@@ -24,50 +24,33 @@ const ARROWS = [
   ["right", "forward"],
 ] as const;
 
-const RUBY_SYMBOLS = ["#", "|", "=>"];
-/** What a phone's keyboard keeps one or two layers down. */
-const BURIED_SYMBOLS = [..."=.,:_@?!<>+-*/&"];
-
-const Divider = () => <View className="mx-1 h-5 w-px self-center bg-line" />;
-
+/** The arrows, Undo, `#` and `|` come first, so that the narrowest phone shows them. */
 export function AccessoryRow({ session }: { session: EditorSession }) {
   const mayUndo = useEditor(session, ({ state }) => canUndo(state));
   const mayRedo = useEditor(session, ({ state }) => canRedo(state));
   const isRuby = useEditor(session, ({ state }) => state.options.language === "ruby");
   const does = (command: Command) => () => session.press(command);
-  const symbolKey = (symbol: string) => (
-    <Key key={symbol} label={symbol} onPress={does((state) => typeText(state, symbol))} />
-  );
   return (
-    <ScrollView
-      horizontal
-      role="toolbar"
-      aria-label="Editing keys"
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      contentContainerClassName="px-1"
-    >
+    <KeyScroller label="Editing keys">
       {ARROWS.map(([direction, icon]) => (
         <Key
           key={direction}
+          flat
           label={`Cursor ${direction}`}
           icon={icon}
           repeats
-          onPress={does((state) => moveCaret(state, direction))}
+          onPress={() => session.pressArrow(direction)}
         />
       ))}
-      <Divider />
-      <Key label="Tab" onPress={does(pressTab)} />
-      <Key label="Shift left" icon="shiftLeft" onPress={does(shiftLeft)} />
-      <Key label="Shift right" icon="shiftRight" onPress={does(shiftRight)} />
-      {isRuby && <Key label="Toggle comment" icon="comment" onPress={does(toggleComment)} />}
-      <Divider />
-      {RUBY_SYMBOLS.map(symbolKey)}
-      <Divider />
-      <Key label="Undo" icon="undo" disabled={!mayUndo} onPress={does(undo)} />
-      <Key label="Redo" icon="redo" disabled={!mayRedo} onPress={does(redo)} />
-      <Divider />
-      {BURIED_SYMBOLS.map(symbolKey)}
-    </ScrollView>
+      <Key flat label="Undo" icon="undo" disabled={!mayUndo} onPress={does(undo)} />
+      {[...SINGLE_KEYS, "=>"].map((symbol) => (
+        <Key key={symbol} flat label={symbol} onPress={does((state) => typeText(state, symbol))} />
+      ))}
+      <Key flat label="Redo" icon="redo" disabled={!mayRedo} onPress={does(redo)} />
+      <Key flat label="Tab" onPress={does(pressTab)} />
+      <Key flat label="Shift left" icon="shiftLeft" onPress={does(shiftLeft)} />
+      <Key flat label="Shift right" icon="shiftRight" onPress={does(shiftRight)} />
+      {isRuby && <Key flat label="Toggle comment" icon="comment" onPress={does(toggleComment)} />}
+    </KeyScroller>
   );
 }

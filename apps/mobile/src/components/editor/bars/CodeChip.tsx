@@ -1,47 +1,45 @@
-import type { ReactNode } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text } from "react-native";
 
 import { classes } from "@/components/ui/class-names";
+import { Tappable, type TappableProps } from "@/components/ui/Tappable";
 import { feelTap } from "@/lib/haptics";
 
-type Props = {
+type Props = Pick<TappableProps, "testID" | "onPressIn" | "onPressOut" | "onLongPress"> & {
   label: string;
-  /** Shown before the label. */
-  mark?: ReactNode;
   /** The likeliest choice stands out. */
   best?: boolean;
-  testID?: string;
   onPress: () => void;
 };
 
-export function CodeChip({ label, mark, best, testID, onPress }: Props) {
+/** In a browser, Pressable otherwise waits 50 ms before it reports a finger. */
+const AT_ONCE = { delayPressIn: 0 };
+
+/** As wide as the engine assumes when it fills the bar: 8.4 points a character, and 28 around them. */
+export function CodeChip({ label, best, onPress, ...props }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
-      testID={testID}
+      repeatable
+      {...AT_ONCE}
+      {...props}
       onPress={() => {
         feelTap();
         onPress();
       }}
-      className="h-11 justify-end px-[3px] pb-1 active:opacity-60"
+      className="min-w-11 justify-center px-[3px] active:opacity-60"
     >
-      <View
+      <Text
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={1}
+        selectable={false}
         className={classes(
-          "h-[34px] min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border px-3",
+          "overflow-hidden rounded-2xl border px-[9.5px] py-1.5 text-center font-mono text-[14px] leading-[18px] text-ink",
           best ? "border-ink/25 bg-selected" : "border-line bg-ink/4",
         )}
       >
-        {mark}
-        <Text
-          maxFontSizeMultiplier={1.4}
-          numberOfLines={1}
-          selectable={false}
-          className="font-mono text-[14px] text-ink"
-        >
-          {label}
-        </Text>
-      </View>
-    </Pressable>
+        {label}
+      </Text>
+    </Tappable>
   );
 }

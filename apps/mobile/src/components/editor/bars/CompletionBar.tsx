@@ -1,44 +1,84 @@
 import { useSelector } from "@legendapp/state/react";
-import { enclose, type TokenKind } from "@workbench/ruby-editor";
-import type { SuggestionKind } from "@workbench/ruby-editor/completion";
-import { useEffect, useRef, type ComponentRef } from "react";
+import { enclose, type PairName } from "@workbench/ruby-editor";
+import type { LiveScope } from "@workbench/ruby-editor/completion";
+import { memo, useEffect, useRef, type ComponentRef } from "react";
 import { ScrollView } from "react-native";
 
-import { usePaintedView, type EditorSession } from "@/state/editor/session";
-import { accept, suggest } from "@/state/editor/suggestions";
+import { useEditor, type EditorSession } from "@/state/editor/session";
+import { suggesterOf, useChipLabels } from "@/state/editor/suggestions";
 import { settings$ } from "@/state/settings/settings";
 
-import { useCodeTheme } from "../surface/use-code-theme";
 import { CodeChip } from "./CodeChip";
-import { KindMark } from "./KindMark";
+import { RenameChip } from "./RenameChip";
+import { SelectionActions } from "./SelectionActions";
 
-const PAIRS = ["()", "[]", "{}", '""', "''"];
+type Props = { session: EditorSession };
 
-/** A suggestion is marked in the colour that it will have in the code. */
-const COLOURS: Record<SuggestionKind, TokenKind> = {
-  keyword: "keyword",
-  snippet: "number",
-  local: "plain",
-  variable: "variable",
-  method: "method",
-  constant: "constant",
-  symbol: "symbol",
-  file: "string",
-};
+const SuggestionChip = memo(function SuggestionChip(
+  props: Props & { label: string; best: boolean },
+) {
+  const { session, label, best } = props;
+  return (
+    <CodeChip
+      testID="completion-chip"
+      label={label}
+      best={best}
+      onPressIn={() => suggesterOf(session).hold(label)}
+      onPressOut={() => suggesterOf(session).release(label)}
+      onPress={() => suggesterOf(session).accept(label)}
+      onLongPress={() => suggesterOf(session).explain(label)}
+    />
+  );
+});
 
-/** Suggestions, best first, then the matching symbols. Ranking waits until the key is painted. */
-export function CompletionBar({ session }: { session: EditorSession }) {
-  const { state } = usePaintedView(session);
-  const on = useSelector(settings$.completionOn);
-  const theme = useCodeTheme();
-  const suggestions = on ? suggest(session.fileId, state) : [];
+function Suggestions({ session }: Props) {
+  return useChipLabels(session).map((label, place) => (
+    <SuggestionChip key={place} session={session} label={label} best={place === 0} />
+  ));
+}
+
+const PAIRS: [PairName, string][] = [
+  ["parentheses", "()"],
+  ["brackets", "[]"],
+  ["braces", "{}"],
+  ["doubleQuotes", '""'],
+  ["singleQuotes", "''"],
+];
+
+/** The pairs that are switched on. */
+function Pairs({ session }: Props) {
+  const { closePairs, pairs } = useEditor(session, ({ state }) => state.options);
+  return PAIRS.filter(([name]) => closePairs && pairs[name]).map(([name, symbols]) => (
+    <CodeChip
+      key={name}
+      label={symbols}
+      onPress={() => session.press((state) => enclose(state, symbols[0], symbols[1]))}
+    />
+  ));
+}
+
+/** Suggestions, or what can be done with a selection, and then the matching symbols. */
+export function CompletionBar({ session, live }: Props & { live?: LiveScope }) {
+  const isRuby = useEditor(session, ({ state }) => state.options.language === "ruby");
+  const selecting = useEditor(
+    session,
+    ({ state }) => state.selection.anchor !== state.selection.head,
+  );
+  const suggests = useSelector(settings$.completionOn) && isRuby;
+  useEffect(
+    () => (suggests ? suggesterOf(session).start(live) : undefined),
+    [session, suggests, live],
+  );
 
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrolled = useRef(false);
-  const labels = suggestions.map(({ label }) => label).join();
-  useEffect(() => {
-    if (scrolled.current) scroller.current?.scrollTo({ x: 0, animated: false });
-  }, [labels]);
+  useEffect(
+    () =>
+      suggesterOf(session).chips$.onChange(() => {
+        if (scrolled.current) scroller.current?.scrollTo({ x: 0, animated: false });
+      }),
+    [session],
+  );
 
   return (
     <ScrollView
@@ -48,27 +88,12 @@ export function CompletionBar({ session }: { session: EditorSession }) {
       aria-label="Completions"
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="px-1"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.x > 0)}
     >
-      {suggestions.map((suggestion, place) => (
-        <CodeChip
-          key={place}
-          testID="completion-chip"
-          label={suggestion.label}
-          best={place === 0}
-          mark={<KindMark kind={suggestion.kind} colour={theme[COLOURS[suggestion.kind]]} />}
-          onPress={() => accept(session, suggestion)}
-        />
-      ))}
-      {PAIRS.map((pair) => (
-        <CodeChip
-          key={pair}
-          label={pair}
-          onPress={() => session.press((now) => enclose(now, pair[0], pair[1]))}
-        />
-      ))}
+      {isRuby && session.fileId !== "" && <RenameChip session={session} />}
+      {selecting ? <SelectionActions session={session} /> : <Suggestions session={session} />}
+      <Pairs session={session} />
     </ScrollView>
   );
 }

@@ -1,6 +1,5 @@
-import { useSelector } from "@legendapp/state/react";
 import { caretRow, select } from "@workbench/ruby-editor";
-import { hintFor } from "@workbench/ruby-editor/completion";
+import type { Hint as CallHint } from "@workbench/ruby-editor/completion";
 import { View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
@@ -10,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { fixProblem, problemIn } from "@/state/editor/problems";
 import { explain } from "@/state/editor/reference";
 import { usePaintedView, type EditorSession, type EditorView } from "@/state/editor/session";
-import { settings$ } from "@/state/settings/settings";
+import { useHint } from "@/state/editor/suggestions";
 
 import { keepFocus } from "./keep-focus";
 
@@ -70,7 +69,7 @@ function SignatureLine({ signature, onPress }: { signature: string; onPress: () 
   );
 }
 
-function contentOf(session: EditorSession, view: EditorView, completionOn: boolean) {
+function contentOf(session: EditorSession, view: EditorView, hint: CallHint | undefined) {
   const { state, marks, focused } = view;
   const rowAt = (offset: number) => state.document.positionAt(offset).row;
   const problem = problemIn(view);
@@ -99,14 +98,8 @@ function contentOf(session: EditorSession, view: EditorView, completionOn: boole
       </Text>
     );
   }
-  const hint = completionOn ? hintFor(state) : undefined;
   return (
-    hint && (
-      <SignatureLine
-        signature={hint}
-        onPress={() => explain(session, { name: hint.split(/[ (]/)[0] })}
-      />
-    )
+    hint && <SignatureLine signature={hint.signature} onPress={() => explain(session, hint)} />
   );
 }
 
@@ -115,7 +108,7 @@ function contentOf(session: EditorSession, view: EditorView, completionOn: boole
  * on its line, or else the signature of the call being typed.
  */
 export function Hint({ session, floating }: { session: EditorSession; floating?: boolean }) {
-  const content = contentOf(session, usePaintedView(session), useSelector(settings$.completionOn));
+  const content = contentOf(session, usePaintedView(session), useHint(session));
   if (!content) return null;
   return (
     <View {...keepFocus} className={floating ? FLOATING : undefined}>

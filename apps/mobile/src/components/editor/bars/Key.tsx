@@ -1,23 +1,27 @@
 import { useEffect, useRef } from "react";
-import { Pressable, Text, View } from "react-native";
+import { Text, View } from "react-native";
 
 import { classes } from "@/components/ui/class-names";
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { Tappable } from "@/components/ui/Tappable";
 import { feelTap } from "@/lib/haptics";
 
 const REPEAT = { afterMs: 350, everyMs: 60 };
 
 type Props = {
   label: string;
-  /** Without an icon, the key shows its label. */
+  /** The key shows its icon, or else its text, or else its label. */
   icon?: IconName;
+  text?: string;
+  /** Draws no keycap until it is pressed. */
+  flat?: boolean;
   repeats?: boolean;
   disabled?: boolean;
   onPress: () => void;
 };
 
 /** A key of the accessory row. It acts on release, so that a swipe along the row types nothing. */
-export function Key({ label, icon, repeats, disabled, onPress }: Props) {
+export function Key({ label, icon, text = label, flat, repeats, disabled, onPress }: Props) {
   const timer = useRef<ReturnType<typeof setInterval>>(undefined);
   const stop = () => clearInterval(timer.current);
   useEffect(() => stop, []);
@@ -30,7 +34,8 @@ export function Key({ label, icon, repeats, disabled, onPress }: Props) {
     timer.current = setInterval(onPress, REPEAT.everyMs);
   };
   return (
-    <Pressable
+    <Tappable
+      repeatable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -38,13 +43,14 @@ export function Key({ label, icon, repeats, disabled, onPress }: Props) {
       onLongPress={repeats ? hold : undefined}
       onPressOut={stop}
       delayLongPress={REPEAT.afterMs}
-      className="size-11 px-0.5 py-1"
+      className={classes("w-11 px-0.5 py-1", !flat && "h-11")}
     >
       {({ pressed }) => (
         <View
           className={classes(
-            "flex-1 items-center justify-center rounded-lg border border-line",
-            pressed ? "bg-ink/25" : "bg-card",
+            "flex-1 items-center justify-center rounded-lg",
+            !flat && "border border-line bg-card",
+            pressed && "bg-ink/25",
             disabled && "opacity-40",
           )}
         >
@@ -56,14 +62,14 @@ export function Key({ label, icon, repeats, disabled, onPress }: Props) {
               selectable={false}
               className={classes(
                 "font-mono text-ink",
-                label.length > 2 ? "text-[13px]" : "text-[17px]",
+                text.length > 2 ? "text-[13px]" : "text-[17px]",
               )}
             >
-              {label}
+              {text}
             </Text>
           )}
         </View>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
