@@ -3,8 +3,9 @@ import { caretRow } from "@workbench/ruby-editor";
 import { useEffect, useEffectEvent, useRef, type ComponentRef } from "react";
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 
+import type { FieldKeys } from "@/state/editor/field-keys";
 import { metrics$ } from "@/state/editor/font";
-import { useEditor, type EditorSession, type FieldKeys } from "@/state/editor/session";
+import { useEditor, type EditorSession } from "@/state/editor/session";
 
 import { codeStyle, TINTS } from "./surface/code-style";
 import { CodeInput } from "./surface/CodeInput";

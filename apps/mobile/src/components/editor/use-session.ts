@@ -19,7 +19,10 @@ export function useSession(file: FileEntry, owner: string): Opened {
   const { id } = file;
   const onScreen = useIsFocused();
   const isOpen = useSelector(() => sessionOf(id) !== undefined);
-  const [opened, setOpened] = useState<Opened>({ file });
+  const [opened, setOpened] = useState<Opened>(() => {
+    const session = sessionOf(id);
+    return session?.owner === owner ? { file, session } : { file };
+  });
 
   useLayoutEffect(() => {
     if (!onScreen) return;

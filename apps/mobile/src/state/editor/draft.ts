@@ -66,7 +66,7 @@ export function keepDraft(session: EditorSession): () => void {
     limit = undefined;
     writeDraft(session);
   };
-  const stopWatching = session.view$.onChange(() => {
+  const stopWatching = session.subscribe(() => {
     clearTimeout(pause);
     pause = setTimeout(write, PAUSE_MS);
     limit ??= setTimeout(write, LONGEST_WAIT_MS);

@@ -22,6 +22,13 @@ export function refuseOverlongLine(document: TextDocument): void {
   if (hasOverlongLine(document)) throw new Refusal(`It has a very long line. ${LINE_TOO_LONG}`);
 }
 
+/** Whether the editor would take a file. This reads the file. */
+export const canEdit = (file: FileEntry): Promise<boolean> =>
+  loadSession(file).then(
+    () => true,
+    () => false,
+  );
+
 /** Reads a file into a new session, as the user left it. Refuses one that is too large or not text. */
 export async function loadSession(file: FileEntry): Promise<EditorSession> {
   const { text, format } = await readText(file);

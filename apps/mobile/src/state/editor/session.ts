@@ -3,20 +3,15 @@ import { useSelector } from "@legendapp/state/react";
 import {
   applyEdit,
   caretAt,
-  caretRow,
   changesBetween,
   createEditorState,
-  findMatches,
   mapMarks,
   moveCaret,
   offerRepair,
-  replaceSelection,
-  sameText,
   type ChangeSet,
   type Command,
   type Direction,
   type EditorState,
-  type RepairOffer,
   type Span,
   type TextDocument,
   type TextVersion,
@@ -29,57 +24,25 @@ import {
   type Slice,
   type Snapshot,
 } from "@workbench/ruby-editor/input";
+import { useSyncExternalStore } from "react";
 import { Platform } from "react-native";
 
 import { forgetTap } from "@/lib/double-tap";
-import { hasLongLine, hasOverlongLine, LINE_TOO_LONG } from "@/lib/editor/long-lines";
+import { hasOverlongLine, LINE_TOO_LONG } from "@/lib/editor/long-lines";
 import { PLAIN_FORMAT, type TextFormat } from "@/lib/files/text";
 
 import { notify } from "../messages/notices";
-import { moveMarks, NO_MARKS, type Mark, type MarkKind, type Marks } from "./marks";
+import { recall, submit, type FieldKeys } from "./field-keys";
+import type { Mark, MarkKind } from "./marks";
+import { firstView, nextView, type EditorView, type ViewChanges } from "./view";
 
 export const inputPlatform = Platform.OS as InputPlatform;
 
 export const EDITOR_CONSOLE = "editor";
 
-/** Everything that the editor's screen shows, as one value. */
-export type EditorView = {
-  state: EditorState;
-  slice: Slice;
-  /** The text as it is on disk. */
-  saved: TextDocument;
-  dirty: boolean;
-  /** Something else wrote to the file while this text was unsaved. */
-  conflict: boolean;
-  /** The input shows its own uncoloured, wrapped text: by choice, or as the last resort. */
-  plain: boolean;
-  plainChosen: boolean;
-  /** The input and the coloured rows broke this text's lines at different places. */
-  wrappingFailed: boolean;
-  focused: boolean;
-  /** Null while the search bar is closed. */
-  query: string | null;
-  matches: readonly Span[];
-  marks: Marks;
-  /** An offer to mend pasted code, which the next edit withdraws. */
-  repair: RepairOffer | null;
-};
+export type { EditorView };
 
-type Settable = Pick<
-  EditorView,
-  "saved" | "conflict" | "marks" | "plainChosen" | "wrappingFailed" | "focused" | "query" | "repair"
->;
-
-/** The keys that mean something else in a field, such as a prompt, than in a file. */
-export type FieldKeys = {
-  /** Return was pressed. True takes the text and empties the field; false breaks the line. */
-  onSubmit: (text: string) => boolean;
-  /** Up was pressed on the first line, or down on the last. */
-  onRecall?: (direction: "up" | "down") => void;
-};
-
-/** Return, perhaps with the word that a keyboard hands over along with it. */
-const RETURN_KEY = /^(\w*)\n$/;
+type ViewListener = (view: EditorView, before: EditorView) => void;
 
 /** One open file: its text, the input that edits it, and what is shown around them. */
 export class EditorSession {
@@ -89,6 +52,7 @@ export class EditorSession {
   readonly firstVersion: TextVersion;
   /** Names the console that shows this file's runs. */
   owner = EDITOR_CONSOLE;
+  view: EditorView;
   readonly view$;
   /** For those who need not hear of every key. */
   readonly dirty$ = observable(false);
@@ -106,7 +70,7 @@ export class EditorSession {
   /** Takes the taps on line numbers, which otherwise select lines. */
   onLineTap: ((row: number) => void) | null = null;
   private fieldKeys: FieldKeys | null = null;
-  private readonly editListeners = new Set<(edits: ChangeSet[]) => void>();
+  private readonly listeners = new Set<ViewListener>();
   private readonly input: InputReconciler;
   private awaitsPaint = false;
   private selectionMoved = false;
@@ -116,66 +80,39 @@ export class EditorSession {
     this.firstVersion = { document: saved, changeLog: null };
     this.format = format;
     this.input = new InputReconciler(state, inputPlatform, fileId === "");
-    this.view$ = observable(
-      opaqueObject<EditorView>({
-        state,
-        slice: this.input.slice,
-        saved,
-        dirty: !sameText(state.document, saved),
-        conflict: false,
-        plain: false,
-        plainChosen: false,
-        wrappingFailed: false,
-        focused: false,
-        query: null,
-        matches: [],
-        marks: NO_MARKS,
-        repair: null,
-      }),
-    );
+    this.view = firstView(this.input, saved);
+    this.view$ = observable(opaqueObject(this.view));
     this.painted$ = observable(opaqueObject({ view: this.view }));
     this.set({});
-  }
-
-  get view(): EditorView {
-    return this.view$.peek();
   }
 
   get onScreen(): boolean {
     return this.keyboard !== null;
   }
 
-  /** Publishes the input's present state with these changes, and all that follows from both. */
-  set(changes: Partial<Settable>): void {
+  /** Publishes the input's present state with these changes. */
+  set(changes: ViewChanges): void {
     const before = this.view;
-    const { state } = this.input;
-    const { document } = state;
-    const edited = document !== before.state.document;
-    const afterEdit = edited && {
-      repair: null,
-      marks: moveMarks(before.marks, before.state, state),
-    };
-    const view = { ...before, ...afterEdit, ...changes, state };
-
-    view.plain = view.plainChosen || (view.wrappingFailed && hasLongLine(document));
-    view.slice = this.input.slice;
+    const view = nextView(before, this.input, changes);
     if (view.slice !== before.slice) this.selectionMoved = true;
-    if (edited || view.query !== before.query)
-      view.matches = findMatches(document, view.query ?? "");
-    if (edited || view.saved !== before.saved) view.dirty = !sameText(document, view.saved);
-    if (!view.dirty) view.conflict = false;
-
+    this.view = view;
     this.view$.set(opaqueObject(view));
     this.dirty$.set(view.dirty);
-    if (edited)
-      this.editListeners.forEach((listener) => listener(changesBetween(before.state, state)));
+    for (const listener of this.listeners) listener(view, before);
     this.followAfterPaint();
   }
 
+  /** Calls `listener` with each new view, until the returned function is called. */
+  subscribe = (listener: ViewListener): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
   /** Calls `listener` after each change of the text, until the returned function is called. */
   onEdit(listener: (edits: ChangeSet[]) => void): () => void {
-    this.editListeners.add(listener);
-    return () => void this.editListeners.delete(listener);
+    return this.subscribe(({ state }, before) => {
+      if (state.document !== before.state.document) listener(changesBetween(before.state, state));
+    });
   }
 
   /** Replaces the marks of one kind. Their offsets are in the text `asOf`, by default the present. */
@@ -232,13 +169,7 @@ export class EditorSession {
 
   /** Passes an arrow that would leave a field's text to its `onRecall`. Returns whether it did. */
   recall(direction: Direction): boolean {
-    const onRecall = this.fieldKeys?.onRecall;
-    if (!onRecall || direction === "left" || direction === "right") return false;
-    const { state } = this.view;
-    const edgeRow = direction === "up" ? 0 : state.document.lineCount - 1;
-    if (caretRow(state) !== edgeRow) return false;
-    onRecall(direction);
-    return true;
+    return this.fieldKeys !== null && recall(this.fieldKeys, this.view.state, direction);
   }
 
   /** Brings up the keyboard, now or as soon as the session is on screen. */
@@ -265,7 +196,7 @@ export class EditorSession {
     forgetTap();
     const before = this.input.state;
     const inserted = this.input.changed(after, pasted);
-    if (this.submit(before, inserted)) return this.replaceText("");
+    if (this.fieldKeys && submit(this.fieldKeys, before, inserted)) return this.replaceText("");
     const { state } = this.input;
     if (hasOverlongLine(state.document) && !hasOverlongLine(before.document)) {
       notify(LINE_TOO_LONG, "error");
@@ -275,14 +206,6 @@ export class EditorSession {
     const from = Math.max(0, to - inserted.length);
     const repair = inserted.length > 1 && offerRepair(state, { from, to });
     this.set(repair ? { repair } : {});
-  }
-
-  /** If the key was a field's Return, offers the text without it. Returns whether that was taken. */
-  private submit(before: EditorState, inserted: string): boolean {
-    const word = RETURN_KEY.exec(inserted)?.[1];
-    if (!this.fieldKeys || word === undefined) return false;
-    const entry = word === "" ? before : replaceSelection(before, word);
-    return this.fieldKeys.onSubmit(entry.document.toString());
   }
 
   selected(selection: Span, text?: string): void {
@@ -322,9 +245,9 @@ export function scratchSession(): EditorSession {
   return new EditorSession("", state, state.document, PLAIN_FORMAT);
 }
 
-/** Renders again when the picked part of the session's view changes. */
+/** Renders again when the picked part of the session's view changes. `pick` must make no new object. */
 export function useEditor<T>(session: EditorSession, pick: (view: EditorView) => T): T {
-  return useSelector(() => pick(session.view$.get()));
+  return useSyncExternalStore(session.subscribe, () => pick(session.view));
 }
 
 export const usePaintedView = (session: EditorSession): EditorView =>

@@ -1,4 +1,4 @@
-import { observable, observe, opaqueObject } from "@legendapp/state";
+import { observable, opaqueObject } from "@legendapp/state";
 import { caretRow } from "@workbench/ruby-editor";
 import {
   boxToReveal,
@@ -55,8 +55,14 @@ export class Viewport {
 
   /** Follows the session and the settings until the returned function is called. */
   start(): () => void {
-    const inputs = () => [this.session.view$.get(), metrics$.get(), settings$.wrapLinesOn.get()];
-    return observe(inputs, () => this.update());
+    const update = () => this.update();
+    const stops = [
+      this.session.subscribe(update),
+      metrics$.onChange(update),
+      settings$.wrapLinesOn.onChange(update),
+    ];
+    update();
+    return () => stops.forEach((stop) => stop());
   }
 
   /** A user who has scrolled away from the caret stays there when the keyboard or rotation resizes. */

@@ -1,6 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
 import { useIsFocused } from "expo-router";
-import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from "react";
+import { useImperativeHandle, useLayoutEffect, useRef, type Ref, type RefObject } from "react";
 import { Platform, TextInput, type TextInputProps, type TextStyle } from "react-native";
 
 import { useColour } from "@/components/ui/use-colour";
@@ -49,9 +49,24 @@ export function CodeInput(props: Props) {
   return <SessionInput key={keyboardType} keyboardType={keyboardType} {...props} />;
 }
 
+/** Comes after the input, since `setSelection` carries the event count of the input's last render. */
+function InputWriter({
+  session,
+  input,
+}: {
+  session: EditorSession;
+  input: RefObject<Input | null>;
+}) {
+  const slice = useEditor(session, (view) => view.slice);
+  useLayoutEffect(() => {
+    if (session.rendered(slice) && input.current) adapter.write(input.current, slice);
+  }, [session, slice, input]);
+  return null;
+}
+
 function SessionInput(props: Props & Pick<TextInputProps, "keyboardType">) {
   const { session, style, wraps, label = "Code", testID = "editor-input" } = props;
-  const slice = useEditor(session, (view) => view.slice);
+  const value = useEditor(session, (view) => (adapter.controlled ? view.slice.text : undefined));
   const plain = useEditor(session, (view) => view.plain);
   const theme = useCodeTheme();
   const caretColour = useColour("blue");
@@ -60,11 +75,6 @@ function SessionInput(props: Props & Pick<TextInputProps, "keyboardType">) {
 
   // A screen under this one may show the same session, and only one input can be in step with it.
   const onScreen = useIsFocused();
-
-  // `setSelection` carries the event count of the last render, so only here is it not stale.
-  useLayoutEffect(() => {
-    if (onScreen && session.rendered(slice) && ref.current) adapter.write(ref.current, slice);
-  }, [session, slice, onScreen]);
 
   useLayoutEffect(() => {
     const input = ref.current;
@@ -80,22 +90,25 @@ function SessionInput(props: Props & Pick<TextInputProps, "keyboardType">) {
   }, [session, onScreen]);
 
   return (
-    <TextInput
-      ref={ref}
-      testID={testID}
-      aria-label={label}
-      {...FOR_CODE}
-      {...adapter.props(session, caretColour)}
-      value={adapter.controlled ? slice.text : undefined}
-      onContentSizeChange={adapter.controlled ? props.onContentSizeChange : undefined}
-      keyboardType={props.keyboardType}
-      onFocus={() => session.set({ focused: true })}
-      onBlur={() => session.set({ focused: false })}
-      style={[
-        style,
-        { color: plain ? theme.plain : INVISIBLE },
-        adapter.inputStyle(caretColour, wraps),
-      ]}
-    />
+    <>
+      <TextInput
+        ref={ref}
+        testID={testID}
+        aria-label={label}
+        {...FOR_CODE}
+        {...adapter.props(session, caretColour)}
+        value={value}
+        onContentSizeChange={adapter.controlled ? props.onContentSizeChange : undefined}
+        keyboardType={props.keyboardType}
+        onFocus={() => session.set({ focused: true })}
+        onBlur={() => session.set({ focused: false })}
+        style={[
+          style,
+          { color: plain ? theme.plain : INVISIBLE },
+          adapter.inputStyle(caretColour, wraps),
+        ]}
+      />
+      {onScreen && <InputWriter session={session} input={ref} />}
+    </>
   );
 }

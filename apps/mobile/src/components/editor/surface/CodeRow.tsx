@@ -30,7 +30,11 @@ const styleOf = ({ kind, background, underline }: Piece, theme: CodeTheme): Text
 function Row({ text, tokens, highlights = [], theme, style }: Props) {
   const runs = colourRuns(text, tokens.length > MAX_TOKENS ? NO_TOKENS : tokens);
   return (
-    <Text testID="code-row" {...CODE_TEXT} style={[{ color: theme.plain }, style]}>
+    <Text
+      testID="code-row"
+      {...CODE_TEXT}
+      style={style.color ? style : [style, { color: theme.plain }]}
+    >
       {highlightRuns(runs, highlights).map((piece, index) =>
         piece.kind === "plain" && !piece.background ? (
           piece.text

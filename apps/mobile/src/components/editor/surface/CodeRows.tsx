@@ -1,16 +1,17 @@
 import { caretRow, matchingPair, selectionSpan, type Span } from "@workbench/ruby-editor";
+import type { Metrics } from "@workbench/ruby-editor/input";
 import { useMemo } from "react";
-import { View } from "react-native";
+import { StyleSheet, View, type TextStyle } from "react-native";
 
 import { highlightsByRow, type Highlight } from "@/lib/editor/highlights";
 import { INSET } from "@/state/editor/frame";
-import { useEditor, type EditorView } from "@/state/editor/session";
+import { useEditor, type EditorSession, type EditorView } from "@/state/editor/session";
 import type { Viewport } from "@/state/editor/viewport";
 
 import { codeStyle, INVISIBLE, TINTS } from "./code-style";
 import { CodeRow, NO_TOKENS } from "./CodeRow";
 import { adapter } from "./input-adapter";
-import { useCodeTheme } from "./use-code-theme";
+import { useCodeTheme, type CodeTheme } from "./use-code-theme";
 import { useFrame } from "./use-viewport";
 
 /** Android draws an underline in the text's own colour, so a problem is tinted as well. */
@@ -51,49 +52,54 @@ function keysFor(lines: string[], typedOn: number): string[] {
   });
 }
 
-/**
- * The coloured text under the input. Screen readers get the input's text instead. In the plain
- * editor the input shows the lines that it holds, and their rows add only the highlights.
- */
-export function CodeRows({ viewport }: { viewport: Viewport }) {
-  const view = useEditor(viewport.session, (all) => all);
-  const { rows, metrics, textWidth, wraps } = useFrame(viewport);
+type RowsProps = {
+  session: EditorSession;
+  rows: Span;
+  theme: CodeTheme;
+  styles: Record<"shown" | "hidden", TextStyle>;
+};
+
+/** In the plain editor the input shows the lines that it holds, and their rows add only highlights. */
+function Rows({ session, rows, theme, styles }: RowsProps) {
+  const view = useEditor(session, (all) => all);
   const { document, syntax } = view.state;
-  const theme = useCodeTheme();
-  const styles = useMemo(() => {
-    const { fontSize, lineHeight, pitch } = metrics;
-    const shown = { ...codeStyle(fontSize, lineHeight), [wraps ? "minHeight" : "height"]: pitch };
-    return { shown, hidden: { ...shown, color: INVISIBLE } };
-  }, [metrics, wraps]);
   const highlights = highlightsByRow(document, rows, highlightsIn(view, rows));
   const keys = keysFor(document.lines(rows.from, rows.to), caretRow(view.state) - rows.from);
   const held = view.slice.rows;
+  return keys.map((key, index) => {
+    const row = rows.from + index;
+    const { text, tokens } = syntax.line(row);
+    return (
+      <CodeRow
+        key={key}
+        text={text}
+        tokens={view.plain ? NO_TOKENS : tokens}
+        highlights={highlights.get(row)}
+        theme={theme}
+        style={view.plain && held.from <= row && row < held.to ? styles.hidden : styles.shown}
+      />
+    );
+  });
+}
+
+/** Registered styles, which a browser resolves once for all rows. */
+function rowStyles({ fontSize, lineHeight, pitch }: Metrics, wraps: boolean, color: string) {
+  const row = { ...codeStyle(fontSize, lineHeight), [wraps ? "minHeight" : "height"]: pitch };
+  return StyleSheet.create({ shown: { ...row, color }, hidden: { ...row, color: INVISIBLE } });
+}
+
+/** The coloured text under the input. Screen readers get the input's text instead. */
+export function CodeRows({ viewport }: { viewport: Viewport }) {
+  const { rows, metrics, textWidth, wraps } = useFrame(viewport);
+  const theme = useCodeTheme();
+  const styles = useMemo(() => rowStyles(metrics, wraps, theme.plain), [metrics, wraps, theme]);
+  const box = { top: rows.top, left: INSET.left, width: textWidth };
   return (
     <View
       aria-hidden
-      style={{
-        position: "absolute",
-        top: rows.top,
-        left: INSET.left,
-        width: textWidth,
-        pointerEvents: "none",
-        ...adapter.layerStyle,
-      }}
+      style={{ position: "absolute", pointerEvents: "none", ...box, ...adapter.layerStyle }}
     >
-      {keys.map((key, index) => {
-        const row = rows.from + index;
-        const { text, tokens } = syntax.line(row);
-        return (
-          <CodeRow
-            key={key}
-            text={text}
-            tokens={view.plain ? NO_TOKENS : tokens}
-            highlights={highlights.get(row)}
-            theme={theme}
-            style={view.plain && held.from <= row && row < held.to ? styles.hidden : styles.shown}
-          />
-        );
-      })}
+      <Rows session={viewport.session} rows={rows} theme={theme} styles={styles} />
     </View>
   );
 }

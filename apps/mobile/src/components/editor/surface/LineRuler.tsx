@@ -35,9 +35,12 @@ export function LineRuler({ viewport }: { viewport: Viewport }) {
       );
     };
     const schedule = () => void (timer ??= setTimeout(measure, DELAY_MS));
-    const stops = [viewport.session.view$, viewport.frame$, viewport.measured$].map((source) =>
-      source.onChange(schedule),
-    );
+    const { session, frame$, measured$ } = viewport;
+    const stops = [
+      session.subscribe(schedule),
+      frame$.onChange(schedule),
+      measured$.onChange(schedule),
+    ];
     schedule();
     return () => {
       clearTimeout(timer);

@@ -36,7 +36,10 @@ const VERTICAL_ARROWS: Record<string, "up" | "down"> = { ArrowUp: "up", ArrowDow
 const HISTORY = { historyUndo: undo, historyRedo: redo } as const;
 
 export const adapter: InputAdapter = {
-  textStyle: { tabSize: WEB_TAB_COLUMNS, direction: "ltr" } as TextStyle,
+  textStyle: {
+    tabSize: WEB_TAB_COLUMNS,
+    textRendering: "optimizeSpeed",
+  } as TextStyle,
   // Unlike hidden overflow, this cannot be scrolled by the browser's own search for the caret.
   clipStyle: { overflow: "clip" } as unknown as ViewStyle,
   layerStyle: { contain: "content" } as ViewStyle,
