@@ -25,9 +25,10 @@ import { useOutputWidth } from "./use-output-width";
 const BORDERS = { below: "rounded-t-2xl border-t", beside: "border-l", alone: "" };
 
 /** The console's height as a multiple of the content's. A keyboard leaves it little to share. */
-function heightRatio({ prompt, takesInput }: RunView, expanded: boolean): number {
+function heightRatio({ prompt, takesInput, replay }: RunView, expanded: boolean): number {
   if (expanded) return 20;
-  return prompt || takesInput ? 2 : 1;
+  if (prompt || takesInput) return 2;
+  return replay ? 1.2 : 1;
 }
 
 type Props = {
@@ -60,6 +61,18 @@ export function Console({ session, owner, placement, onUnfold, onRepair }: Props
     void showFailedLine(session, place, message);
   }
 
+  // The prompt and the steps leave no height for a report of its own.
+  const reportFollowsOutput = run.prompt !== null || run.replay !== null;
+  const report = (
+    <RunReport
+      session={session}
+      run={run}
+      inOutput={reportFollowsOutput}
+      onShowPlace={showPlace}
+      onRunAgain={repeat}
+      onRepair={onRepair}
+    />
+  );
   const height = folded ? undefined : { flex: heightRatio(run, expanded) };
   return (
     <Well
@@ -90,15 +103,10 @@ export function Console({ session, owner, placement, onUnfold, onRepair }: Props
             session={session}
             run={run}
             width={outputWidth}
+            footer={reportFollowsOutput ? report : null}
           />
         )}
-        <RunReport
-          session={session}
-          run={run}
-          onShowPlace={showPlace}
-          onRunAgain={repeat}
-          onRepair={onRepair}
-        />
+        {!reportFollowsOutput && report}
         {run.replay && <StepControls replay={run.replay} />}
         <ConsoleInput session={session} run={run} visible={!folded} />
       </View>

@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useSelector } from "@legendapp/state/react";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -23,9 +23,9 @@ function placeholder({ state, startedAt, prompt, replay }: RunView): string {
   return state === "running" && startedAt === null ? "Loading Ruby…" : "";
 }
 
-type Props = { session: RunSession; run: RunView; width: OutputWidth };
+type Props = { session: RunSession; run: RunView; width: OutputWidth; footer: ReactElement | null };
 
-export function ConsoleOutput({ session, run, width }: Props) {
+export function ConsoleOutput({ session, run, width, footer }: Props) {
   const { replay, waitCount } = run;
   const stepOutput = useSelector(() => replay?.view$.get().output);
   const allOutput = useSelector(() => session.terminal.output$.get());
@@ -60,6 +60,7 @@ export function ConsoleOutput({ session, run, width }: Props) {
           estimatedItemSize={outputLineHeight(fontSize) * BLOCK_ROWS}
           // The short last block must not lower the estimate of the full ones.
           getItemType={(block) => (block.isFull ? "full" : "last")}
+          ListFooterComponent={footer}
           recycleItems
           maintainScrollAtEnd
           keyboardShouldPersistTaps="always"
@@ -67,7 +68,7 @@ export function ConsoleOutput({ session, run, width }: Props) {
           style={{ flex: 1 }}
         />
       </ScrollView>
-      {blocks.length === 0 && (
+      {blocks.length === 0 && !run.failure && (
         <Text variant="note" className="absolute inset-x-3 top-2.5">
           {placeholder(run)}
         </Text>

@@ -28,13 +28,15 @@ function linesToOffer({ project, request }: RunSession, { places, suspect }: Run
 type Props = {
   session: RunSession;
   run: RunView;
+  /** It scrolls with the output, and has no card of its own. */
+  inOutput: boolean;
   onShowPlace: (place: Place, message?: string) => void;
   onRunAgain: (change?: Partial<RunRequest>) => void;
   onRepair?: () => void;
 };
 
 /** What the app adds to Ruby's output: why the run failed, where, and what to try. */
-export function RunReport({ session, run, onShowPlace, onRunAgain, onRepair }: Props) {
+export function RunReport({ session, run, inOutput, onShowPlace, onRunAgain, onRepair }: Props) {
   const { failure, replay } = run;
   const notes = useSelector(session.project.notes$);
   const isBeforeEnd = useSelector(() => replay && replay.view$.get().index < replay.lastIndex);
@@ -57,14 +59,8 @@ export function RunReport({ session, run, onShowPlace, onRunAgain, onRepair }: P
   const hasContent = showsProject || message || advice.length > 0 || chips.length > 0;
   if (isBeforeEnd || !hasContent) return null;
 
-  return (
-    <ScrollView
-      testID="console-report"
-      className="border-t border-line bg-card"
-      style={{ flexGrow: 0, flexShrink: 1, maxHeight: tests ? "75%" : "55%" }}
-      contentContainerClassName="px-3"
-      keyboardShouldPersistTaps="always"
-    >
+  const content = (
+    <>
       {showsProject && (
         <ProjectReport
           project={session.project}
@@ -88,6 +84,18 @@ export function RunReport({ session, run, onShowPlace, onRunAgain, onRepair }: P
           <Chip key={chip.label} {...chip} />
         ))}
       </View>
+    </>
+  );
+  if (inOutput) return content;
+  return (
+    <ScrollView
+      testID="console-report"
+      className="border-t border-line bg-card"
+      style={{ flexGrow: 0, flexShrink: 1, maxHeight: tests ? "75%" : "55%" }}
+      contentContainerClassName="px-3"
+      keyboardShouldPersistTaps="always"
+    >
+      {content}
     </ScrollView>
   );
 }
