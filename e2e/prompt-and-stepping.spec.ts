@@ -9,7 +9,9 @@ test("the prompt in Files waits for a block's rest, takes gets, recalls and outl
   await expect(app.part("console-input")).toBeFocused();
   await page.keyboard.type("def twice(n)\nn * 2\nend\nx = twice(gets.to_i)\n");
   await app.enter("21");
-  await expect(output).toContainText("=> 42");
+  await expect(output).toHaveText(
+    ">> def twice(n) .. n * 2 .. end => :twice >> x = twice(gets.to_i) 21 => 42",
+  );
   await app.expectState("Ready");
   await page.keyboard.press("ArrowUp");
   await expect(app.part("console-input")).toHaveValue("x = twice(gets.to_i)");

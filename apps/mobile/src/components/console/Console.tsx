@@ -35,12 +35,14 @@ type Props = {
   session: RunSession;
   owner: string;
   placement: Placement;
+  /** The editor shows another file than the one that ran. */
+  isOfOtherFile?: boolean;
   /** Given while the console is folded to its header. Makes room for all of it. */
   onUnfold?: () => void;
   onRepair?: () => void;
 };
 
-export function Console({ session, owner, placement, onUnfold, onRepair }: Props) {
+export function Console({ session, owner, placement, isOfOtherFile, onUnfold, onRepair }: Props) {
   const run = useSelector(() => session.view$.get());
   const [expanded, setExpanded] = useState(false);
   const outputWidth = useOutputWidth(session.terminal);
@@ -85,6 +87,7 @@ export function Console({ session, owner, placement, onUnfold, onRepair }: Props
         session={session}
         run={run}
         placement={placement}
+        isOfOtherFile={isOfOtherFile}
         expanded={expanded && !folded}
         outputWidth={outputWidth}
         onToggleExpanded={onUnfold ?? (() => setExpanded(!expanded))}

@@ -1,3 +1,4 @@
+import { useSelector } from "@legendapp/state/react";
 import * as Clipboard from "expo-clipboard";
 import { View } from "react-native";
 
@@ -28,6 +29,7 @@ type Props = {
   session: RunSession;
   run: RunView;
   placement: Placement;
+  isOfOtherFile?: boolean;
   expanded: boolean;
   outputWidth: OutputWidth;
   onToggleExpanded: () => void;
@@ -36,8 +38,17 @@ type Props = {
   onClose: () => void;
 };
 
-export function ConsoleHeader({ session, run, placement, expanded, outputWidth, ...on }: Props) {
+export function ConsoleHeader({
+  session,
+  run,
+  placement,
+  isOfOtherFile,
+  expanded,
+  outputWidth,
+  ...on
+}: Props) {
   const state = useSteadyState(run);
+  const name = useSelector(() => session.name);
   const active = isActive({ ...run, state });
   const { width, overflows, wraps, toggleWrap } = outputWidth;
   const offersPrompt = run.canPrompt && !run.prompt;
@@ -45,6 +56,8 @@ export function ConsoleHeader({ session, run, placement, expanded, outputWidth, 
   // Where the buttons do not fit, Copy gives way, since the output can also be selected.
   const crowded = STATE_WIDTH + buttonCount * BUTTON_WIDTH > width;
   const isOnlyPrompt = run.prompt !== null && session.firstRequest.opensPrompt;
+  const showsName = placement === "alone" || isOfOtherFile;
+  const showsTime = !showsName && !run.prompt && !run.replay && !crowded;
   const closeButton = (
     <IconButton label="Close console" icon="close" variant="quiet" onPress={on.onClose} />
   );
@@ -57,11 +70,16 @@ export function ConsoleHeader({ session, run, placement, expanded, outputWidth, 
       <View className="min-w-0 flex-1 flex-row flex-wrap items-center gap-x-2 overflow-hidden">
         {placement === "alone" && (
           <Text role="heading" variant="label" numberOfLines={1} className="pl-1.5">
-            {session.name}
+            {name}
           </Text>
         )}
         <StateBadge session={session} testID="console-state" state={state} />
-        {!run.prompt && !run.replay && !crowded && <ElapsedTime run={run} />}
+        {isOfOtherFile && (
+          <Text variant="meta" numberOfLines={1}>
+            {name}
+          </Text>
+        )}
+        {showsTime && <ElapsedTime run={run} />}
       </View>
       {overflows && (
         <IconButton

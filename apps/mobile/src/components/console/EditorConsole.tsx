@@ -26,6 +26,7 @@ export function EditorConsole({ session, children }: Props) {
   return (
     <WithConsole
       owner={session.owner}
+      fileId={session.fileId}
       reopens={concernsFile}
       stopTyping={focused ? () => session.keyboard?.hide() : undefined}
       onRepair={repairable ? () => acceptRepair(session) : undefined}

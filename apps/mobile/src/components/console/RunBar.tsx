@@ -14,17 +14,18 @@ import { StateBadge } from "./StateBadge";
 export function RunBar() {
   const session = useSelector(runInBar);
   const run = useSelector(() => runInBar()?.view$.get());
+  const name = useSelector(() => runInBar()?.name);
   if (!session || !run) return null;
   return (
     <View testID="run-bar" className="h-11 flex-row items-center bg-card pr-1.5">
       <Tappable
         role="button"
-        aria-label={`Show console: ${session.name}, ${runStateNames[run.state]}`}
+        aria-label={`Show console: ${name}, ${runStateNames[run.state]}`}
         className="h-11 min-w-0 flex-1 flex-row items-center gap-2 pl-4 active:opacity-60"
         onPress={showLastConsole}
       >
         <Text variant="code" numberOfLines={1} className="shrink">
-          {session.name}
+          {name}
         </Text>
         <StateBadge session={session} state={run.state} />
       </Tappable>

@@ -23,6 +23,8 @@ export const useShownRun = (owner: string): RunView | null =>
 type Props = {
   owner: string;
   children: ReactNode;
+  /** The file that the content shows. */
+  fileId?: string;
   /** Given while the user types in the content. Where height is scarce, the console folds. */
   stopTyping?: () => void;
   /** Given while the code has curly quotes or other paste damage that can be mended. */
@@ -32,7 +34,7 @@ type Props = {
 };
 
 /** Puts the console of the owner's run under a screen's content, or beside it in landscape. */
-export function WithConsole({ owner, children, stopTyping, onRepair, reopens }: Props) {
+export function WithConsole({ owner, children, fileId, stopTyping, onRepair, reopens }: Props) {
   const session = useConsoleHost(owner, reopens);
   const landscape = useLandscape();
   const [{ width, height }, setSize] = useState<Size>({ width: 0, height: 0 });
@@ -60,6 +62,7 @@ export function WithConsole({ owner, children, stopTyping, onRepair, reopens }: 
           session={session}
           owner={owner}
           placement={landscape ? "beside" : "below"}
+          isOfOtherFile={fileId !== session.firstRequest.sourceFileId}
           onUnfold={cramped ? stopTyping : undefined}
           onRepair={onRepair}
         />

@@ -14,8 +14,6 @@ import { isActive, isBusy, type EndState, type RunView } from "./run-view";
 import { StepReplay } from "./step-replay";
 import { Terminal } from "./terminal";
 
-export { isActive };
-
 export type RunRequest = ProjectRequest & {
   /** Names the screen whose console shows the run. Without one, no console opens. */
   owner?: string;
@@ -99,6 +97,7 @@ export class RunSession {
     return this.view$.peek();
   }
 
+  /** Tracked inside a Legend selector. */
   get name(): string {
     return this.request.name ?? fileById(this.request.sourceFileId ?? "")?.name ?? "main.rb";
   }
@@ -332,7 +331,7 @@ export class RunSession {
   }
 
   private show(stream: Stream, text: string): void {
-    this.log?.add(stream, text);
+    if (!this.view.prompt) this.log?.add(stream, text);
     this.terminal.write(stream, text);
   }
 

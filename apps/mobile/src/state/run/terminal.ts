@@ -15,6 +15,8 @@ export class Terminal {
   private readonly transcript = new Transcript();
   /** Opaque, so that Legend does not compare every block. */
   readonly output$ = observable(opaqueObject(this.transcript.output()));
+  /** What the user has typed for `gets` and not sent yet. It outlives the screen. */
+  readonly draft$ = observable("");
   private drawnRows = 1;
   private drawnAt = 0;
   private drawTimer?: ReturnType<typeof setTimeout>;

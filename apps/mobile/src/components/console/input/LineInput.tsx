@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useSelector } from "@legendapp/state/react";
 
 import { Field } from "@/components/ui/Field";
 import type { RunSession } from "@/state/run/run-session";
@@ -11,10 +11,11 @@ type Props = { session: RunSession; turn: Turn; hidden: boolean };
 /** The `gets` field. It stays between questions, so that the keyboard does too. */
 export function LineInput({ session, turn, hidden }: Props) {
   const input = useKeyboardAtEach(turn);
-  const [line, setLine] = useState("");
+  const { draft$ } = session.terminal;
+  const line = useSelector(draft$);
 
   function send(text: string) {
-    setLine("");
+    draft$.set("");
     session.sendLine(text);
   }
 
@@ -37,7 +38,7 @@ export function LineInput({ session, turn, hidden }: Props) {
         // The web has no `submitBehavior`.
         blurOnSubmit={false}
         value={line}
-        onChangeText={setLine}
+        onChangeText={(text) => draft$.set(text)}
         onSubmitEditing={(event) => send(event.nativeEvent.text)}
       />
     </Composer>
