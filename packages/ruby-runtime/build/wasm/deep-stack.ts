@@ -21,6 +21,8 @@ const FIBER_START = "rb_fiber_start";
 const RESCUE = "vm_exec_bottom_rescue";
 /** `callcc` jumps into calls that have returned, so it keeps Ruby's own setjmp and longjmp. */
 const CONTINUATIONS = { cont_capture: "_rb_wasm_setjmp", cont_restore_1: "_rb_wasm_longjmp" };
+/** Each use of `rb_vm_tag_jmpbuf_deinit` in Ruby's source, other than by the buffer's own function. */
+const FREE_OTHERS_BUFFERS = ["rb_vm_tag_jmpbuf_deinit", "rb_exec_event_hooks", "cont_restore_1"];
 
 const STOCK_JUMP_BUFFER = { bytes: 24_600, stateOffset: 24_596 };
 const JUMP_BUFFER = { bytes: 240, headerBytes: 20 };
@@ -45,8 +47,8 @@ export function addDeepStack(ruby: RubyWasm): void {
   for (const [caller, callee] of Object.entries(CONTINUATIONS))
     ruby.replaceCalls(caller, callee, encode(OP.call, ruby.copy(callee)));
   const setjmpCallers = ruby.callersOf("_rb_wasm_setjmp");
-  for (const name of setjmpCallers) assumeFrameFits(ruby, name);
-  for (const name of [...setjmpCallers, "rb_vm_exec"]) shrinkJumpBuffers(ruby, name);
+  for (const name of setjmpCallers) shrinkJumpBuffers(ruby, name);
+  moveInterpreterBuffersToStack(ruby);
 
   const levels = [...new Set([FIBER_START, RESCUE, ...RECURSIVE, ...setjmpCallers])];
   link(
@@ -68,8 +70,9 @@ function assumeFrameFits(ruby: RubyWasm, name: string): void {
   );
 }
 
-/** Ruby allocates a jump buffer for each block that C calls, and clears its last field. */
+/** A function that calls setjmp allocates a jump buffer and clears its last field. */
 function shrinkJumpBuffers(ruby: RubyWasm, name: string): void {
+  assumeFrameFits(ruby, name);
   ruby.edit(name, ({ opcode, operand }) => {
     if (opcode === OP.i32Const && operand === STOCK_JUMP_BUFFER.bytes)
       return encode(opcode, JUMP_BUFFER.bytes);
@@ -77,6 +80,18 @@ function shrinkJumpBuffers(ruby: RubyWasm, name: string): void {
       return encode(opcode, 0, 0);
     return undefined;
   });
+}
+
+/** Each block that C calls has a jump buffer too. Only its header is used, so it needs no malloc. */
+function moveInterpreterBuffersToStack(ruby: RubyWasm): void {
+  const pointer = ruby.globalNames.indexOf("__stack_pointer");
+  const [get, set] = [encode(OP.globalGet, pointer), encode(OP.globalSet, pointer)];
+  const reserve = [OP.drop, get, encode(OP.i32Const, 32), OP.i32Sub, set, get].flat();
+  ruby.replaceCalls("rb_vm_exec", "ruby_xmalloc", reserve);
+  ruby.replaceCalls("rb_vm_exec", "ruby_xfree", [OP.drop]);
+  link(ruby, watConstants(EC_FIELDS), readWat("jump-buffers"));
+  const freeWithCare = encode(OP.call, ruby.indexOf("free_unless_on_stack"));
+  for (const name of FREE_OTHERS_BUFFERS) ruby.replaceCalls(name, "ruby_xfree", freeWithCare);
 }
 
 /** Fills in `wat/level-wrapper.wat` for one function. */

@@ -10,10 +10,11 @@ export function buildWasm(): Buffer {
   const ruby = new RubyWasm();
   for (const name of ["local-time", "stable-sort", "fiber-pressure"]) link(ruby, readWat(name));
   link(ruby, readWat("end-blocks"), watConstants({ EXIT_HOOKS_SLOT }));
-  addPreemption(ruby);
   addHeartbeat(ruby);
   // After the heartbeat, which would otherwise slow down every wrapper.
   addDeepStack(ruby);
+  // After the deep stack, which edits functions that this one wraps.
+  addPreemption(ruby);
   takeSnapshot(ruby);
   return ruby.toBytes();
 }

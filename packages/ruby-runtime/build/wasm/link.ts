@@ -75,6 +75,7 @@ export function link(ruby: RubyWasm, ...sources: string[]): void {
   }
   for (const { name, kind, index } of patch.exports) {
     if (name.startsWith(REPLACES)) continue;
+    ruby.functionNames[functions[index]] = name;
     ruby.exports.push({ name, kind, index: functions[index] });
   }
 }

@@ -4,8 +4,15 @@
 (func $level.{name} {export} {signature}
   (local $entry_sp i32)
   (local $result i32)
-  (if (local.tee $entry_sp (call $enter_level (i32.const {mayOverflow})))
+  (local.set $entry_sp (global.get $sp))
+  ;; Nearly always there is room, and nothing is being rewound.
+  (if (i32.or (i32.or (global.get $state) (i32.le_s (global.get $free_levels) (i32.const 0)))
+              (i32.lt_u (local.get $entry_sp)
+                        (i32.add (global.get $floor) (global.get $RESERVE_BYTES))))
+    (then (local.set $entry_sp (call $enter_level (i32.const {mayOverflow})))))
+  (if (local.get $entry_sp)
     (then
+      (global.set $free_levels (i32.sub (global.get $free_levels) (i32.const 1)))
       (loop $call
         (call $stock.{name} {arguments})
         {keepResult}

@@ -53,7 +53,6 @@
         (call $start_unwinding)
         (return (i32.const 0))))
     (local.set $entry_sp (global.get $sp)))
-  (global.set $free_levels (i32.sub (global.get $free_levels) (i32.const 1)))
   (local.get $entry_sp))
 
 ;; Ends the rewinding of a spilled level. True if its callee has already run.
