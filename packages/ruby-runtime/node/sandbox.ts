@@ -17,8 +17,11 @@ export type SandboxOptions = {
 export type Sandbox = { runner: SandboxRunner; close(): Promise<void> };
 
 export async function launchEngine(name: EngineName, options: EngineOptions): Promise<Engine> {
-  if (name === "webkit") return (await import("./webkit.ts")).launchWebKit(options);
-  return (await import("./chromium.ts")).launchChromium(options);
+  if (name === "webkit" && process.platform === "linux") {
+    return (await import("./webkit-gtk.ts")).launchWebKitGtk(options);
+  }
+  const { launchChromium, launchWebKit } = await import("./playwright.ts");
+  return name === "webkit" ? launchWebKit(options) : launchChromium(options);
 }
 
 /** Opens the real sandbox page from `file://`, as a phone does. Close it when done. */

@@ -1,16 +1,6 @@
 import type { ProjectEvent, ProjectOptions } from "./project/contract.ts";
 
-/** @deprecated Use `ProjectFile`. */
-export type ScriptFile = { path: string; bytes: Uint8Array };
-/** @deprecated Use the `filesChanged` event. */
-// oxlint-disable-next-line typescript/no-explicit-any
-export type FolderChanges = any;
-
 export type RunOptions = ProjectOptions & {
-  /** @deprecated Ignored. Use `project`. */
-  files?: ScriptFile[];
-  /** @deprecated Ignored. Use `project`. */
-  folders?: string[];
   /** For a selection: the line of the file on which the code starts. */
   firstLine?: number;
   /** Prints `=> value` when the code itself prints nothing. */

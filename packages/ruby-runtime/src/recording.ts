@@ -1,56 +1,67 @@
 import * as z from "zod/mini";
 
 import type { Place, Recording, Step } from "./contract.ts";
+import { OUTPUT_LIMIT_BYTES } from "./limits.ts";
 
 /**
- * A recording as it crosses to the app. Each distinct name, path and value stands once in `texts`.
- * A step is a list of numbers with commas between, which the app reads only when it shows that step:
- * path, line, method, output length, lines read, and then name, value, changed for each variable.
+ * A recording as it crosses to the app, which reads a step only when it shows it. A step is a list
+ * of indexes into `texts`, with commas between: path, line, the method's owner, the method, progress,
+ * each variable's name and value, and last the number of the method call.
  */
 export const packedRecording = z.object({
-  texts: z.array(z.string()),
-  steps: z.array(z.string()),
-  gap: z.optional(
-    z.object({ index: z.number(), count: z.number(), isLowerBound: z.optional(z.boolean()) }),
-  ),
+  /** With a zero character between two. */
+  texts: z.string(),
+  /** One on each line. */
+  steps: z.string(),
+  gap: z.optional(z.object({ index: z.number(), count: z.number(), isLowerBound: z.boolean() })),
+  /** The length of all the run's output, for its last step. */
+  outputLength: z.number(),
 });
 
 export type PackedRecording = z.infer<typeof packedRecording>;
 
-const NUMBERS_PER_VARIABLE = 3;
+/** A step's progress is the length of the output so far, plus this for each line of input. */
+export const PROGRESS_PER_LINE_READ = OUTPUT_LIMIT_BYTES * 2;
 
-export function packRecording(steps: Iterable<Step>, gap: Recording["gap"]): PackedRecording {
-  const indexes = new Map<string, number>();
-  function indexOf(text: string): number {
-    if (!indexes.has(text)) indexes.set(text, indexes.size);
-    return indexes.get(text)!;
+export function unpackRecording(packed: PackedRecording): Recording {
+  const texts = packed.texts.split("\0");
+  const steps = packed.steps.split("\n");
+
+  function read(index: number) {
+    const cells = steps[index].split(",").map((cell) => texts[Number(cell)]);
+    const [path, line, owner, method, progress, ...rest] = cells;
+    const values = new Map<string, string>();
+    for (let at = 0; at < rest.length - 1; at += 2) values.set(rest[at], rest[at + 1]);
+    const place = { path, line: Number(line) };
+    return { place, method: owner + method || undefined, progress: Number(progress), values };
   }
-  function pack({ place, method = "", outputLength, linesRead, variables }: Step): string {
-    const numbers = [indexOf(place.path), place.line, indexOf(method), outputLength, linesRead];
-    for (const { name, value, changed } of variables) {
-      numbers.push(indexOf(name), indexOf(value), Number(changed));
+
+  function previousInCall(index: number) {
+    const step = steps[index];
+    const [path, call] = [step.slice(0, step.indexOf(",") + 1), step.slice(step.lastIndexOf(","))];
+    const first = packed.gap && index >= packed.gap.index ? packed.gap.index : 0;
+    for (let earlier = index - 1; earlier >= first; earlier--) {
+      if (steps[earlier].endsWith(call) && steps[earlier].startsWith(path)) return read(earlier);
     }
-    return numbers.join(",");
+    return undefined;
   }
-  const packedSteps = Array.from(steps, pack);
-  return { texts: [...indexes.keys()], steps: packedSteps, gap };
-}
 
-export function unpackRecording({ texts, steps, gap }: PackedRecording): Recording {
   function stepAt(index: number): Step {
-    const numbers = steps[index].split(",").map(Number);
-    const [path, line, method, outputLength, linesRead, ...rest] = numbers;
-    const variables: Step["variables"] = [];
-    while (rest.length > 0) {
-      const [name, value, changed] = rest.splice(0, NUMBERS_PER_VARIABLE);
-      variables.push({ name: texts[name], value: texts[value], changed: changed === 1 });
-    }
-    const place = { path: texts[path], line };
-    return { place, method: texts[method] || undefined, variables, outputLength, linesRead };
+    const { place, method, progress, values } = read(index);
+    const before = previousInCall(index)?.values;
+    const variables = Array.from(values, ([name, value]) => {
+      // A variable that has just come into view counts as having been nil.
+      const changed = before !== undefined && value !== (before.get(name) ?? "nil");
+      return { name, value, changed };
+    });
+    const isLast = index === steps.length - 1;
+    const outputLength = isLast ? packed.outputLength : progress % PROGRESS_PER_LINE_READ;
+    const linesRead = Math.floor(progress / PROGRESS_PER_LINE_READ);
+    return { place, method, variables, outputLength, linesRead };
   }
 
   function nextVisit({ path, line }: Place, index: number): number | undefined {
-    const prefix = `${texts.indexOf(path)},${line},`;
+    const prefix = `${texts.indexOf(path)},${texts.indexOf(String(line))},`;
     for (let distance = 1; distance <= steps.length; distance++) {
       const candidate = (index + distance) % steps.length;
       if (steps[candidate].startsWith(prefix)) return candidate;
@@ -58,5 +69,5 @@ export function unpackRecording({ texts, steps, gap }: PackedRecording): Recordi
     return undefined;
   }
 
-  return { length: steps.length, gap, stepAt, nextVisit };
+  return { length: steps.length, gap: packed.gap, stepAt, nextVisit };
 }

@@ -5,7 +5,8 @@ import { describe, expect, onTestFinished, test, vi } from "vitest";
 
 import { ENGINES } from "../node/index.ts";
 import { OUTPUT_LIMIT_BYTES } from "../src/index.ts";
-import { filesOf, textsOf, useSandbox } from "./sandbox.ts";
+import { type FromPage, readFromPage } from "../src/messages.ts";
+import { filesOf, noInputYet, textsOf, useSandbox } from "./sandbox.ts";
 
 const STOPPABLE = {
   "a loop that rescues everything": "begin; loop {}; rescue Exception; retry; end",
@@ -22,7 +23,14 @@ const BOMBS = [
 ];
 
 describe.each(ENGINES)("in %s", (engine) => {
-  const sandbox = useSandbox({ engine });
+  let interrupted: FromPage | undefined;
+  const sandbox = useSandbox({
+    engine,
+    onMessage(text) {
+      const message = readFromPage(text);
+      if (message?.type === "interrupted") interrupted = message;
+    },
+  });
   const expectNextRunToWork = async () => expect((await sandbox.run("p 42")).stdout).toBe("42\n");
 
   test.each(Object.entries(STOPPABLE))("Stop ends %s, and keeps its files", async (_, code) => {
@@ -30,15 +38,33 @@ describe.each(ENGINES)("in %s", (engine) => {
     sandbox.runner.setSuspended(true);
     onTestFinished(() => sandbox.runner.setSuspended(false));
     const result = await sandbox.run(`File.write("log.txt", "kept"); puts "go"; ${code}`, {
-      input: (async function* () {
-        yield await new Promise<string>(() => {});
-      })(),
+      input: noInputYet(),
       onOutput: () => sandbox.runner.stop(),
     });
     expect(result.state).toBe("stopped");
     expect(textsOf(result.changes.written)).toEqual({ "log.txt": "kept" });
     await expectNextRunToWork();
   });
+
+  test.each(["gets", "loop {}"])(
+    "Stop interrupts %s, and keeps all that was written",
+    async (wait) => {
+      const { stdout, stderr, changes } = await sandbox.run(
+        `file = File.open("p.txt", "w"); 5000.times { file.puts it }
+      begin
+        puts "go"; ${wait}
+      rescue Interrupt
+        puts "bye"
+      ensure
+        file.print "end"
+      end`,
+        { input: noInputYet(), onOutput: () => sandbox.runner.stop() },
+      );
+      expect([stdout, stderr]).toEqual(["go\nbye\n", ""]);
+      expect(textsOf(changes.written)["p.txt"]).toMatch(/^0\n[^]*\n4999\nend$/);
+      expect(interrupted).toMatchObject({ places: [{ path: "main.rb", line: 3 }] });
+    },
+  );
 
   test("a run that follows Stop at once waits its turn, and keeps the input sent ahead", async () => {
     await sandbox.run('puts "go"; loop {}', { onOutput: () => sandbox.runner.stop() });

@@ -15,14 +15,19 @@ export function useSandbox(options: SandboxOptions = {}) {
     },
     run: (code: string, more?: ScriptOptions) => runScript(sandbox.runner, code, more),
     next: (type: RunEvent["type"]) =>
-      new Promise<void>((resolve) => {
+      new Promise<RunEvent>((resolve) => {
         const unsubscribe = sandbox.runner.subscribe((event) => {
           if (event.type !== type) return;
           unsubscribe();
-          resolve();
+          resolve(event);
         });
       }),
   };
+}
+
+/** Input that neither comes nor ends, so that a test can send its own. */
+export async function* noInputYet() {
+  yield await new Promise<string>(() => {});
 }
 
 export const filesOf = (texts: Record<string, string> = {}): ScriptFile[] =>

@@ -27,13 +27,13 @@ function timeoutAdvice(sleptMs: number, wasRecorded: boolean): string {
 export const UNAVAILABLE = failure(
   "unavailable",
   "Runtime unavailable",
-  "Ruby could not be loaded; run again to retry.",
+  "Ruby could not be loaded; run again to retry. If that fails, free some storage, and on Android update Android System WebView.",
 );
 
 export const WEB_VIEW_UNFIT = failure(
   "unavailable",
   "Runtime unavailable",
-  "Ruby needs WebAssembly. On Android, update Android System WebView and Chrome in the Play Store; on an iPhone, exclude this app from Lockdown Mode.",
+  "This phone does not let the app run WebAssembly, which Ruby needs. On Android, update Android System WebView to version 97 or later in the Play Store; on an iPhone, exclude this app from Lockdown Mode.",
 );
 
 export const FRAME_LOST = failure(

@@ -1,9 +1,6 @@
 import type { ConsoleSize, RubyRunner, RunEvent, RunOptions } from "../contract.ts";
 import { Listeners } from "../runner/listeners.ts";
 
-/** @deprecated Events no longer have `changes`. */
-export const NO_CHANGES = { written: [], createdFolders: [], deleted: [] };
-
 /** After these, a real runner waits for its caller. */
 const PAUSES: RunEvent["type"][] = ["needInput", "paused", "answer", "done", "error"];
 

@@ -19,7 +19,7 @@ const EXCHANGE = `
   if (box.texts.length > 0) box.send();`;
 
 /** WebKitGTK, with the bridge of an iOS WebView. */
-export async function launchWebKit({
+export async function launchWebKitGtk({
   onMessage,
   onLost,
   timeZone,
