@@ -11,7 +11,7 @@ import { filesOf, noInputYet, textsOf, useSandbox } from "./sandbox.ts";
 const STOPPABLE = {
   "a loop that rescues everything": "begin; loop {}; rescue Exception; retry; end",
   "a flood of output": 'loop { puts "x" }',
-  "one long call into C": "loop { (7**9_000_000).to_s }",
+  "one long call into C": "7**50_000_000",
   sleep: "begin; sleep; rescue Exception; retry; end",
   gets: "begin; gets; rescue Exception; retry; end",
 };
