@@ -42,15 +42,14 @@ describe("on real Ruby", () => {
   test("a verdict gives the input, what was expected and the answer without its prompts", async () => {
     const code = 'print "Bill? "; bill = gets.to_i; puts "\\e[32mEach: #{bill / gets.to_i}\\e[0m"';
     expect(await check("input", code)).toMatchObject({
-      case: { input: ["50", "4"] },
-      expected: "12.5",
-      got: "Each: 12",
+      mismatch: { case: { input: ["50", "4"] }, expected: "12.5", got: "Each: 12" },
       problem: undefined,
     });
   });
 
   test.each([
     ["input", "puts 12.5", "It should read 2 lines with gets, but it read 0."],
+    ["methods", "def fahrenheit(c)", "end is missing"],
     ["while", "loop { gets; puts 39 }", "it asked for more input"],
     ["methods", "def farenheit(c) = c", "undefined method 'fahrenheit'"],
   ])("%s says what is wrong with `%s`", async (id, code, problem) => {

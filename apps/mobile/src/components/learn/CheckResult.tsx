@@ -23,7 +23,8 @@ export function CheckResult({ lesson, verdict, onDismiss }: Props) {
             {verdict.done ? "Done" : "Not yet"}
           </Text>
         </View>
-        {!verdict.done && <Difference mismatch={verdict} />}
+        {verdict.problem && <Text className="pb-2 text-[13px]">{verdict.problem}</Text>}
+        {verdict.mismatch && <Difference mismatch={verdict.mismatch} />}
       </View>
       <View className="absolute top-0 right-0 flex-row">
         <Button
@@ -67,7 +68,6 @@ function Difference({ mismatch }: { mismatch: Mismatch }) {
   };
   return (
     <View className="gap-0.5 pb-2">
-      {mismatch.problem && <Text className="text-[13px]">{mismatch.problem}</Text>}
       {given && <Text variant="note">{given}</Text>}
       {Object.entries(rows).map(([label, value]) =>
         value ? (

@@ -34,7 +34,7 @@ export function LessonPage({ lesson, owner }: { lesson: Lesson; owner: string })
     const tap = readTap(lesson, message);
     if (!tap) return;
     feelTap();
-    if (tap.action === "run") void startRun({ owner, code: tap.code });
+    if (tap.action === "run") void startRun({ owner, code: tap.code, name: lesson.title });
     else copy(tap.code);
   }
 

@@ -45,8 +45,9 @@ function OpenLesson({ lesson }: { lesson: Lesson }) {
   const next = lessonAfter(lesson);
   const subject = { name: `${lesson.id}.md`, text: lesson.text };
   const [sharing, setSharing] = useState(false);
-  const running = isActive(useShownRun(owner));
+  const run = useShownRun(owner);
   const landscape = useLandscape();
+  const isBesideConsole = landscape && run;
   useEffect(() => void lastLessonId$.set(lesson.id), [lesson.id]);
 
   const goOn = () => router.setParams({ id: next?.id });
@@ -58,16 +59,22 @@ function OpenLesson({ lesson }: { lesson: Lesson }) {
         subtitle={lesson.chapterTitle}
         left={<BackButton />}
         right={
-          <>
-            <IconButton label="QR" icon="qr" onPress={() => showQr(subject)} />
-            <IconButton label="Share" icon="share" onPress={() => setSharing(true)} />
-            {next && landscape && <IconButton label="Next lesson" icon="forward" onPress={goOn} />}
-            {landscape && <View className="pl-1">{tryIt}</View>}
-          </>
+          isBesideConsole ? (
+            tryIt
+          ) : (
+            <>
+              <IconButton label="QR" icon="qr" onPress={() => showQr(subject)} />
+              <IconButton label="Share" icon="share" onPress={() => setSharing(true)} />
+              {next && landscape && (
+                <IconButton label="Next lesson" icon="forward" onPress={goOn} />
+              )}
+              {landscape && <View className="pl-1">{tryIt}</View>}
+            </>
+          )
         }
       />
       <LessonPage lesson={lesson} owner={owner} />
-      {!landscape && !running && (
+      {!landscape && !isActive(run) && (
         <View className="flex-row gap-2 border-t border-line px-4 py-2">
           <View className="flex-1">{tryIt}</View>
           {next && (

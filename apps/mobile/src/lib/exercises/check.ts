@@ -6,9 +6,10 @@ import type { Case } from "./exercise";
 import { claims, drawsRows, isSameValue, showsInOrder } from "./matching";
 import { programFor, readTrial, type Trial } from "./trial";
 
-export type Mismatch = { case: Case; expected: string; got: string; problem?: string };
+export type Mismatch = { case: Case; expected: string; got: string };
 
-export type Verdict = { done: true } | ({ done: false } & Mismatch);
+/** Code that Ruby cannot read has a problem and no mismatch, as none of it ran. */
+export type Verdict = { done: boolean; problem?: string; mismatch?: Mismatch };
 
 /** Resolves to all the events of a run, or to null if the user called it off. */
 export type RunProgram = (program: { code: string; input: string[] }) => Promise<RunEvent[] | null>;
@@ -24,8 +25,10 @@ export async function checkCode(
     if (!events) return null;
     const trial = readTrial(events, each);
     const problem = problemOf(trial, each);
+    if (trial.failure?.cause === "syntax") return { done: false, problem };
     if (problem || !isRightAnswer(trial.answer, each)) {
-      return { done: false, case: each, expected: expectedOf(each), got: trial.answer, problem };
+      const mismatch = { case: each, expected: expectedOf(each), got: trial.answer };
+      return { done: false, problem, mismatch };
     }
   }
   return { done: true };
@@ -40,6 +43,7 @@ function problemOf(
   const askedForMore = input.length > 0 && linesAsked > input.length;
   if (askedForMore) return mustEnd ? "It should end here, but it asked for more input." : undefined;
   if (stopped) return "It did not end in time.";
+  if (failure?.cause === "syntax") return failure.help ?? failure.message;
   if (failure) return [failure.message, failure.help].filter(Boolean).join("\n");
   if (linesAsked < input.length) {
     return `It should read ${counted(input.length, "line")} with gets, but it read ${linesAsked}.`;

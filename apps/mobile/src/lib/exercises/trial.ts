@@ -17,7 +17,8 @@ export function programFor(code: string, { setUp, call, returns, input }: Case) 
   if (call && returns) parts.push(`(${call}).then { |value| ${printMark}; p value }`);
   else if (call) parts.push(printMark, call);
   if (setUp) parts.push(`BEGIN { ${setUp} }`);
-  return { code: parts.join("\n\n"), input: input.length > 0 ? input : SPARE_INPUT };
+  // The semicolon keeps an unfinished last line, such as `1 +`, from running on into what follows.
+  return { code: parts.join("\n\n;"), input: input.length > 0 ? input : SPARE_INPUT };
 }
 
 /** What a program did in one case. */
