@@ -37,6 +37,12 @@ test.each([
   expect((await sandbox.run(code)).failure?.message).toContain(sentence);
 });
 
+test("a required file that is not UTF-8 is named", async () => {
+  const files = [{ path: "old.rb", bytes: new Uint8Array([0xff, 0xfe, 0x70, 0]) }];
+  const { failure } = await sandbox.run('require_relative "old"', { files });
+  expect(failure?.help).toContain("old.rb is not saved as UTF-8");
+});
+
 test("clearing the screen is the one command that works", async () => {
   const { stdout } = await sandbox.run('p system("clear") && system("cls")');
   expect(stdout).toBe(`${"\x1b[H\x1b[2J\x1b[3J".repeat(2)}true\n`);

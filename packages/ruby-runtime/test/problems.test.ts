@@ -25,7 +25,7 @@ test.each([
   ["def a\n  ⟦if⟧ b\n    1\nend", "An end is missing", "def a\n  if b\n    1\n  end\nend"],
   [
     "class A\n  ⟦def⟧ a\n    1\n  private\nend",
-    "this def",
+    "this ‘def’",
     "class A\n  def a\n    1\n  end\n  private\nend",
   ],
   ["if a\n  1\n⟦else if⟧ b\n  2\nend", "write elsif", "if a\n  1\nelsif b\n  2\nend"],
@@ -37,7 +37,7 @@ test.each([
   ["⟦def⟧ a\n    1\n  puts a", "An end is missing", undefined],
   ['a = {\n  ⟦b: c",⟧\n  d: "e"\n}', '" is missing on this line', undefined],
   ["a = ⟦[⟧1, 2\np a", "add the missing ]", undefined],
-  ["⟦3.times |i|⟧\n  p i\nend", "its do is missing", undefined],
+  ["⟦3.times |i|⟧\n  p i\nend", "its ‘do’ is missing", undefined],
   ["p 1\n⟦end⟧", "nothing to close", undefined],
   ["class ⟦cat⟧\nend\np )", "capital letter", undefined],
   ['puts "a" ⟦name⟧', "did not expect ‘name’", undefined],
@@ -77,6 +77,10 @@ test("a mistake deep in a long file is placed and fixed", () => {
     underlined: marked,
     fixed: `${methods}def c\n  1\nend\n${methods}`,
   });
+});
+
+test("a long heredoc of Ruby is no mistake", () => {
+  expect(check(`p <<~RUBY\n${"def a\nend\n".repeat(3000)}RUBY\n`)).toBeUndefined();
 });
 
 test("the Ruby that boots the VM has no problem", () => {

@@ -1,20 +1,21 @@
 import type { Span } from "../text/change.ts";
-import type { Parse } from "./problem.ts";
 
-const SECTION_LENGTH = 8000;
+export const SECTION_LENGTH = 8000;
 
-/**
- * What is left of a long text without the sections at either end that are sound by themselves.
- * Seeking a cause reads the text many times, so it pays to read only this.
- */
-export function damagedSection(text: string, parse: Parse): Span {
-  const whole = { from: 0, to: text.length };
-  const sections = sectionsOf(text);
-  if (sections.length < 3) return whole;
-  const damaged = sections.filter(({ from, to }) => parse(text.slice(from, to)).errors.length > 0);
-  return damaged.length === 0
-    ? whole
-    : { from: damaged[0].from, to: damaged[damaged.length - 1].to };
+/** The sound sections of the last text. After an edit, most of them are the same. */
+let knownSound = new Set<string>();
+
+/** What is left of a text without the sections at either end that are sound by themselves. */
+export function damagedSection(text: string, isSound: (code: string) => boolean): Span | undefined {
+  const sound = new Set<string>();
+  let damaged: Span | undefined;
+  for (const { from, to } of sectionsOf(text)) {
+    const code = text.slice(from, to);
+    if (knownSound.has(code) || isSound(code)) sound.add(code);
+    else damaged = { from: damaged?.from ?? from, to };
+  }
+  knownSound = sound;
+  return damaged;
 }
 
 /** Cuts a text after an `end` at the left margin. */

@@ -1,6 +1,6 @@
 import type { Span } from "../text/change.ts";
 import { findCauses, type Cause } from "./causes.ts";
-import { damagedSection } from "./damaged-section.ts";
+import { damagedSection, SECTION_LENGTH } from "./damaged-section.ts";
 import type { Diagnostic, Parse, Problem, Typing } from "./problem.ts";
 import { readLines } from "./source.ts";
 import { assignmentSuspects, incrementSuspects, pasteSuspects } from "./suspects/habits.ts";
@@ -11,13 +11,20 @@ import { finishedCauses } from "./typing.ts";
  * blocks still open around it are not mistakes.
  */
 export function findProblem(text: string, parse: Parse, typing?: Typing): Problem | undefined {
+  if (text.length < 2 * SECTION_LENGTH) return findInWhole(text, parse, typing);
+  const section = damagedSection(text, (code) => {
+    const { errors, warnings } = parse(code);
+    return errors.length === 0 && findSlips(code, warnings).length === 0;
+  });
+  const problem = section && findInSection(text, section, parse, typing);
+  // A section that was cut from the middle of a heredoc has errors that the whole does not.
+  const isFalse = problem?.severity === "error" && parse(text).errors.length === 0;
+  return isFalse ? findInWhole(text, parse, typing) : problem;
+}
+
+function findInWhole(text: string, parse: Parse, typing?: Typing): Problem | undefined {
   const parsed = parse(text);
   const severity = parsed.errors.length > 0 ? "error" : "warning";
-  const section = severity === "error" && damagedSection(text, parse);
-  if (section && section.to - section.from < text.length) {
-    return findInSection(text, section, parse, typing);
-  }
-
   const causesIn = (source: string, { errors, warnings } = parse(source)) =>
     severity === "error" ? findCauses(source, errors, parse) : findSlips(source, warnings);
   const causes = causesIn(text, parsed);
@@ -33,7 +40,7 @@ function findInSection(text: string, { from, to }: Span, parse: Parse, typing?: 
     typing && from <= typing.caret && typing.caret <= to
       ? { caret: typing.caret - from, shownAt: typing.shownAt && typing.shownAt - from }
       : undefined;
-  const problem = findProblem(text.slice(from, to), parse, typingInside);
+  const problem = findInWhole(text.slice(from, to), parse, typingInside);
   const inText = <T extends Span>(span: T): T => ({
     ...span,
     from: span.from + from,

@@ -2,7 +2,7 @@ const BUTTON = 44;
 const MARGINS = 24;
 /** Back, Save and Run. */
 const MAIN_BUTTONS = 3 * BUTTON;
-const LEAST_WIDTH = { place: 56, name: 88, hint: 340, searchRow: 640, searchLabels: 340 };
+const LEAST_WIDTH = { place: 56, name: 68, hint: 360, searchRow: 640, searchLabels: 340 };
 const LEAST_HEIGHT = { twoRows: 560, extraRows: 260 };
 
 export type BarLayout = {

@@ -5,7 +5,7 @@ import { askParser } from "./parser";
 import type { EditorSession, EditorView } from "./session";
 
 /** With the parser's own time, a problem shows within 300 ms of the last key. */
-const PAUSE_MS = 150;
+const PAUSE_MS = 120;
 
 /** A fix holds only for the text that it was worked out for. */
 type ProblemMark = Mark & { fix?: { change: Change; document: EditorState["document"] } };

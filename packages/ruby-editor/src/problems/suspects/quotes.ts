@@ -6,7 +6,8 @@ import { WORDS } from "../words/index.ts";
 /** After a missing quote every later string is inside out, so only the first few can be the cause. */
 const MAX_SUSPECTS = 6;
 /** Signs that code follows the string's text on its line, so that its end could be anywhere. */
-const CODE_IN_TEXT = /["'`]\s*$|"|\s(?:[-+*%?:]|if|unless|do|then|#)\s|[=<|&]|\S\.\w|\w_\w|\\$/;
+const CODE_IN_TEXT =
+  /["'`]\s*$|"|\s(?:[-+*%?:]|if|unless|do|then|#)\s|\sdo\s*$|[=<|&]|\S\.\w|\w_\w|\\$/;
 const BEFORE_VALUE = /^\s*(?:(?:puts|print|p|return|raise) )?|(?:[([,+=]>?|: |<< ) ?/g;
 const AFTER_VALUE = /[)\],]| [+=]/g;
 const INTERPOLATION = /#\{[^}]*\}/g;

@@ -1,11 +1,12 @@
 /** What the editor and the console say about the mistakes that they recognise. */
 export const WORDS = {
-  missingEnd: (keyword: string) => `An end is missing: this ${keyword} needs one of its own.`,
+  missingEnd: (keyword: string) => `An end is missing: this ‘${keyword}’ needs one of its own.`,
   missingEndInside: (keyword: string) =>
-    `An end is missing, for this ${keyword} or for a block inside it.`,
-  extraEnd: "This end has nothing to close: remove it, or add the if, def or do that it ends.",
-  missingDo: "A block seems to start here, but its do is missing.",
-  elseIf: "else if opens a second if, which has no end: write elsif instead.",
+    `An end is missing, for this ‘${keyword}’ or for a block inside it.`,
+  extraEnd:
+    "This end has nothing to close: remove it, or add the ‘if’, ‘def’ or ‘do’ that it ends.",
+  missingDo: "A block seems to start here, but its ‘do’ is missing.",
+  elseIf: "‘else if’ opens a second ‘if’, which has no ‘end’: write elsif instead.",
   unclosedString: (quote: string) => `A string is never closed: a ${quote} is missing.`,
   lostQuote: (quote: string) =>
     `A ${quote} is missing on this line: a string needs one at each end.`,

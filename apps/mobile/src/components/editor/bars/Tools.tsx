@@ -40,8 +40,8 @@ export function Tools({ session, file, slots }: Props) {
 
   const isText = file.kind !== "ruby";
   const tools = shown([
-    { label: "Run selection", icon: "runSelection", onPress: () => runSelection(session) },
     { label: "Search", icon: "search", onPress: () => openSearch(session) },
+    { label: "Run selection", icon: "runSelection", onPress: () => runSelection(session) },
     { label: "Share", icon: "share", onPress: () => open("share") },
     { label: "QR", icon: "qr", onPress: makeQr },
     {

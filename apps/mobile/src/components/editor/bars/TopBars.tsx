@@ -28,20 +28,25 @@ import { Tools } from "./Tools";
 /** On a narrower screen the status lines are shortened, or they would be cut off. */
 const NARROW_WIDTH = 360;
 
-function placeOf({ state: { document, selection } }: EditorView, short: boolean): string {
+/** In pieces, between which the line may break. */
+function placeOf({ state: { document, selection } }: EditorView, short: boolean): string[] {
   const { from, to } = selectionSpan(selection);
   const { row, column } = document.positionAt(selection.head);
   const rows = document.positionAt(to - 1).row - document.positionAt(from).row + 1;
-  if (from < to) return counted(rows, "line") + (short ? "" : " selected");
-  return short ? `${row + 1}:${column + 1}` : `Ln ${row + 1}, Col ${column + 1}`;
+  if (from < to) return short ? [counted(rows, "line")] : [`${counted(rows, "line")} `, "selected"];
+  return short ? [`${row + 1}:${column + 1}`] : [`Ln ${row + 1}, `, `Col ${column + 1}`];
 }
 
 function Place({ session }: { session: EditorSession }) {
   const short = useWindowDimensions().width < NARROW_WIDTH;
   return (
-    <Text testID="editor-place" variant="meta" numberOfLines={1} className="min-w-0 flex-1 pl-1">
-      {placeOf(usePaintedView(session), short)}
-    </Text>
+    <View testID="editor-place" accessible className="min-w-0 flex-1 flex-row flex-wrap pl-1">
+      {placeOf(usePaintedView(session), short).map((piece, index) => (
+        <Text key={index} variant="meta" maxFontSizeMultiplier={1.2}>
+          {piece}
+        </Text>
+      ))}
+    </View>
   );
 }
 
