@@ -34,7 +34,8 @@ async function buildParser(): Promise<string> {
     ...SHARED,
     build: {
       write: false,
-      target: TARGET,
+      // With TARGET, Vite turns private fields into WeakMaps, and Prism is several times slower.
+      target: "es2022",
       lib: { entry: "parser/main.ts", formats: ["iife"], name: "parser" },
     },
   })) as Rolldown.RolldownOutput[];
