@@ -1,4 +1,6 @@
-import { applyEdit, type Change, type ChangeSet, type EditorState } from "@workbench/ruby-editor";
+import { applyEdit, type Change, type EditorState } from "@workbench/ruby-editor";
+
+import { isTypingAfter } from "@/lib/editor/is-typing";
 
 import type { Mark } from "./marks";
 import { askParser } from "./parser";
@@ -18,16 +20,10 @@ export function fixProblem(session: EditorSession): void {
   session.dispatch((state) => applyEdit(state, { changes: [fix.change] }));
 }
 
-/** Several lines of code that arrive at once, with the caret after them. */
-function isPaste(edits: ChangeSet[], { selection }: EditorState): boolean {
-  const change = edits.at(-1)?.at(-1);
-  if (!change || !change.insert.trim().includes("\n")) return false;
-  return selection.head >= change.from + change.insert.length;
-}
-
 /** Keeps the session's first problem marked, until the returned function is called. */
 export function watchProblems(session: EditorSession): () => void {
   let timer: ReturnType<typeof setTimeout>;
+  let lastState = session.view.state;
   let isTyping = false;
   let isChecking = false;
   let checked: ReturnType<typeof subject> | undefined;
@@ -67,14 +63,14 @@ export function watchProblems(session: EditorSession): () => void {
     timer = setTimeout(check, PAUSE_MS);
   }
 
-  const stopEdits = session.onEdit((edits) => (isTyping = !isPaste(edits, session.view.state)));
   const stopPaints = session.painted$.onChange(() => {
-    isTyping &&= session.view.focused;
+    const { state, focused } = session.view;
+    isTyping = focused && isTypingAfter(lastState, state, isTyping);
+    lastState = state;
     checkAfterPause();
   });
   checkAfterPause();
   return () => {
-    stopEdits();
     stopPaints();
     clearTimeout(timer);
   };

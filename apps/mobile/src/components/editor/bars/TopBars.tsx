@@ -91,15 +91,16 @@ type Props = {
 function Title({ session, file, layout, exercise, actions }: Props & { actions: ReactNode }) {
   const short = useWindowDimensions().width < NARROW_WIDTH || layout.folded;
   const title = exercise?.title ?? file.name;
-  const status = useEditor(session, ({ state, dirty, plain }) =>
-    [
-      !short && counted(state.document.lineCount, "line"),
-      plain && "plain",
-      !exercise && (dirty ? "unsaved" : "saved"),
-    ]
-      .filter(Boolean)
-      .join(" · "),
-  );
+  const lines = useEditor(session, (view) => view.state.document.lineCount);
+  const dirty = useEditor(session, (view) => view.dirty);
+  const plain = useEditor(session, (view) => view.plain);
+  const status = [
+    !short && counted(lines, "line"),
+    plain && "plain",
+    !exercise && (dirty ? "unsaved" : "saved"),
+  ]
+    .filter(Boolean)
+    .join(" · ");
   if (!layout.folded)
     return <Header title={title} subtitle={status} left={<BackButton />} right={actions} />;
   return (
