@@ -5,8 +5,9 @@ import { OUTPUT_LIMIT_BYTES } from "./limits.ts";
 
 /**
  * A recording as it crosses to the app, which reads a step only when it shows it. A step is a list
- * of indexes into `texts`, with commas between: path, line, the method's owner, the method, progress,
- * each variable's name and value, and last the number of the method call.
+ * of codes, with commas between: path, line, the method's owner, the method, progress, each
+ * variable's name and value, and last the number of the method call. The code 2n stands for text
+ * number n, and 2n + 1 for the integer n.
  */
 export const packedRecording = z.object({
   /** With a zero character between two. */
@@ -28,7 +29,8 @@ export function unpackRecording(packed: PackedRecording): Recording {
   const steps = packed.steps.split("\n");
 
   function read(index: number) {
-    const cells = steps[index].split(",").map((cell) => texts[Number(cell)]);
+    const codes = steps[index].split(",").map(Number);
+    const cells = codes.map((code) => (code % 2 === 0 ? texts[code / 2] : String((code - 1) / 2)));
     const [path, line, owner, method, progress, ...rest] = cells;
     const values = new Map<string, string>();
     for (let at = 0; at < rest.length - 1; at += 2) values.set(rest[at], rest[at + 1]);
@@ -61,7 +63,7 @@ export function unpackRecording(packed: PackedRecording): Recording {
   }
 
   function nextVisit({ path, line }: Place, index: number): number | undefined {
-    const prefix = `${texts.indexOf(path)},${texts.indexOf(String(line))},`;
+    const prefix = `${texts.indexOf(path) * 2},${line * 2 + 1},`;
     for (let distance = 1; distance <= steps.length; distance++) {
       const candidate = (index + distance) % steps.length;
       if (steps[candidate].startsWith(prefix)) return candidate;

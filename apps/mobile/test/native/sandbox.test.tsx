@@ -4,8 +4,7 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import { SandboxHost } from "@/components/sandbox/SandboxHost";
 import { installSandbox } from "@/lib/sandbox/install";
-import { startRun, stopRun } from "@/state/run/run";
-import { run$ } from "@/state/run/run-session";
+import { runs, startRun, stopRun } from "@/state/run/run";
 
 import { webViewCommands } from "./support/web-view";
 
@@ -14,6 +13,7 @@ const webView = () => screen.findByTestId("sandbox", { includeHiddenElements: tr
 const pageSays = async (message: object) =>
   fireEvent(await webView(), "message", { nativeEvent: { data: JSON.stringify(message) } });
 const run = () => act(() => startRun({ owner: "test", code: "puts 1" }));
+const lastResult = () => runs.latest$.peek().run?.result;
 
 beforeEach(async () => {
   const bundled = new File(Paths.cache, "bundled");
@@ -61,7 +61,7 @@ test.each(["contentProcessDidTerminate", "renderProcessGone"])(
     await pageSays({ type: "loaded" });
     const first = await webView();
     await fireEvent(first, death);
-    expect(run$.peek()?.state).toBe("error");
+    expect((await lastResult())?.state).toBe("error");
 
     webViewCommands.postMessage.mockClear();
     await run();
@@ -77,5 +77,5 @@ test("a full disk at the first launch gives Runtime unavailable", async () => {
   download.mockRejectedValue(new Error("ENOSPC"));
   await render(<SandboxHost />);
   await run();
-  expect(run$.peek()?.failure?.message).toContain("Runtime unavailable");
+  expect((await lastResult())?.failure?.message).toContain("Runtime unavailable");
 });

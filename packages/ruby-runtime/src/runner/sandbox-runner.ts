@@ -2,8 +2,7 @@ import type { Answer, ConsoleSize, RubyRunner, RunFailure } from "../contract.ts
 import type { RunOptions, SandboxFrame } from "../contract.ts";
 import { TIME_LIMIT_MS } from "../limits.ts";
 import { type FromPage, type MessageOf, readFromPage, type ToPage } from "../messages.ts";
-import { RubyParser } from "../parser/ruby-parser.ts";
-import { ProjectLink } from "../project/project-link.ts";
+import type { RubyParser } from "../parser/ruby-parser.ts";
 import { unpackRecording } from "../recording.ts";
 import { FRAME_LOST, timedOut, UNAVAILABLE, WEB_VIEW_UNFIT } from "./failures.ts";
 import { Job } from "./job.ts";
@@ -25,28 +24,22 @@ const failed = (failure: RunFailure): Ending => ({ outcome: { kind: "error", fai
 export class SandboxRunner implements RubyRunner {
   readonly parser: RubyParser;
   private readonly page: PageLink;
-  private readonly project: ProjectLink;
   private readonly listeners = new Listeners();
   readonly subscribe = this.listeners.subscribe;
   private readonly emit = this.listeners.emit;
-  private request = { code: "", options: {} as RunOptions, mayRetry: false };
   private script?: Job;
   private entry?: Job;
+  private isRecorded = false;
   /** The last script has ended, and its VM waits for entries. */
   private keptVm = false;
   private lastId = 0;
   private lastSerial = 0;
-  private launches = 0;
   private suspended = false;
   private size: ConsoleSize = { rows: 24, columns: 80 };
 
   constructor(frame: SandboxFrame) {
-    this.page = new PageLink(frame);
-    this.project = new ProjectLink({ post: this.page.post, emit: this.emit });
-    this.parser = new RubyParser((request) => {
-      if (this.page.state === "lost") this.page.reload();
-      this.page.post(request);
-    });
+    this.page = new PageLink(frame, this.emit);
+    this.parser = this.page.parser;
   }
 
   run(code: string, options: RunOptions = {}): void {
@@ -54,10 +47,9 @@ export class SandboxRunner implements RubyRunner {
     if (this.active) throw new Error("A script is already running");
     this.script = new Job(++this.lastId, this.suspended);
     this.script.limit(LOAD_LIMIT_MS, () => this.frameLost());
-    this.request = { code, options, mayRetry: this.page.state === "ready" };
+    this.isRecorded = options.record ?? false;
     this.keptVm = false;
-    if (this.page.state === "ready") void this.launch(this.script);
-    else if (this.page.state === "lost") this.page.reload();
+    this.page.launch({ run: this.script.id, code, options, size: this.size });
   }
 
   sendInput(line: string | null): void {
@@ -127,8 +119,7 @@ export class SandboxRunner implements RubyRunner {
 
   /** The WebView died or failed to load. The next run loads it again. */
   frameLost(failure = this.active?.phase === "loading" ? UNAVAILABLE : FRAME_LOST): void {
-    this.page.state = "lost";
-    this.parser.giveUp();
+    this.page.lost();
     this.loseVm(failed(failure));
   }
 
@@ -145,31 +136,12 @@ export class SandboxRunner implements RubyRunner {
     return this.entry ?? this.script;
   }
 
-  /** Sends the files that the page lacks, and then the script. */
-  private async launch(script: Job): Promise<void> {
-    const { code, options } = this.request;
-    const launch = ++this.launches;
-    const sending = this.project.send(options);
-    const project = sending instanceof Promise ? await sending : sending;
-    if (launch !== this.launches || script.phase !== "loading") return;
-    this.page.post({
-      type: "run",
-      run: script.id,
-      code: "\n".repeat(Math.max(0, (options.firstLine ?? 1) - 1)) + code,
-      project,
-      showValue: options.showValue ?? false,
-      stopWhenInputEnds: options.stopWhenInputEnds ?? false,
-      allowPrompt: options.allowPrompt ?? false,
-      record: options.record ?? false,
-      size: this.size,
-    });
-  }
-
   private advance(job: Job, message: Extract<FromPage, { run: number }>): void {
     switch (message.type) {
       case "unavailable":
         return this.pageFailed(message);
       case "started":
+        this.page.settleLaunch();
         this.begin(job);
         for (const early of job.early) this.page.post(early);
         return this.emit({ type: "started" });
@@ -201,7 +173,7 @@ export class SandboxRunner implements RubyRunner {
         if (message.report) this.emit({ type: "err", text: message.report });
         return this.end(job, message);
       default:
-        return this.project.receive(message);
+        return this.page.project.receive(message);
     }
   }
 
@@ -233,7 +205,7 @@ export class SandboxRunner implements RubyRunner {
     job.enter("over");
     const { outcome } =
       job.timedOut && ending.outcome.kind === "stopped"
-        ? failed(timedOut(job.interruption, job === this.script && !!this.request.options.record))
+        ? failed(timedOut(job.interruption, job === this.script && this.isRecorded))
         : ending;
     if (job === this.entry) this.endEntry({ ...ending, outcome });
     else this.endScript({ ...ending, outcome });
@@ -250,6 +222,7 @@ export class SandboxRunner implements RubyRunner {
   }
 
   private endScript({ outcome, keptVm = false, recording }: Ending): void {
+    this.page.settleLaunch();
     this.script = undefined;
     this.keptVm = keptVm;
     const result = { canPrompt: keptVm, recording: recording && unpackRecording(recording) };
@@ -263,19 +236,12 @@ export class SandboxRunner implements RubyRunner {
   }
 
   private pageLoaded(): void {
-    this.page.state = "ready";
-    this.project.pageReset();
-    this.parser.pageLoaded();
-    if (this.script?.phase === "loading") void this.launch(this.script);
-    else this.loseVm(failed(FRAME_LOST));
+    this.page.loaded();
+    if (this.script?.phase !== "loading") this.loseVm(failed(FRAME_LOST));
   }
 
-  /** A page that worked before may have lost its blobs, as when WebKit's network process ends. */
   private pageFailed({ reason, runsWasm }: MessageOf<"unavailable">): void {
-    if (runsWasm && this.request.mayRetry && this.script?.phase === "loading") {
-      this.request.mayRetry = false;
-      return this.page.reload();
-    }
+    if (runsWasm && this.page.retryLaunch()) return;
     this.emit({ type: "err", text: `${reason}\n` });
     this.frameLost(runsWasm ? undefined : WEB_VIEW_UNFIT);
   }
