@@ -173,6 +173,24 @@ test("each entry has the whole time and output limit, and an idle prompt has non
   ]);
 });
 
+test("closing the prompt frees its VM, once a running entry has stopped", () => {
+  start();
+  end("exit", { keptVm: true });
+  runner.evaluate("loop {}");
+  runner.closePrompt();
+  end("stopped", { keptVm: true, scope: { variables: [], methods: [] } });
+  expect(posted.map(({ type }) => type)).toEqual(["run", "evaluate", "stop", "freeVm"]);
+  expect(events.at(-1)).toMatchObject({ type: "answer", scope: undefined });
+});
+
+test("a question for the parser reloads a page that died, but not one that will not load", () => {
+  for (const source of ["a", "ab"]) {
+    runner.frameLost();
+    void runner.parser.ask(source, { about: "problem" });
+  }
+  expect(reload).toHaveBeenCalledOnce();
+});
+
 test("the page cannot report a file outside the project", () => {
   start();
   for (const path of ["../out.txt", "/out.txt", "in.txt"]) {

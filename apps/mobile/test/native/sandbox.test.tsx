@@ -4,7 +4,7 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import { SandboxHost } from "@/components/sandbox/SandboxHost";
 import { installSandbox } from "@/lib/sandbox/install";
-import { runs, startRun, stopRun } from "@/state/run/run";
+import { startRun, stopRun } from "@/state/run/run";
 
 import { webViewCommands } from "./support/web-view";
 
@@ -13,7 +13,6 @@ const webView = () => screen.findByTestId("sandbox", { includeHiddenElements: tr
 const pageSays = async (message: object) =>
   fireEvent(await webView(), "message", { nativeEvent: { data: JSON.stringify(message) } });
 const run = () => act(() => startRun({ owner: "test", code: "puts 1" }));
-const lastResult = () => runs.latest$.peek().run?.result;
 
 beforeEach(async () => {
   const bundled = new File(Paths.cache, "bundled");
@@ -57,11 +56,11 @@ test.each(["contentProcessDidTerminate", "renderProcessGone"])(
   "%s ends the run as Error, and the next run gets a new page",
   async (death) => {
     await render(<SandboxHost />);
-    await run();
+    const session = await run();
     await pageSays({ type: "loaded" });
     const first = await webView();
     await fireEvent(first, death);
-    expect((await lastResult())?.state).toBe("error");
+    expect((await session?.result)?.state).toBe("error");
 
     webViewCommands.postMessage.mockClear();
     await run();
@@ -76,6 +75,6 @@ test.each(["contentProcessDidTerminate", "renderProcessGone"])(
 test("a full disk at the first launch gives Runtime unavailable", async () => {
   download.mockRejectedValue(new Error("ENOSPC"));
   await render(<SandboxHost />);
-  await run();
-  expect((await lastResult())?.failure?.message).toContain("Runtime unavailable");
+  const session = await run();
+  expect((await session?.result)?.failure?.message).toContain("Runtime unavailable");
 });
