@@ -46,14 +46,14 @@ export function TestResults({ report, onShowPlace, onRunSkipped }: Props) {
   const look = failed > 0 ? LOOKS.failed : skipped > 0 ? LOOKS.incomplete : LOOKS.passed;
   return (
     <View>
-      <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
+      <View className="min-h-11 flex-row items-center gap-2 py-0.5">
         <Icon {...look} size={16} />
-        <Text testID="test-summary" role="status" variant="label">
+        <Text testID="test-summary" role="status" variant="label" className="flex-1">
           {`${passed} of ${passed + failed + skipped} pass`}
           {skipped > 0 && <Text className="text-amber">{`, ${skipped} skipped`}</Text>}
         </Text>
         {skipped > 0 && onRunSkipped && (
-          <Chip label="Run skipped too" className="ml-auto" onPress={onRunSkipped} />
+          <Chip label="Run skipped too" onPress={onRunSkipped} />
         )}
       </View>
       {failures.map((failure, index) => (
