@@ -91,7 +91,7 @@ describe.each(Object.entries(SUITES))("%s", (_name, { fileName, helpers, code })
 });
 
 test.each([
-  ["RSpec by its name", "RSpec.describe(1) { it { is_expected.to eq 1 } }"],
+  ["RSpec by its name", "module A; RSpec.describe(1) { it { is_expected.to eq 1 } }; end"],
   ["RSpec by describe", "describe(1) { it { is_expected.to eq 1 } }"],
   [
     "Minitest",
@@ -102,13 +102,23 @@ test.each([
   expect([state, tests]).toEqual(["finished", { passed: 1, failed: 0, skipped: 0, failures: [] }]);
 });
 
+test("a test that ends the program is a failure", async () => {
+  const code = "class T < Minitest::Test\n  def test_quit = exit\nend";
+  const { tests } = await sandbox.run(code, { fileName: "a_test.rb" });
+  expect(tests).toMatchObject({
+    failed: 1,
+    failures: [{ name: "T#test_quit", places: [{ line: 2 }] }],
+  });
+});
+
 test("a spec says which gems it needs", async () => {
   const { failure } = await sandbox.run("describe(1) {}", { fileName: "a_spec.rb" });
   expect(failure?.help).toMatch(/rspec-core.*Install/);
 });
 
 test("a gem can be required, beside Bundler, until it is removed", async () => {
-  const code = 'require "bundler/setup"; Bundler.require; require "rainbow"; p Rainbow("a").class';
+  const code = `require "rubygems"; require "json"; require "bundler/setup"; Bundler.require
+    gem "rainbow"; require "rainbow"; p Rainbow("a").class`;
   const files = filesOf({ Gemfile: 'gem "rubocop"' });
   expect((await sandbox.run(code, { gems, files })).stdout).toMatch(/^Rainbow::/);
   expect((await sandbox.run(code, { files })).failure?.help).toContain("rainbow may be a gem");

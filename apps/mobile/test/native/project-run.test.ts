@@ -212,6 +212,13 @@ test.each([
   expect(await textsIn()).toEqual(left);
 });
 
+test("a deleted folder makes way for a file of its name", async () => {
+  const run = startRun();
+  await report(run, remove("lib"), remove("lib/main.rb"), { ...create("lib", "L"), kind: "file" });
+  await finish(run, "Delete");
+  expect(await textsIn()).toEqual({ "a.txt": "A", "b.txt": "B", lib: "L" });
+});
+
 test("no deletion is offered until a failed write has succeeded", async () => {
   const run = startRun();
   const fullDisk = jest.spyOn(File.prototype, "write").mockRejectedValue(new Error("ENOSPC"));

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
@@ -6,6 +7,7 @@ import { Group } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
 import { useSubmit } from "@/components/ui/use-submit";
 import type { FileEntry } from "@/lib/files/entry";
 import { useFile } from "@/state/files/file-index";
@@ -14,68 +16,79 @@ import {
   setRunOptions,
   splitArguments,
   workingFolders,
-  type SavedOptions,
 } from "@/state/project/run-options";
 
-/** Each change is kept at once, so closing the sheet loses nothing. */
-function RunOptionsForm({ script, onRun }: { script: FileEntry; onRun: () => void }) {
-  const [options, setOptions] = useState(() => runOptionsOf(script));
+function FolderChoice({ script }: { script: FileEntry }) {
+  const [chosenId, setChosenId] = useState(() => runOptionsOf(script).folder?.entry.id);
   const [folders] = useState(() => workingFolders(script));
+  if (folders.length < 2) return null;
+  return (
+    <Group label="Run from">
+      {folders.map(({ entry: { id, path } }) => (
+        <Row
+          key={id}
+          role="radio"
+          aria-checked={id === chosenId}
+          icon="folder"
+          title={path}
+          mark={id === chosenId && <Icon name="check" colour="green" />}
+          onPress={() => {
+            setChosenId(id);
+            setRunOptions(script.id, { folderId: id });
+          }}
+        />
+      ))}
+    </Group>
+  );
+}
+
+function ArgumentsForm({ script, onRun }: { script: FileEntry; onRun: () => void }) {
+  const [args, setArgs] = useState(() => runOptionsOf(script).args);
   const { submit, error, clearError } = useSubmit(async () => {
-    splitArguments(options.args);
+    splitArguments(args);
     onRun();
   });
-  const change = (changed: Partial<SavedOptions>) => {
-    setRunOptions(script.id, changed);
-    setOptions(runOptionsOf(script));
+  function change(typed: string): void {
+    setArgs(typed);
+    setRunOptions(script.id, { args: typed });
     clearError();
-  };
+  }
   return (
     <>
-      <Field
-        label="Arguments"
-        placeholder={'one "two words"'}
-        value={options.args}
-        error={error}
-        returnKeyType="go"
-        submitBehavior="submit"
-        onChangeText={(args) => change({ args })}
-        onSubmitEditing={submit}
-      />
-      {folders.length > 1 && (
-        <Group label="Run from">
-          {folders.map(({ entry }) => {
-            const isChosen = entry.id === options.folder?.entry.id;
-            return (
-              <Row
-                key={entry.id}
-                role="radio"
-                aria-checked={isChosen}
-                icon="folder"
-                title={entry.path}
-                mark={isChosen && <Icon name="check" colour="green" />}
-                onPress={() => change({ folderId: entry.id })}
-              />
-            );
-          })}
-        </Group>
-      )}
-      <Button label="Run" variant="primary" onPress={submit} />
+      <Text variant="note">Arguments</Text>
+      <View className="flex-row items-start gap-2">
+        <Field
+          label="Arguments"
+          labelHidden
+          className="flex-1"
+          placeholder={'one "two words"'}
+          value={args}
+          error={error}
+          returnKeyType="go"
+          submitBehavior="submit"
+          onChangeText={change}
+          onSubmitEditing={submit}
+        />
+        <Button label="Run" variant="primary" className="min-h-[46px]" onPress={submit} />
+      </View>
     </>
   );
 }
 
 type Props = { fileId: string; onRun: () => void; onClose: () => void };
 
+/** Each change is kept at once, so closing the sheet loses nothing. */
 export function RunOptionsSheet({ fileId, onRun, onClose }: Props) {
   const script = useFile(fileId);
-  function run(): void {
+  if (!script) return null;
+  const run = () => {
     onClose();
     onRun();
-  }
+  };
+  const footer = <ArgumentsForm script={script} onRun={run} />;
   return (
-    <Sheet title="Run options" subtitle={script?.name} onClose={onClose}>
-      {script && <RunOptionsForm script={script} onRun={run} />}
+    <Sheet title="Run options" subtitle={script.name} footer={footer} onClose={onClose}>
+      <FolderChoice script={script} />
     </Sheet>
   );
 }

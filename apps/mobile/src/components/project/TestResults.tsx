@@ -52,9 +52,7 @@ export function TestResults({ report, onShowPlace, onRunSkipped }: Props) {
           {`${passed} of ${passed + failed + skipped} pass`}
           {skipped > 0 && <Text className="text-amber">{`, ${skipped} skipped`}</Text>}
         </Text>
-        {skipped > 0 && onRunSkipped && (
-          <Chip label="Run skipped too" onPress={onRunSkipped} />
-        )}
+        {skipped > 0 && onRunSkipped && <Chip label="Run skipped too" onPress={onRunSkipped} />}
       </View>
       {failures.map((failure, index) => (
         <Failure key={index} failure={failure} onShowPlace={onShowPlace} />

@@ -41,9 +41,7 @@ export class ChangeWriter {
       if (moved) this.leaving.add(this.links.present.get(id)?.entry.id);
     }
     for (const change of placed) {
-      if (change.moved || change.kind === "folder") {
-        await this.place(change).catch(() => this.failed.push(change));
-      }
+      await this.place(change).catch(() => this.failed.push(change));
       if (!isWritten(change)) onProgress(1);
     }
     const waiting = placed.filter(isWritten);
@@ -55,11 +53,14 @@ export class ChangeWriter {
     }
   }
 
+  /** Moves an entry, makes a folder, or frees the name of a new file. */
   private async place(change: Placed): Promise<void> {
     const entry = fileById(this.links.present.get(change.id)?.entry.id ?? "");
     this.leaving.delete(entry?.id);
-    if (entry) await this.move(change, entry);
-    else if (change.kind === "folder") await this.makeFolder(change);
+    if (entry) return change.moved ? this.move(change, entry) : undefined;
+    if (change.kind === "folder") return this.makeFolder(change);
+    const { occupant } = this.links.placeOf(change.path);
+    if (occupant?.kind === "folder") await this.moveAside(occupant);
   }
 
   private async makeFolder(change: Placed): Promise<void> {

@@ -4,6 +4,8 @@ module WorkbenchHost
     DEVICE = File.new("/dev/tests", "a")
 
     class << self
+      def started(name, location) = write("started", name, "", "", location)
+
       def passed = write("passed")
 
       def skipped = write("skipped")
@@ -11,7 +13,9 @@ module WorkbenchHost
       # An assertion did not hold.
       def failed(name, message, backtrace) = write("failed", name, "", message, backtrace&.join("\n"))
 
-      def raised(name, error) = write("raised", name, error.class, error.message, error.backtrace&.join("\n"))
+      def raised(name, error, message = error.message, backtrace = error.backtrace)
+        write("raised", name, error.class, message, backtrace&.join("\n"))
+      end
 
       private
 

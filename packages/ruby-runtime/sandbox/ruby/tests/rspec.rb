@@ -1,6 +1,10 @@
 module WorkbenchHost
   module RSpecListener
     class << self
+      def example_started(notification)
+        TestResults.started(notification.example.full_description, notification.example.location)
+      end
+
       def example_passed(_) = TestResults.passed
 
       def example_pending(_) = TestResults.skipped
@@ -15,11 +19,18 @@ module WorkbenchHost
     end
   end
 
-  # Runs what is marked with `xit`, `skip` or `pending`. An example without a body is still skipped.
+  # Runs what is marked with `xit`, `skip` or `pending`. An example without a body is still skipped,
+  # as is one that expects nothing after its `skip`.
   module RSpecUnskipping
-    def skip(*) = nil
+    SKIPPED = {}.compare_by_identity
 
-    def pending(*) = nil
+    def skip(message = nil) = SKIPPED[self] = message || "No reason given"
+    alias_method :pending, :skip
+
+    def expect(...)
+      SKIPPED.delete(self)
+      super
+    end
 
     def self.unmark(group)
       written = group.examples.select { it.metadata[:block] }
@@ -29,10 +40,13 @@ module WorkbenchHost
   end
 
   ::RSpec.configure do |config|
-    config.include(RSpecUnskipping) if Project.run_skipped?
+    if Project.run_skipped?
+      config.include(RSpecUnskipping)
+      config.after { |example| example.execution_result.pending_message ||= RSpecUnskipping::SKIPPED[self] }
+    end
     # Asking for the reporter any earlier would fix its format before `.rspec` is read.
     config.before(:suite) do
-      config.reporter.register_listener(RSpecListener, :example_passed, :example_pending, :example_failed)
+      config.reporter.register_listener(RSpecListener, *RSpecListener.singleton_methods)
       ::RSpec.world.example_groups.each { RSpecUnskipping.unmark(it) } if Project.run_skipped?
     end
   end

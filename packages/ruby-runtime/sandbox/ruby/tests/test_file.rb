@@ -19,7 +19,7 @@ module WorkbenchHost
 
     class << self
       def prepare(path)
-        Object.extend(MissingConstants)
+        Module.prepend(MissingConstants, MissingMethods)
         TOPLEVEL_BINDING.receiver.extend(MissingMethods)
         follow_rspec_options if path.downcase.end_with?("_spec.rb") && File.file?(".rspec")
       end

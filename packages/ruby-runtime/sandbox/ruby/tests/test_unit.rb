@@ -4,6 +4,9 @@ module WorkbenchHost
 
     def attach_to_mediator(mediator)
       faults = []
+      mediator.add_listener(Unit::TestCase::STARTED_OBJECT) do |test|
+        TestResults.started(test.name, test.class.instance_method(test.method_name).source_location&.first(2)&.join(":"))
+      end
       mediator.add_listener(Unit::TestResult::FAULT) { faults << it }
       mediator.add_listener(Unit::TestCase::FINISHED) { record(faults.slice!(0..)) }
       # A class's `startup` or `shutdown` fails outside any test.
