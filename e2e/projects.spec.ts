@@ -47,3 +47,10 @@ test("a failed test leads to its line, and the fix runs before it is saved", asy
   await app.button("Run again").click();
   await expect(app.part("test-summary")).toHaveText("2 of 2 pass");
 });
+
+test("1,500 files are all stored by Finished", async ({ app, page }) => {
+  await app.run("many.rb", '1500.times { File.write("#{it}.txt", it) }');
+  await app.expectState("Finished");
+  await page.goto("/");
+  await expect(app.text("1,501 items")).toBeVisible();
+});
