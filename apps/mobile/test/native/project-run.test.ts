@@ -103,6 +103,7 @@ describe("a script gets", () => {
   test("the unsaved text of an open file", async () => {
     startRun();
     (await openSession(a)).replaceText("typed");
+    await new Promise(requestAnimationFrame);
     expect(atob(await sentFile(startRun(), "a.txt").readBase64())).toBe("typed");
     closeSession(a.id);
     expect(atob(await sentFile(startRun(), "a.txt").readBase64())).toBe("A");
