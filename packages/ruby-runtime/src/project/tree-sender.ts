@@ -53,12 +53,13 @@ export class TreeSender {
 
   /** Stops between two pieces once `isCancelled`. */
   async send(entries: WantedEntry[], isCancelled: () => boolean): Promise<void> {
-    let isFirstPiece = true;
+    // The usual few changes go at once. Finding many has taken a turn's time already.
+    let isTurnUsed = entries.length > PIECE_ITEMS;
     for (const group of inGroups(entries)) {
       const items = await Promise.all(group.map(read));
       for (const piece of inPieces(items)) {
-        if (!isFirstPiece) await nextTask();
-        isFirstPiece = false;
+        if (isTurnUsed) await nextTask();
+        isTurnUsed = true;
         if (isCancelled()) return;
         // Until the whole group has gone, the page may hold either revision of its entries.
         for (const { entry } of group) this.held.set(entry.path, { entry, stamp: UNKNOWN });

@@ -1,5 +1,4 @@
 import { LegendList } from "@legendapp/list/react-native";
-import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -20,10 +19,7 @@ type Props = {
 };
 
 /** Looks like a `Group`, and draws only the rows that are in view. */
-export function FileList({ name, entries: latest }: Props) {
-  // In a browser a covered screen's rows have no height, so the list would draw every new one.
-  const [entries, setEntries] = useState(latest);
-  if (useIsFocused() && entries !== latest) setEntries(latest);
+export function FileList({ name, entries }: Props) {
   const [initialOffset] = useState(() => scrollOffsets.get(name));
   return (
     <View className="min-h-0 flex-1">

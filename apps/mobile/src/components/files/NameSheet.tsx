@@ -14,11 +14,14 @@ type FormProps = {
   initial?: string;
   placeholder?: string;
   autoFocus?: boolean;
+  selectTextOnFocus?: boolean;
+  testID?: string;
+  onChange?: (name: string) => void;
   /** A refusal is shown beside the field, and the typed name stays. */
   onSubmit: (name: string) => Promise<unknown>;
 };
 
-function NameForm({ label, action, initial = "", onSubmit, ...field }: FormProps) {
+function NameForm({ label, action, initial = "", onChange, onSubmit, ...field }: FormProps) {
   const [name, setName] = useState(initial);
   const { submit, error, clearError } = useSubmit(() => onSubmit(name));
   return (
@@ -26,17 +29,18 @@ function NameForm({ label, action, initial = "", onSubmit, ...field }: FormProps
       <Text variant="note">{label}</Text>
       <View className="flex-row items-start gap-2">
         <Field
+          testID="file-name-input"
           {...field}
           label={label}
           labelHidden
           className="flex-1"
-          testID="file-name-input"
           value={name}
           error={error}
           returnKeyType="done"
           submitBehavior="submit"
           onChangeText={(text) => {
             setName(text);
+            onChange?.(text);
             clearError();
           }}
           onSubmitEditing={submit}
@@ -47,12 +51,12 @@ function NameForm({ label, action, initial = "", onSubmit, ...field }: FormProps
   );
 }
 
-type Props = FormProps & Pick<SheetProps, "title" | "onClose" | "children">;
+type Props = FormProps & Pick<SheetProps, "title" | "subtitle" | "onClose" | "children">;
 
 /** A sheet that asks for a name. The field and its button stay in view, however little room is left. */
-export function NameSheet({ title, onClose, children, ...form }: Props) {
+export function NameSheet({ title, subtitle, onClose, children, ...form }: Props) {
   return (
-    <Sheet title={title} onClose={onClose} footer={<NameForm {...form} />}>
+    <Sheet title={title} subtitle={subtitle} onClose={onClose} footer={<NameForm {...form} />}>
       {children}
     </Sheet>
   );

@@ -1,14 +1,9 @@
 import { useState } from "react";
-import { View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { Field } from "@/components/ui/Field";
+import { NameSheet } from "@/components/files/NameSheet";
 import { Group } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
-import { Sheet } from "@/components/ui/Sheet";
-import { Text } from "@/components/ui/Text";
-import { useSubmit } from "@/components/ui/use-submit";
 import type { FileEntry } from "@/lib/files/entry";
 import { useFile } from "@/state/files/file-index";
 import {
@@ -42,53 +37,32 @@ function FolderChoice({ script }: { script: FileEntry }) {
   );
 }
 
-function ArgumentsForm({ script, onRun }: { script: FileEntry; onRun: () => void }) {
-  const [args, setArgs] = useState(() => runOptionsOf(script).args);
-  const { submit, error, clearError } = useSubmit(async () => {
-    splitArguments(args);
-    onRun();
-  });
-  function change(typed: string): void {
-    setArgs(typed);
-    setRunOptions(script.id, { args: typed });
-    clearError();
-  }
-  return (
-    <>
-      <Text variant="note">Arguments</Text>
-      <View className="flex-row items-start gap-2">
-        <Field
-          label="Arguments"
-          labelHidden
-          className="flex-1"
-          placeholder={'one "two words"'}
-          value={args}
-          error={error}
-          returnKeyType="go"
-          submitBehavior="submit"
-          onChangeText={change}
-          onSubmitEditing={submit}
-        />
-        <Button label="Run" variant="primary" className="min-h-[46px]" onPress={submit} />
-      </View>
-    </>
-  );
-}
-
 type Props = { fileId: string; onRun: () => void; onClose: () => void };
 
 /** Each change is kept at once, so closing the sheet loses nothing. */
 export function RunOptionsSheet({ fileId, onRun, onClose }: Props) {
   const script = useFile(fileId);
-  if (!script) return null;
-  const run = () => {
+  async function run(args: string): Promise<void> {
+    // Refuses an open quote here, beside the field.
+    splitArguments(args);
     onClose();
     onRun();
-  };
-  const footer = <ArgumentsForm script={script} onRun={run} />;
+  }
+  if (!script) return null;
   return (
-    <Sheet title="Run options" subtitle={script.name} footer={footer} onClose={onClose}>
+    <NameSheet
+      title="Run options"
+      subtitle={script.name}
+      label="Arguments"
+      action="Run"
+      testID="arguments-input"
+      placeholder={'one "two words"'}
+      initial={runOptionsOf(script).args}
+      onChange={(args) => setRunOptions(fileId, { args })}
+      onSubmit={run}
+      onClose={onClose}
+    >
       <FolderChoice script={script} />
-    </Sheet>
+    </NameSheet>
   );
 }

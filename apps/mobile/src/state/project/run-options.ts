@@ -13,7 +13,7 @@ import { projectFolderOf } from "./project-files";
 
 /** `args` is as it was typed. The folder is kept by its id, so that it can be renamed. */
 const optionsSchema = z.object({ args: z.string(), folderId: z.string().optional() });
-export type SavedOptions = z.infer<typeof optionsSchema>;
+type SavedOptions = z.infer<typeof optionsSchema>;
 
 const records = recordTable("run-options", optionsSchema);
 
