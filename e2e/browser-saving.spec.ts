@@ -17,7 +17,10 @@ function serveStyledPage(site: Site): string {
   );
   site.serve("/css/parts/a.css", css('@import "../main.css"; #n1 { background: #000001 }'));
   site.serve("/css/print.css", css("pre { display: none }"));
-  site.serve("/dark%20(1).svg", { body: svg, headers: { "content-type": "image/svg+xml" } });
+  site.serve("/dark%20(1).svg", {
+    body: svg.padEnd(60_000),
+    headers: { "content-type": "image/svg+xml" },
+  });
   site.serve("/shadow.css", css("pre { background: #000003 }"));
   site.serve("/page.js", {
     headers: { "content-type": "text/javascript" },
@@ -52,6 +55,7 @@ test("in a top-level page, as on a phone, the copy needs no network to look the 
     expect(await answerTo("selection")).toBe("1");
     const copy = await answerTo("html");
     expect(copy).not.toContain("<script");
+    expect(copy.split("\n").filter((line) => line.length > 2000)).toEqual([]);
     await page.goto("about:blank");
     await page.context().setOffline(true);
     await page.setContent(copy);

@@ -19,13 +19,15 @@ export function createEmbedder() {
     return started;
   }
 
-  function dataUrl(blob: Blob): Promise<string> {
-    return new Promise((resolve) => {
-      const reader = new FileReader();
-      reader.addEventListener("loadend", () => resolve(String(reader.result)));
-      reader.readAsDataURL(blob);
-    });
+  /** In lines that are short enough for the editor. An address ignores line breaks. */
+  async function dataUrl(blob: Blob): Promise<string> {
+    const reader = new FileReader();
+    reader.readAsDataURL(blob);
+    await new Promise((resolve) => reader.addEventListener("loadend", resolve));
+    return String(reader.result).replace(/.{900}/g, "$&\n");
   }
+
+  const cssUrl = (address: string) => `url("${address.replace(/["\\\n]/g, "\\$&")}")`;
 
   async function embedFile(address: string): Promise<string> {
     if (!/^(?:https?|blob):/.test(address)) return address;
@@ -85,15 +87,18 @@ export function createEmbedder() {
     const written = token.replace(/^(?:@import\s*)?(?:url\(\s*)?["']?|["']?\s*\)$|["']$/gi, "");
     if (/^(?:#|data:|$)/i.test(written)) return token;
     const address = new URL(written, base).href;
-    if (isImport) return `@import url(${JSON.stringify(await embedImport(address, importers))})`;
-    return `url(${JSON.stringify(await embedFile(address))})`;
+    if (isImport) return `@import ${cssUrl(await embedImport(address, importers))}`;
+    return cssUrl(await embedFile(address));
   }
 
   async function embedCss(css: string, base = document.baseURI, importers: string[] = []) {
-    // Every second piece is a token. One with a malformed address stays as it is.
-    const pieces = css
-      .split(TOKEN)
-      .map((piece, at) => (at % 2 ? embedToken(piece, base, importers).catch(() => piece) : piece));
+    const pieces = css.split(TOKEN).map((piece, at) => {
+      const isToken = at % 2 === 1;
+      // A token with a malformed address stays as it is.
+      if (isToken) return embedToken(piece, base, importers).catch(() => piece);
+      // A minified sheet gets a line for each rule.
+      return piece.replace(/(?<!\\)\}(?!\s)/g, "}\n");
+    });
     return (await Promise.all(pieces)).join("");
   }
 
