@@ -1,4 +1,6 @@
 import { useSelector } from "@legendapp/state/react";
+import { usePathname } from "expo-router";
+import { useEffect } from "react";
 
 import { InstallGemSheet } from "@/components/project/InstallGemSheet";
 import { ShareSheet } from "@/components/share/ShareSheet";
@@ -12,10 +14,12 @@ import { RenameSheet } from "./RenameSheet";
 
 const close = () => fileSheet$.set(null);
 
-/** Shows the sheet that `showFileSheet` asked for. It stands once, at the root. */
+/** Shows the sheet that `showFileSheet` asked for, until the screen changes. It stands once, at the root. */
 export function FileSheets() {
   const sheet = useSelector(fileSheet$);
   const entry = useFile(sheet?.id);
+  const screen = usePathname();
+  useEffect(() => () => void close(), [screen]);
   if (!sheet || !entry) return null;
   if (sheet.kind === "share") return <ShareSheet subject={entry} onClose={close} />;
   const sheets = {
