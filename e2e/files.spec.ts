@@ -58,7 +58,12 @@ test("a marked file is a template, through a rename, a move and a restart", asyn
 test("a new file takes its template's extension, and Ruby's other names open in the editor", async ({
   app,
 }) => {
-  await importFiles(app, { "page.html": "<p>", Gemfile: "gem", "big.html": " ".repeat(2.4e6) });
+  await importFiles(app, {
+    "page.html": "<p>",
+    Gemfile: "gem",
+    "big.html": "\n".repeat(2.4e6),
+    "wide.html": " ".repeat(60_000),
+  });
   await app.button("Actions for page.html").click();
   await app.toggle("Template").click();
   await app.button("Close").click();
@@ -67,13 +72,15 @@ test("a new file takes its template's extension, and Ruby's other names open in 
   await submitName(app, "page2");
   await expect(app.part("editor-input")).toHaveValue("<p>");
   await app.button("Back").click();
-  await expectNames(app, ["big.html", "Gemfile", "page.html", "page2.html"]);
+  await expectNames(app, ["big.html", "Gemfile", "page.html", "page2.html", "wide.html"]);
   await row(app, "Gemfile").click();
   await expect(app.part("editor-input")).toHaveValue("gem");
-  await app.button("Back").click();
-  await row(app, "big.html").click();
-  await expect(app.button("More")).toBeVisible();
-  await expect(app.button("Edit")).toBeHidden();
+  for (const tooMuchToEdit of ["big.html", "wide.html"]) {
+    await app.button("Back").click();
+    await row(app, tooMuchToEdit).click();
+    await expect(app.button("More")).toBeVisible();
+    await expect(app.button("Edit")).toBeHidden();
+  }
 });
 
 test("folders rename with their contents, refuse a clash, and count before deleting", async ({
@@ -188,7 +195,9 @@ test("among many folders the list keeps its place, and a sheet's main button sta
   page,
 }) => {
   const folders = Array.from({ length: 40 }, (_, at) => [`f${at + 1}/`, new Uint8Array()]);
-  await importFiles(app, { "many.zip": zipSync(Object.fromEntries(folders)) });
+  await importFiles(app, {
+    "many.zip": zipSync({ ...Object.fromEntries(folders), "z.rb": new Uint8Array() }),
+  });
   await row(app, "many.zip").click();
   await app.button("Extract").click();
   await row(app, "many").click();
@@ -197,6 +206,11 @@ test("among many folders the list keeps its place, and a sheet's main button sta
   await row(app, "f38").click();
   await app.button("Back").click();
   await expect(row(app, "f38")).toBeInViewport();
+  await row(app, "z.rb").click();
+  await app.part("editor-input").fill("p 1");
+  await app.button("Save").click();
+  await app.button("Back").click();
+  await expect(row(app, "z.rb")).toBeInViewport();
 
   await act(app, "f39", "Move");
   await sheet(app).getByRole("button", { name: "f38" }).click();

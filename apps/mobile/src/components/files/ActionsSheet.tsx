@@ -3,16 +3,17 @@ import { Group } from "@/components/ui/Group";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { isEditable, type FileEntry } from "@/lib/files/entry";
+import { isText, type FileEntry } from "@/lib/files/entry";
 import { markFile } from "@/state/files/file-actions";
 import { showFileSheet, type FileSheetKind } from "@/state/files/file-browsing";
 
 import { confirmDelete } from "./confirm-delete";
 import { editFile } from "./open-file";
+import { useCanEdit } from "./use-can-edit";
 
 export function ActionsSheet({ entry, onClose }: { entry: FileEntry; onClose: () => void }) {
   const { id, kind } = entry;
-  const editable = isEditable(entry);
+  const editable = useCanEdit(entry);
   const show = (sheet: FileSheetKind) => () => showFileSheet(sheet, id);
   const leaveTo = (action: (entry: FileEntry) => unknown) => () => {
     onClose();
@@ -24,7 +25,7 @@ export function ActionsSheet({ entry, onClose }: { entry: FileEntry; onClose: ()
         {editable && <Row icon="completion" title="Edit" onPress={leaveTo(editFile)} />}
         {kind === "zip" && <Row icon="archive" title="Extract" onPress={show("extract")} />}
         {kind !== "folder" && <Row icon="share" title="Share" onPress={show("share")} />}
-        {editable && <Row icon="qr" title="QR" onPress={leaveTo(showQr)} />}
+        {isText(entry) && <Row icon="qr" title="QR" onPress={leaveTo(showQr)} />}
         <Row icon="rename" title="Rename" onPress={show("rename")} />
         <Row icon="move" title="Move" onPress={show("move")} />
         <Row icon="trash" title="Delete" destructive onPress={leaveTo(confirmDelete)} />

@@ -18,34 +18,45 @@ type Props = {
   entries: FileEntry[];
 };
 
-/** Looks like a `Group`, and draws only the rows that are in view. */
-export function FileList({ name, entries }: Props) {
+function Rows({ name, entries }: Props) {
   const [initialOffset] = useState(() => scrollOffsets.get(name));
   return (
-    <View className="min-h-0 flex-1">
-      <LegendList
-        data={entries}
-        extraData={entries}
-        keyExtractor={(entry) => entry.id}
-        renderItem={({ item, index }) => (
-          <View
-            className={classes(
-              "mx-4 overflow-hidden border-x border-b border-line bg-card",
-              index === 0 && "rounded-t-[10px] border-t",
-              index === entries.length - 1 && "rounded-b-[10px]",
-            )}
-          >
-            <FileRow entry={item} />
-          </View>
-        )}
-        estimatedItemSize={ROW_HEIGHT}
-        initialScrollOffset={initialOffset}
-        onScroll={({ nativeEvent }) => scrollOffsets.set(name, nativeEvent.contentOffset.y)}
-        recycleItems
-        maintainVisibleContentPosition={false}
-        contentContainerStyle={{ paddingBottom: 16 }}
-        style={{ flex: 1 }}
-      />
+    <LegendList
+      data={entries}
+      extraData={entries}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item, index }) => (
+        <View
+          className={classes(
+            "mx-4 overflow-hidden border-x border-b border-line bg-card",
+            index === 0 && "rounded-t-[10px] border-t",
+            index === entries.length - 1 && "rounded-b-[10px]",
+          )}
+        >
+          <FileRow entry={item} />
+        </View>
+      )}
+      estimatedItemSize={ROW_HEIGHT}
+      initialScrollOffset={initialOffset}
+      onScroll={({ nativeEvent }) => scrollOffsets.set(name, nativeEvent.contentOffset.y)}
+      recycleItems
+      maintainVisibleContentPosition={false}
+      contentContainerStyle={{ paddingBottom: 16 }}
+      style={{ flex: 1 }}
+    />
+  );
+}
+
+/** Looks like a `Group`, and draws only the rows that are in view. */
+export function FileList(props: Props) {
+  // In a browser a covered screen has no height. Its list would lose its place and draw every row.
+  const [collapsed, setCollapsed] = useState(false);
+  return (
+    <View
+      className="min-h-0 flex-1"
+      onLayout={({ nativeEvent }) => setCollapsed(nativeEvent.layout.height === 0)}
+    >
+      {!collapsed && <Rows {...props} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ComponentType } from "react";
 
 import { kindLooks } from "@/components/files/file-looks";
 import { editFile } from "@/components/files/open-file";
+import { useCanEdit } from "@/components/files/use-can-edit";
 import { ShareInstead } from "@/components/share/ShareInstead";
 import { Button } from "@/components/ui/Button";
 import { Well } from "@/components/ui/Well";
@@ -54,17 +55,20 @@ function MediaPreview({ entry, Media }: Props & { Media: ComponentType<MediaProp
 
 function TextPreview({ entry }: Props) {
   const { text, error } = useText(entry);
+  const editable = useCanEdit(entry);
   if (text !== undefined) {
     return (
       <Well className="min-h-0 flex-1 border-t border-line">
         <TextLines text={text} />
-        <Button
-          label="Edit"
-          icon="rename"
-          variant="primary"
-          className="absolute right-4 bottom-4 rounded-full"
-          onPress={() => editFile(entry)}
-        />
+        {editable && (
+          <Button
+            label="Edit"
+            icon="rename"
+            variant="primary"
+            className="absolute right-4 bottom-4 rounded-full"
+            onPress={() => editFile(entry)}
+          />
+        )}
       </Well>
     );
   }
