@@ -19,7 +19,7 @@ export function readChange<Base extends Snapshot>(
   return bases
     .map((base) => read(base, after))
     .reduce((best, next) =>
-      surprise(next, backspacePressed) <= surprise(best, backspacePressed) ? next : best,
+      cost(next, backspacePressed) <= cost(best, backspacePressed) ? next : best,
     );
 }
 
@@ -34,11 +34,15 @@ function read<Base extends Snapshot>(base: Base, after: Snapshot): Reading<Base>
   return { base, change: difference(base.text, after.text, maxHead, tail.length), atCaret };
 }
 
-/** One key scores 1. Longer edits, edits elsewhere and edits that change nothing score more. */
-function surprise({ base, change, atCaret }: Reading<Snapshot>, backspacePressed: boolean): number {
+/** What makes a reading less likely, in the same unit as each character that it changes. */
+const PENALTY = { changesNothing: 2.25, awayFromCaret: 1.5, contradictsKey: 0.5 };
+
+/** The lower the likelier. One key at the caret costs 1. */
+function cost({ base, change, atCaret }: Reading<Snapshot>, backspacePressed: boolean): number {
   const { from, to, insert } = change;
-  if (from === to && insert === "") return 2.25;
-  if (!atCaret) return 1.5 + to - from + insert.length;
+  if (from === to && insert === "") return PENALTY.changesNothing;
+  if (!atCaret) return PENALTY.awayFromCaret + (to - from) + insert.length;
   const size = Math.max(1, base.selection.from - from + insert.length);
-  return size + (backspacePressed === (insert === "") ? 0 : 0.5);
+  const isDeletion = insert === "";
+  return size + (isDeletion === backspacePressed ? 0 : PENALTY.contradictsKey);
 }

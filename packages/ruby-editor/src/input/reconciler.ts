@@ -141,12 +141,14 @@ export class InputReconciler {
     if (!newest) return;
     const written = bases.map((base) => sameSpan(base.selection, selection)).lastIndexOf(true);
     if (written > 0) {
+      // The move before this one came from our write too, so it is taken back.
       const isDetour = beforeMove !== null && written < bases.length - 1;
       this.bases = bases.slice(written, isDetour ? -1 : undefined);
       this.beforeMove = null;
       if (isDetour) this.show(beforeMove.state ?? this.state);
       return;
     }
+    // While a write is on its way this may be its doing, so the slice's text is left as it is.
     const unconfirmed = bases.length > 1 && !beforeMove;
     this.beforeMove = { ...newest, state: this.state };
     this.bases = [...(unconfirmed ? bases : []), { ...newest, selection }];

@@ -2,7 +2,7 @@ import { createEditorState, select, type EditorState } from "../../src/index.ts"
 import { InputReconciler, spanBetween, type Slice } from "../../src/input/index.ts";
 import { NativeField, type Phone, type Write } from "./native-field.ts";
 
-export interface Habits {
+export interface Quirks {
   /** Android keyboards that compose replace the whole word on each letter, and report keys late. */
   composes?: boolean;
   /** Whether a render's `value` prop reaches the field before its commands. Android's never does. */
@@ -15,18 +15,18 @@ export class FakePhone {
   readonly editor: InputReconciler;
   /** Every write that changed the field's text or caret on purpose. */
   corrections = 0;
-  private readonly habits: Habits;
+  private readonly quirks: Quirks;
   private readonly writes: Write[] = [];
   private shown: Slice | null = null;
   private lastNativeText: string;
   private count = 0;
 
   /** `‸` in the text marks the caret, and two of them a selection. */
-  constructor(platform: Phone, marked = "‸", habits: Habits = {}, language?: "text") {
+  constructor(platform: Phone, marked = "‸", quirks: Quirks = {}, language?: "text") {
     const state = createEditorState(marked.replaceAll("‸", ""), language && { language });
     const from = marked.indexOf("‸");
     const to = Math.max(from, marked.lastIndexOf("‸") - 1);
-    this.habits = habits;
+    this.quirks = quirks;
     this.editor = new InputReconciler(select(state, from, to), platform);
     this.lastNativeText = this.editor.slice.text;
     this.field = new NativeField(platform, this.lastNativeText);
@@ -36,7 +36,7 @@ export class FakePhone {
   }
 
   press(key: string): void {
-    this.field.press(key, this.habits.composes);
+    this.field.press(key, this.quirks.composes);
   }
 
   /** Keys with time between them for everything to arrive. */
@@ -131,7 +131,7 @@ export class FakePhone {
     const commands: Write[] = text === this.lastNativeText ? [] : [{ type: "text", text, count }];
     if (this.editor.rendered(slice)) commands.push({ type: "selection", selection, count });
     const mounts: Write[] = text === this.shown?.text ? [] : [{ type: "mount", text, count }];
-    this.writes.push(...(this.habits.mountsFirst ? [mounts, commands] : [commands, mounts]).flat());
+    this.writes.push(...(this.quirks.mountsFirst ? [mounts, commands] : [commands, mounts]).flat());
     this.corrections += commands.length;
     this.lastNativeText = text;
     this.shown = slice;

@@ -8,10 +8,10 @@ import {
   undo,
   type EditorState,
 } from "../../src/index.ts";
-import { FakePhone, type Habits } from "./fake-phone.ts";
+import { FakePhone, type Quirks } from "./fake-phone.ts";
 import type { Phone } from "./native-field.ts";
 
-const PHONES: [string, Phone, Habits][] = [
+const PHONES: [string, Phone, Quirks][] = [
   ["iOS, value first", "ios", { mountsFirst: true }],
   ["iOS, commands first", "ios", {}],
   ["Android", "android", {}],
@@ -40,11 +40,11 @@ function pressed(state: EditorState, key: string): EditorState {
   return key.length > 1 ? replaceSelection(state, key) : typeText(state, key);
 }
 
-describe.each(PHONES)("%s", (_name, platform, habits) => {
+describe.each(PHONES)("%s", (_name, platform, quirks) => {
   test.each(Object.entries(FILES))("fast typing equals slow typing in %s", async (_size, file) => {
     let dropped = 0;
     const property = fc.property(keys, lags, fc.nat(), (typed, lag, seed) => {
-      const fast = new FakePhone(platform, file, habits);
+      const fast = new FakePhone(platform, file, quirks);
       // Start near the slice's edge, so that it is cut again in mid-burst.
       const runUp = file.length > 1000 ? 136 + (seed % 16) : 0;
       let model = fast.editor.state;
@@ -80,7 +80,7 @@ describe.each(PHONES)("%s", (_name, platform, habits) => {
     );
     const actions = fc.array(action, { maxLength: 12, size: "max" });
     const property = fc.property(actions, lags, (steps, lag) => {
-      const phone = new FakePhone(platform, FILES["a short file"], habits);
+      const phone = new FakePhone(platform, FILES["a short file"], quirks);
       for (const [at, step] of steps.entries()) {
         step(phone);
         const [events, writes] = lag[at % lag.length];
