@@ -20,6 +20,7 @@ export async function open(doc) {
   const extensions = [
     StreamLanguage.define(ruby),
     syntaxHighlighting(defaultHighlightStyle),
+    EditorView.lineWrapping,
     lineNumbers(),
     highlightActiveLine(),
     bracketMatching(),

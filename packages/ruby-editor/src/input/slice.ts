@@ -16,7 +16,7 @@ export interface Slice extends Snapshot {
 /** A phone copies an input's whole text several times per key, so larger files are sliced. */
 const WHOLE_FILE = { rows: 500, length: 25_000 };
 /** How far a slice reaches past the selection. Long lines shorten it to `fewestRows`. */
-const MARGIN = { rows: 30, fewestRows: 2, length: 1_000 };
+const MARGIN = { rows: 40, fewestRows: 2, length: 1_000 };
 /** A selection that has only this share of a margin left gets a new slice. */
 const EDGE_SHARE = 0.2;
 

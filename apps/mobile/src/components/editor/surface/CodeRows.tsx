@@ -1,9 +1,10 @@
-import { caretRow, matchingPair, selectionSpan, type Span } from "@workbench/ruby-editor";
+import { matchingPair, selectionSpan, type Span } from "@workbench/ruby-editor";
 import type { Metrics } from "@workbench/ruby-editor/input";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View, type TextStyle } from "react-native";
 
 import { highlightsByRow, type Highlight } from "@/lib/editor/highlights";
+import { RowKeys } from "@/lib/editor/row-keys";
 import { INSET } from "@/state/editor/frame";
 import { useEditor, type EditorSession, type EditorView } from "@/state/editor/session";
 import type { Viewport } from "@/state/editor/viewport";
@@ -38,20 +39,6 @@ function highlightsIn({ state, matches, marks, focused }: EditorView, rows: Span
   ];
 }
 
-/**
- * Keys that follow a line's text, so that lines pushed down by Return do not render again. The
- * caret's line keeps one key while it is typed on, and so leaves those of its equals alone.
- */
-function keysFor(lines: string[], typedOn: number): string[] {
-  const seen = new Map<string, number>();
-  return lines.map((line, index) => {
-    if (index === typedOn) return "caret";
-    const count = (seen.get(line) ?? 0) + 1;
-    seen.set(line, count);
-    return `${count} ${line}`;
-  });
-}
-
 type RowsProps = {
   session: EditorSession;
   rows: Span;
@@ -64,7 +51,8 @@ function Rows({ session, rows, theme, styles }: RowsProps) {
   const view = useEditor(session, (all) => all);
   const { document, syntax } = view.state;
   const highlights = highlightsByRow(document, rows, highlightsIn(view, rows));
-  const keys = keysFor(document.lines(rows.from, rows.to), caretRow(view.state) - rows.from);
+  const [rowKeys] = useState(() => new RowKeys());
+  const keys = rowKeys.keysFor(view.state, rows);
   const held = view.slice.rows;
   return keys.map((key, index) => {
     const row = rows.from + index;

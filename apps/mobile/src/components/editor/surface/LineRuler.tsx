@@ -7,8 +7,9 @@ import type { Viewport } from "@/state/editor/viewport";
 import { CODE_TEXT, codeStyle } from "./code-style";
 import { reportBreaks } from "./report-breaks";
 
-/** Lines are measured this long after they change, so that a key never waits for it. */
+/** Lines are measured this long after they come near, and edited ones in a pause. */
 const DELAY_MS = 100;
+const PAUSE_MS = 200;
 /** The most lines measured at once. */
 const BATCH = 60;
 
@@ -35,9 +36,13 @@ export function LineRuler({ viewport }: { viewport: Viewport }) {
       );
     };
     const schedule = () => void (timer ??= setTimeout(measure, DELAY_MS));
+    const postpone = () => {
+      clearTimeout(timer);
+      timer = setTimeout(measure, PAUSE_MS);
+    };
     const { session, frame$, measured$ } = viewport;
     const stops = [
-      session.subscribe(schedule),
+      session.onEdit(postpone),
       frame$.onChange(schedule),
       measured$.onChange(schedule),
     ];

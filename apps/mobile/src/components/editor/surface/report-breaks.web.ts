@@ -1,5 +1,8 @@
 import type { reportBreaks as native } from "./report-breaks";
 
+/** A browser takes longer to locate a character the more text there is around it. */
+const PIECE_LENGTH = 1000;
+
 function breaksIn(element: HTMLElement, pitch: number): number[] {
   const text = element.firstChild as Text;
   const { top } = element.getBoundingClientRect();
@@ -20,10 +23,25 @@ function breaksIn(element: HTMLElement, pitch: number): number[] {
   return between(0, 0, text.length - 1, rowOf(text.length - 1));
 }
 
+/** Lays a long line out piece by piece, each starting at the last break of the one before. */
+function breaksInPieces(element: HTMLElement, pitch: number): number[] {
+  const text = element.firstChild as Text;
+  const line = text.data;
+  const breaks: number[] = [];
+  for (let end = 0; end < line.length;) {
+    const start = breaks.at(-1) ?? 0;
+    end += PIECE_LENGTH;
+    if (line.length > PIECE_LENGTH) text.data = line.slice(start, end);
+    breaks.push(...breaksIn(element, pitch).map((column) => start + column));
+  }
+  return breaks;
+}
+
 /** A browser has no `onTextLayout`, but can say where each character is. */
 export const reportBreaks: typeof native = (pitch, report) => ({
   ref: (element: unknown) => {
     // A screen that another covers is not laid out.
-    if (element instanceof HTMLElement && element.offsetWidth > 0) report(breaksIn(element, pitch));
+    if (element instanceof HTMLElement && element.offsetWidth > 0)
+      report(breaksInPieces(element, pitch));
   },
 });
