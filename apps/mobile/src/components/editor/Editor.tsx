@@ -35,6 +35,8 @@ export function Editor({ session, file, exercise }: Props) {
   const run = useShownRun(session.owner);
   useAutosave(session, exercise !== undefined);
   useShortcuts(session);
+  // An input that is removed reports no blur.
+  useEffect(() => () => session.set({ focused: false }), [session]);
   const hasTabs = useSelector(() => tabSessions().length > 1) && !exercise;
   const { layout, onLayout } = useBarLayout(hasTabs);
   const isRuby = file.kind === "ruby";

@@ -81,7 +81,7 @@ function FileTab({ session, shown, onLayout }: TabProps) {
         aria-label={`Close ${label}`}
         hitSlop={HIT_SLOP}
         onPress={() => void closeTab(session, shown)}
-        className="w-8 items-center justify-center active:opacity-60"
+        className="w-11 items-center justify-center active:opacity-60"
       >
         <Icon name="close" size={14} colour="muted" />
       </Tappable>

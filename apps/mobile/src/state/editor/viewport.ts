@@ -36,7 +36,8 @@ export class Viewport {
   /** In the plain editor, how much taller the input's text is than `layout` says. */
   overflow = 0;
   private width: number;
-  private sizeIsGuessed = true;
+  private started = false;
+  private heightIsGuessed = true;
   /** Whether the view was last moved to show the selection. */
   private showsSelection = false;
   /** The row at the top of the view, with the share of it that has scrolled past as its fraction. */
@@ -61,22 +62,29 @@ export class Viewport {
       metrics$.onChange(update),
       settings$.wrapLinesOn.onChange(update),
     ];
+    this.started = true;
     update();
-    return () => stops.forEach((stop) => stop());
+    this.flush();
+    return () => {
+      this.started = false;
+      for (const stop of stops) stop();
+    };
   }
 
   /** A user who has scrolled away from the caret stays there when the keyboard or rotation resizes. */
-  resized({ width, height }: Size): void {
+  resized({ width = this.width, height }: Partial<Size>): void {
     // A screen that another covers has no size in a browser.
-    if (width === 0) return;
-    if (!this.sizeIsGuessed) this.showsSelection = this.caretIsInView();
-    this.sizeIsGuessed = false;
+    if (width === 0 || height === 0 || (width === this.width && !height)) return;
+    if (!this.heightIsGuessed) this.showsSelection = this.caretIsInView();
+    if (height) this.heightIsGuessed = false;
     this.width = width;
-    this.down.size = height;
+    this.down.size = height ?? this.down.size;
     this.update({ reshaped: true });
   }
 
   scrolled(offset: number): void {
+    // In a browser, a view that is removed just after scrolling reports a last offset of 0.
+    if (!this.started) return;
     this.down.scrolled(offset);
     if (this.down.movedByUser) this.showsSelection = false;
     this.update();
@@ -115,7 +123,8 @@ export class Viewport {
     const selectionMoved = this.session.takeSelectionMove();
     if (textMoved) this.returnToTopRow();
     if (selectionMoved || (textMoved && this.showsSelection)) this.revealSelection();
-    this.noteTopRow();
+    // Near the end of the text, a view that is guessed too high cannot reach the stored place.
+    if (!this.heightIsGuessed || this.showsSelection) this.noteTopRow();
 
     const frame = frameOf(this.session.view, layout, this);
     const asText = JSON.stringify(frame);

@@ -1,8 +1,9 @@
 import { useSelector } from "@legendapp/state/react";
 import { pairNames, type PairName } from "@workbench/ruby-editor";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { classes } from "@/components/ui/class-names";
+import { Tappable } from "@/components/ui/Tappable";
 import { Text } from "@/components/ui/Text";
 import { feelTap } from "@/lib/haptics";
 import { settings$ } from "@/state/settings/settings";
@@ -20,7 +21,8 @@ const PAIRS: Record<PairName, { symbols: string; name: string }> = {
 function PairSwitch({ pair, disabled }: { pair: PairName; disabled: boolean }) {
   const on = useSelector(settings$.pairs[pair]);
   return (
-    <Pressable
+    <Tappable
+      repeatable
       role="switch"
       aria-label={PAIRS[pair].name}
       aria-checked={on}
@@ -44,7 +46,7 @@ function PairSwitch({ pair, disabled }: { pair: PairName; disabled: boolean }) {
           {PAIRS[pair].symbols}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -22,7 +22,6 @@ const scrollProps = (scroller: Scroller) =>
     scrollsChildToFocus: false,
     scrollEventThrottle: 16,
     onScrollBeginDrag: scroller.dragged,
-    onContentSizeChange: scroller.contentResized,
   }) satisfies ScrollViewProps & { ref: unknown };
 
 /** What scrolls up and down: tinted lines, the gutter and, as children, the text. */
@@ -62,7 +61,12 @@ export function CodeSurface({ session }: { session: EditorSession }) {
         testID="editor-scroll"
         indicatorStyle="white"
         {...scrollProps(viewport.down)}
-        onLayout={({ nativeEvent }) => viewport.resized(nativeEvent.layout)}
+        onLayout={({ nativeEvent }) => viewport.resized({ height: nativeEvent.layout.height })}
+        onContentSizeChange={(width) => {
+          viewport.down.contentResized();
+          // Unlike the view's own width, this leaves out a browser's scroll bar.
+          viewport.resized({ width });
+        }}
         onScroll={({ nativeEvent }) => viewport.scrolled(nativeEvent.contentOffset.y)}
       >
         <Page viewport={viewport}>
@@ -73,6 +77,7 @@ export function CodeSurface({ session }: { session: EditorSession }) {
             showsHorizontalScrollIndicator={false}
             style={{ flex: 1 }}
             {...scrollProps(viewport.across)}
+            onContentSizeChange={viewport.across.contentResized}
             onScroll={({ nativeEvent }) => viewport.across.scrolled(nativeEvent.contentOffset.x)}
           >
             <TextLayers viewport={viewport} />
