@@ -36,7 +36,8 @@ export function ConsoleOutput({ session, run, width, footer }: Props) {
   const list = useRef<LegendListRef>(null);
   const waits = ["waitingInput", "paused", "ready"].includes(run.state);
   useEffect(() => {
-    if (!list.current?.getState().isAtEnd) void list.current?.scrollToEnd({ animated: false });
+    if (!list.current?.getState().isFollowingEnd)
+      void list.current?.scrollToEnd({ animated: false });
   }, [waits, waitCount, stepOutput]);
 
   const unwrapped = width.overflows && !width.wraps;

@@ -8,6 +8,8 @@ import { newId } from "@/lib/ids";
 /** Output that grows by more rows than this at once cannot be read, so it is drawn less often. */
 const FLOOD_ROWS = 100;
 const FLOOD_DRAW_INTERVAL_MS = 250;
+/** An entry waits this long for its answer, so that both are drawn at once. */
+const ECHO_DELAY_MS = 60;
 
 /** The text of a console, and the last drawn state of it. */
 export class Terminal {
@@ -25,7 +27,7 @@ export class Terminal {
     this.transcript.write(stream, text);
     const floods = this.transcript.rowCount - this.drawnRows > FLOOD_ROWS;
     const wait = this.drawnAt + FLOOD_DRAW_INTERVAL_MS - Date.now();
-    if (floods && wait > 0) this.drawTimer ??= setTimeout(() => this.draw(), wait);
+    if (floods && wait > 0) this.drawWithin(wait);
     else this.draw();
   }
 
@@ -36,16 +38,21 @@ export class Terminal {
       this.transcript.setPen("prompt", pen);
       this.transcript.write("prompt", text);
     }
-    this.write("prompt", "\n");
+    this.transcript.write("prompt", "\n");
+    this.drawWithin(ECHO_DELAY_MS);
   }
 
-  /** Draws what a flood has held back. */
+  /** Draws what has been held back. */
   flush(): void {
     if (this.drawTimer) this.draw();
   }
 
   text(): string {
     return this.transcript.text();
+  }
+
+  private drawWithin(ms: number): void {
+    this.drawTimer ??= setTimeout(() => this.draw(), ms);
   }
 
   private draw(): void {

@@ -1,5 +1,5 @@
 import { useSelector } from "@legendapp/state/react";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { View } from "react-native";
 
 import { KeyBars } from "@/components/editor/bars/KeyBars";
@@ -20,7 +20,8 @@ type Props = { session: RunSession; turn: Turn; prompt: Prompt; pausesScript: bo
 export function PromptInput({ session, turn, prompt, pausesScript }: Props) {
   const field = useScratchSession();
   const focused = useEditor(field, (view) => view.focused);
-  const { unfinished } = useSelector(() => prompt.view$.get());
+  const { scope, unfinished } = useSelector(() => prompt.view$.get());
+  const live = useMemo(() => scope && { ...scope, before: unfinished }, [scope, unfinished]);
   const landscape = useLandscape();
   useEffect(() => {
     if (turn !== null) field.focus();
@@ -58,7 +59,7 @@ export function PromptInput({ session, turn, prompt, pausesScript }: Props) {
           />
         </View>
       </Composer>
-      {(focused || !landscape) && <KeyBars session={field} merged={landscape} />}
+      {(focused || !landscape) && <KeyBars session={field} merged={landscape} live={live} />}
     </>
   );
 }
