@@ -4,16 +4,14 @@ import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { classes } from "@/components/ui/class-names";
 import { leaveScreen } from "@/components/ui/Header";
 import { useAndroidBack } from "@/components/ui/use-android-back";
-import { Well } from "@/components/ui/Well";
 import { runAgain, showFailedLine } from "@/state/editor/running";
 import { closeConsole, hideConsole } from "@/state/run/console";
 import type { RunRequest, RunSession } from "@/state/run/run-session";
-import type { RunView } from "@/state/run/run-view";
 
-import { BESIDE_SHARE, type Placement } from "./console-layout";
+import type { Placement, Room } from "./console-layout";
+import { ConsoleFrame } from "./ConsoleFrame";
 import { ConsoleHeader } from "./ConsoleHeader";
 import { ConsoleOutput } from "./ConsoleOutput";
 import { ConsoleInput } from "./input/ConsoleInput";
@@ -22,31 +20,22 @@ import { StepControls } from "./stepping/StepControls";
 import { StepValues } from "./stepping/StepValues";
 import { useOutputWidth } from "./use-output-width";
 
-const BORDERS = { below: "rounded-t-2xl border-t", beside: "border-l", alone: "" };
-
-/** The console's height as a multiple of the content's. A keyboard leaves it little to share. */
-function heightRatio({ prompt, takesInput, replay }: RunView, expanded: boolean): number {
-  if (expanded) return 20;
-  if (prompt || takesInput) return 2;
-  return replay ? 1.2 : 1;
-}
-
 type Props = {
   session: RunSession;
   owner: string;
   placement: Placement;
   /** The editor shows another file than the one that ran. */
   isOfOtherFile?: boolean;
-  /** Given while the console is folded to its header. Makes room for all of it. */
-  onUnfold?: () => void;
+  room?: Room;
   onRepair?: () => void;
 };
 
-export function Console({ session, owner, placement, isOfOtherFile, onUnfold, onRepair }: Props) {
+export function Console({ session, owner, placement, isOfOtherFile, room = {}, onRepair }: Props) {
   const run = useSelector(() => session.view$.get());
   const [expanded, setExpanded] = useState(false);
   const outputWidth = useOutputWidth(session.terminal);
-  const folded = onUnfold !== undefined;
+  const { cramped, stopTyping } = room;
+  const folded = Boolean(cramped && stopTyping);
   useAndroidBack(useIsFocused() && placement !== "alone", () => hideConsole(owner));
 
   function close() {
@@ -54,7 +43,7 @@ export function Console({ session, owner, placement, isOfOtherFile, onUnfold, on
     if (placement === "alone") leaveScreen();
   }
   function repeat(change?: Partial<RunRequest>) {
-    onUnfold?.();
+    stopTyping?.();
     void runAgain(session, { ...change, owner });
   }
   function showPlace(place: Place, message?: string) {
@@ -75,13 +64,14 @@ export function Console({ session, owner, placement, isOfOtherFile, onUnfold, on
       onRepair={onRepair}
     />
   );
-  const height = folded ? undefined : { flex: heightRatio(run, expanded) };
   return (
-    <Well
-      role="region"
-      aria-label="Console"
-      className={classes("overflow-hidden border-line", BORDERS[placement])}
-      style={placement === "beside" ? { width: `${BESIDE_SHARE * 100}%` } : height}
+    <ConsoleFrame
+      run={run}
+      placement={placement}
+      room={room}
+      expanded={expanded}
+      folded={folded}
+      input={<ConsoleInput session={session} run={run} visible={!folded} />}
     >
       <ConsoleHeader
         session={session}
@@ -90,17 +80,17 @@ export function Console({ session, owner, placement, isOfOtherFile, onUnfold, on
         isOfOtherFile={isOfOtherFile}
         expanded={expanded && !folded}
         outputWidth={outputWidth}
-        onToggleExpanded={onUnfold ?? (() => setExpanded(!expanded))}
+        onToggleExpanded={() => (folded ? stopTyping?.() : setExpanded(!expanded))}
         onOpenPrompt={() => {
-          onUnfold?.();
+          stopTyping?.();
           session.openPrompt();
         }}
         onRunAgain={() => repeat()}
         onClose={close}
       />
-      <View className={folded ? "hidden" : "min-h-0 flex-1"}>
-        {run.replay && <StepValues replay={run.replay} />}
-        {!folded && (
+      {!folded && (
+        <View className="min-h-0 flex-1">
+          {run.replay && <StepValues replay={run.replay} />}
           <ConsoleOutput
             key={session.terminal.id}
             session={session}
@@ -108,11 +98,10 @@ export function Console({ session, owner, placement, isOfOtherFile, onUnfold, on
             width={outputWidth}
             footer={reportFollowsOutput ? report : null}
           />
-        )}
-        {!reportFollowsOutput && report}
-        {run.replay && <StepControls replay={run.replay} />}
-        <ConsoleInput session={session} run={run} visible={!folded} />
-      </View>
-    </Well>
+          {!reportFollowsOutput && report}
+          {run.replay && <StepControls replay={run.replay} />}
+        </View>
+      )}
+    </ConsoleFrame>
   );
 }

@@ -63,7 +63,7 @@ export function WithConsole({ owner, children, fileId, stopTyping, onRepair, reo
           owner={owner}
           placement={landscape ? "beside" : "below"}
           isOfOtherFile={fileId !== session.firstRequest.sourceFileId}
-          onUnfold={cramped ? stopTyping : undefined}
+          room={{ cramped, stopTyping }}
           onRepair={onRepair}
         />
       )}

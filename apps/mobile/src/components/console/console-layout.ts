@@ -5,6 +5,14 @@ import { rubyRunner } from "@/state/run/ruby-runner";
 export type Placement = "below" | "beside" | "alone";
 export type Size = Pick<LayoutRectangle, "width" | "height">;
 
+/** What the console shares its screen with. */
+export type Room = {
+  /** The screen is upright, and a keyboard has taken much of it. */
+  cramped?: boolean;
+  /** Given while the user types in the screen's content. */
+  stopTyping?: () => void;
+};
+
 export const HEADER_HEIGHT = 48;
 export const BESIDE_SHARE = 0.45;
 export const OUTPUT_PADDING = 10;

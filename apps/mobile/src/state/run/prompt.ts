@@ -57,7 +57,8 @@ export class Prompt {
       this.place = place;
       this.printNote(`At ${describePlace(place, method)}`);
     }
-    this.update({ scope });
+    const isNew = JSON.stringify(scope) !== JSON.stringify(this.view$.peek().scope);
+    if (isNew) this.update({ scope });
   }
 
   discardUnfinished(): void {
