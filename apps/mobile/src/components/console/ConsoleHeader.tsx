@@ -67,7 +67,7 @@ export function ConsoleHeader({
       style={{ minHeight: HEADER_HEIGHT }}
     >
       {placement === "alone" ? <BackButton /> : closeButton}
-      <View className="min-w-0 flex-1 flex-row flex-wrap items-center gap-x-2 overflow-hidden">
+      <View className="min-w-0 flex-1 flex-row flex-wrap items-center gap-x-2">
         {placement === "alone" && (
           <Text role="heading" variant="label" numberOfLines={1} className="pl-1.5">
             {name}

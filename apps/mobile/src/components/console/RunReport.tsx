@@ -44,7 +44,7 @@ export function RunReport({ session, run, inOutput, onShowPlace, onRunAgain, onR
   const showsProject = run.prompt ? Boolean(progress) : !isEmpty;
   const testsFailed = showsProject && tests && failure?.cause === "exit";
   const message = failure && !isReportedByRuby(failure) && !testsFailed && failure.message;
-  const isExplained = testsFailed || (showsProject && offer);
+  const isExplained = testsFailed || (showsProject && offer?.suggestion.option === "workingFolder");
   const help = failure && !isExplained && adviceFor(failure, run.request);
   const advice = help ? [help, ...notes] : notes;
 

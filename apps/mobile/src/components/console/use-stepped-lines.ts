@@ -2,6 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import type { Place } from "@workbench/ruby-runtime";
 import { useEffect } from "react";
 
+import { sessionOf } from "@/state/editor/open-files";
 import type { EditorSession } from "@/state/editor/session";
 import { clearMarks, showLine } from "@/state/editor/show-file";
 import { notify } from "@/state/messages/notices";
@@ -10,7 +11,8 @@ import type { RunSession } from "@/state/run/run-session";
 
 function showStep(run: RunSession, place: Place): void {
   const line = run.lineAt(place);
-  clearMarks("step");
+  const isInMarkedFile = line && sessionOf(line.fileId)?.view.marks.step.length;
+  if (!isInMarkedFile) clearMarks("step");
   if (line) void showLine(line, { mark: { kind: "step" } });
 }
 

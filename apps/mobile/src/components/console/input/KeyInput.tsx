@@ -7,7 +7,6 @@ import { keepFocus } from "@/components/editor/bars/keep-focus";
 import { Key } from "@/components/editor/bars/Key";
 import { INVISIBLE } from "@/components/editor/surface/code-style";
 import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
 import type { RunSession } from "@/state/run/run-session";
 
 import { useKeyboardAtEach, type Turn } from "./use-turn";
@@ -45,11 +44,8 @@ export function KeyInput({ session, turn }: { session: RunSession; turn: Turn })
 
   return (
     <View className="h-12 flex-row items-center border-t border-line pr-1">
-      <View className="h-11 min-w-0 flex-1 flex-row items-center gap-2 overflow-hidden pl-3">
+      <View className="h-11 min-w-0 flex-1 items-center justify-center">
         <Icon name="keyboard" colour="muted" />
-        <Text variant="note" numberOfLines={1} className="shrink">
-          Press a key
-        </Text>
         <TextInput
           ref={input}
           testID="console-input"
