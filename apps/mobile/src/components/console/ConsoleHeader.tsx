@@ -2,6 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import * as Clipboard from "expo-clipboard";
 import { View } from "react-native";
 
+import { keepFocus } from "@/components/editor/bars/keep-focus";
 import { IconButton } from "@/components/ui/Button";
 import { BackButton } from "@/components/ui/Header";
 import { Text } from "@/components/ui/Text";
@@ -63,6 +64,7 @@ export function ConsoleHeader({
   );
   return (
     <View
+      {...keepFocus}
       className="flex-row items-center border-b border-line bg-card px-1.5"
       style={{ minHeight: HEADER_HEIGHT }}
     >
