@@ -8,6 +8,7 @@ vi.mock("@/lib/speech", () => ({ say: vi.fn() }));
 vi.mock("expo-router", () => ({ router: { navigate: vi.fn(), dismissTo: vi.fn() } }));
 vi.mock("react-native", () => ({
   Platform: { OS: "web" },
+  PixelRatio: { get: () => 1 },
   AppState: { addEventListener: () => ({ remove() {} }) },
 }));
 vi.mock("react-native-mmkv", () => ({
