@@ -26,8 +26,9 @@ async function show(text = "") {
   const state = createEditorState(text);
   const session = new EditorSession("id", state, state.document, PLAIN_FORMAT);
   await render(<CodeSurface session={session} />);
-  const layout = { width: WIDTH, height: 300 };
-  await fireEvent(screen.getByTestId("editor-scroll"), "layout", { nativeEvent: { layout } });
+  const scroller = screen.getByTestId("editor-scroll");
+  await fireEvent(scroller, "layout", { nativeEvent: { layout: { width: WIDTH, height: 300 } } });
+  await fireEvent(scroller, "contentSizeChange", WIDTH, 300);
   return session;
 }
 
