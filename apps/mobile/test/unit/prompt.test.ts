@@ -4,10 +4,12 @@ import type { Answer, PromptScope, RunEvent } from "@workbench/ruby-runtime";
 import { afterEach, expect, test } from "vitest";
 
 import { returnSendsEntry } from "@/lib/console/entry";
+import { createFile } from "@/state/files/file-actions";
 import { answer, questions$ } from "@/state/messages/questions";
 import { closeConsole, shownRun } from "@/state/run/console";
 import { PromptHistory } from "@/state/run/prompt-history";
 import { startPrompt, startRun, stopRun } from "@/state/run/run";
+import { CONSOLE_SCREEN, openPrompt as openPromptInFiles } from "@/state/run/show-console";
 
 import { reach, replay } from "./support/replay";
 import { ASK, DONE, ERROR, FAILURE, out } from "./support/run-events";
@@ -104,6 +106,18 @@ test("an idle prompt gives way to a run without a question", async () => {
   expect(await startRun({ owner: OWNER, code: "1" })).not.toBeNull();
   expect(questions$.peek()).toEqual([]);
   expect(run.view).toMatchObject({ prompt: null, canPrompt: false });
+});
+
+test("Prompt in Files returns to the one that was left, unless a file has changed since", async () => {
+  const runner = replay([{ ...DONE, canPrompt: true }, answered({ kind: "blank" })]);
+  async function visit() {
+    await openPromptInFiles("");
+    await reach(shownRun(CONSOLE_SCREEN)!, "ready");
+    return runner.runs.length;
+  }
+  expect([await visit(), await visit()]).toEqual([1, 1]);
+  await createFile("", "new.rb", new Uint8Array());
+  expect(await visit()).toBe(2);
 });
 
 test("closing the console frees its VM", async () => {

@@ -13,6 +13,7 @@ import { isActive, type RunView } from "@/state/run/run-view";
 import { HEADER_HEIGHT, type Placement } from "./console-layout";
 import { ElapsedTime } from "./ElapsedTime";
 import { StateBadge } from "./StateBadge";
+import { StopButton } from "./StopButton";
 import type { OutputWidth } from "./use-output-width";
 import { useSteadyState } from "./use-steady-state";
 
@@ -110,15 +111,7 @@ export function ConsoleHeader({
           onPress={on.onToggleExpanded}
         />
       )}
-      {active && (
-        <IconButton
-          label="Stop"
-          icon="stop"
-          filled
-          variant="primary"
-          onPress={() => session.stop()}
-        />
-      )}
+      {active && <StopButton session={session} variant="primary" />}
       {!active && !isOnlyPrompt && (
         <IconButton label="Run again" icon="reload" onPress={on.onRunAgain} />
       )}

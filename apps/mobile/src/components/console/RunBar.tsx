@@ -9,6 +9,7 @@ import { isActive, runStateNames } from "@/state/run/run-view";
 import { showLastConsole } from "@/state/run/show-console";
 
 import { StateBadge } from "./StateBadge";
+import { StopButton } from "./StopButton";
 
 /** A run whose console is not showing: its name and state, the way back to it, and Stop. */
 export function RunBar() {
@@ -30,13 +31,7 @@ export function RunBar() {
         <StateBadge session={session} state={run.state} />
       </Tappable>
       {isActive(run) ? (
-        <IconButton
-          label="Stop"
-          icon="stop"
-          filled
-          variant="quiet"
-          onPress={() => session.stop()}
-        />
+        <StopButton session={session} variant="quiet" />
       ) : (
         <IconButton label="Dismiss" icon="close" variant="quiet" onPress={dismissRunBar} />
       )}

@@ -1,29 +1,14 @@
-import { useSelector } from "@legendapp/state/react";
-import type { Place, RunFailure } from "@workbench/ruby-runtime";
+import type { Place } from "@workbench/ruby-runtime";
 import { ScrollView, View } from "react-native";
 
-import { ProjectReport, useProjectReport } from "@/components/project/ProjectReport";
+import { ProjectReport } from "@/components/project/ProjectReport";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { isReportedByRuby } from "@/lib/console/failure";
-import { describePlace, innermostPerFile } from "@/lib/console/places";
-import { adviceFor } from "@/state/editor/running";
 import type { RunRequest, RunSession } from "@/state/run/run-session";
 import type { RunView } from "@/state/run/run-view";
 
-/** The line that probably causes a syntax error, then the innermost line in each of the user's files. */
-function linesToOffer({ project, request }: RunSession, { places, suspect }: RunFailure) {
-  const lines = innermostPerFile(places).map((place) => {
-    const isInScript = project.fileAt(place.path)?.id === request.sourceFileId;
-    return { place, label: isInScript ? `Line ${place.line}` : describePlace(place) };
-  });
-  if (suspect && places[0] && suspect.line !== places[0].line) {
-    const { text, line } = suspect;
-    lines.unshift({ place: { ...places[0], line }, label: `Check ${text} on line ${line}` });
-  }
-  return lines.filter(({ place }) => project.fileAt(place.path));
-}
+import { useRunReport } from "./use-run-report";
 
 type Props = {
   session: RunSession;
@@ -37,23 +22,15 @@ type Props = {
 
 /** What the app adds to Ruby's output: why the run failed, where, and what to try. */
 export function RunReport({ session, run, inOutput, onShowPlace, onRunAgain, onRepair }: Props) {
-  const { failure, replay } = run;
-  const notes = useSelector(session.project.notes$);
-  const isBeforeEnd = useSelector(() => replay && replay.view$.get().index < replay.lastIndex);
-  const { tests, offer, progress, isEmpty } = useProjectReport(session.project);
-  const showsProject = run.prompt ? Boolean(progress) : !isEmpty;
-  const testsFailed = showsProject && tests && failure?.cause === "exit";
-  const message = failure && !isReportedByRuby(failure) && !testsFailed && failure.message;
-  const isExplained = testsFailed || (showsProject && offer?.suggestion.option === "workingFolder");
-  const help = failure && !isExplained && adviceFor(failure, run.request);
-  const advice = help ? [help, ...notes] : notes;
-
-  const chips = (failure && !replay ? linesToOffer(session, failure) : []).map(
-    ({ label, place }) => ({
-      label,
-      onPress: () => onShowPlace(place, failure?.message),
-    }),
+  const { failure } = run;
+  const { showsProject, hasTests, message, advice, lines, isBeforeEnd } = useRunReport(
+    session,
+    run,
   );
+  const chips = lines.map(({ label, place }) => ({
+    label,
+    onPress: () => onShowPlace(place, failure?.message),
+  }));
   if (failure && onRepair) chips.push({ label: "Fix pasted code", onPress: onRepair });
   if (failure?.cause === "unavailable") chips.push({ label: "Retry", onPress: () => onRunAgain() });
   const hasContent = showsProject || message || advice.length > 0 || chips.length > 0;
@@ -91,7 +68,7 @@ export function RunReport({ session, run, inOutput, onShowPlace, onRunAgain, onR
     <ScrollView
       testID="console-report"
       className="border-t border-line bg-card"
-      style={{ flexGrow: 0, flexShrink: 1, maxHeight: tests ? "75%" : "55%" }}
+      style={{ flexGrow: 0, flexShrink: 1, maxHeight: hasTests ? "75%" : "55%" }}
       contentContainerClassName="px-3"
       keyboardShouldPersistTaps="always"
     >

@@ -211,7 +211,7 @@ export class RunSession {
   release(): void {
     if (this.view.canPrompt) this.runner.closePrompt();
     this.unsubscribe?.();
-    this.update({ ...this.ending, canPrompt: false, prompt: null });
+    this.update({ ...this.ending, takesInput: false, canPrompt: false, prompt: null });
   }
 
   private receive(event: RunEvent): void {
@@ -291,18 +291,23 @@ export class RunSession {
   private endEntry({ answer, scope }: EventOf<"answer">): void {
     this.view.prompt?.showAnswer(answer, scope);
     if (answer.kind === "error") this.update({ failure: answer.failure });
-    if (!scope) {
-      // Under a paused script, the script's own last event follows.
-      if (!this.ending) return;
-      this.ending = { state: this.view.failure ? "error" : "stopped", failure: this.view.failure };
-      this.update({ takesInput: false });
-      return this.release();
-    }
-    if (answer.kind === "exit") this.typedAhead.length = 0;
-    this.awaitEntry();
-    if (answer.kind !== "exit") return;
-    if (this.ending) this.release();
-    else this.resume();
+    if (!scope) this.loseVm();
+    else if (answer.kind === "exit") this.leavePrompt();
+    else this.awaitEntry();
+  }
+
+  /** Under a paused script this does nothing, since the script's own last event follows. */
+  private loseVm(): void {
+    if (!this.ending) return;
+    const { failure } = this.view;
+    this.ending = { state: failure ? "error" : "stopped", failure };
+    this.release();
+  }
+
+  private leavePrompt(): void {
+    if (this.ending) return this.release();
+    this.update({ state: "paused" });
+    this.resume();
   }
 
   private endScript(event: EventOf<"done" | "error">): void {
