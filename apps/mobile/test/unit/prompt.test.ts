@@ -134,7 +134,7 @@ test("when Stop ends the VM, the prompt says so and goes on in a new one", async
   await expect.poll(() => shownRun(OWNER)).not.toBe(run);
   const next = shownRun(OWNER)!;
   await reach(next, "ready");
-  expect(next.terminal.text()).toMatch(/^>> loop {}\n.*variables and methods are gone/);
+  expect(next.terminal.text()).toMatch(/^>> loop {}\nStopped.\n.*variables and methods are gone/);
 });
 
 test("binding.irb pauses until Continue or exit", async () => {

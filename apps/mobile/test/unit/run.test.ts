@@ -6,13 +6,16 @@ import { afterEach, describe, expect, test, vi } from "vitest";
 
 import { feelResult } from "@/lib/haptics";
 import { say } from "@/lib/speech";
+import { createFile, markFile } from "@/state/files/file-actions";
 import { answer, questions$ } from "@/state/messages/questions";
 import { closeConsole, hideConsole, ownerInView$, runInBar, shownRun } from "@/state/run/console";
 import { startRun, stopRun } from "@/state/run/run";
 import { RunController } from "@/state/run/run-controller";
 import { hasLastConsole, showLastConsole } from "@/state/run/show-console";
 import { settings$ } from "@/state/settings/settings";
+import { WatchRun } from "@/state/watch/watch-run";
 
+import { LocalWatch } from "./support/local-watch";
 import { reach, replay, textOf } from "./support/replay";
 import { ASK, DONE, ERROR, out } from "./support/run-events";
 
@@ -198,4 +201,29 @@ describe("the voice", () => {
     expect(say).not.toHaveBeenCalled();
     expect(feelResult).not.toHaveBeenCalled();
   });
+});
+
+test("the watch answers hidden input and getch, and its run never pauses at a prompt", async () => {
+  const runner = replay([
+    { type: "inputMode", mode: "hidden" },
+    out("PIN: "),
+    ASK,
+    { type: "inputMode", mode: "key" },
+    out("\x1b[1mSure? "),
+    ASK,
+    DONE,
+  ]);
+  const { id } = await createFile("", "a.rb", new Uint8Array());
+  markFile(id, { onWatch: true });
+  const watch = new LocalWatch();
+  const run = new WatchRun(watch, id);
+  await run.start(true);
+  for (const [index, line] of ["1234", "yes"].entries()) {
+    await expect.poll(() => watch.payloads("input")).toHaveLength(index + 1);
+    run.answer(line);
+  }
+  await expect.poll(() => watch.payloads("done")).toEqual(["Finished"]);
+  expect(watch.payloads("output").join("")).toBe("PIN: Sure? ");
+  expect([runner.inputs, runner.keys]).toEqual([["1234"], ["y"]]);
+  expect(runner.runs[0].options?.allowPrompt).toBe(false);
 });

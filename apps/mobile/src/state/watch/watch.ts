@@ -48,7 +48,7 @@ export function serveWatch(link: WatchLink, appIsOpen: () => boolean): () => voi
     void run?.outbox.flush();
   };
 
-  async function obey({ type, scriptId, payload }: WatchMessage): Promise<void> {
+  async function handle({ type, scriptId, payload }: WatchMessage): Promise<void> {
     if (type === "syncList") return catchUp();
     if (type === "run") {
       await run?.abandon();
@@ -61,11 +61,11 @@ export function serveWatch(link: WatchLink, appIsOpen: () => boolean): () => voi
     else if (type === "done") await run.abandon();
   }
 
-  // In turn, so that a Stop which follows a Run closely finds that run started.
-  let obeyed = Promise.resolve();
+  // One message at a time, so that a Stop which follows a Run closely finds that run started.
+  let queue = Promise.resolve();
   const stopListening = link.listen((received) => {
     const message = watchMessageSchema.safeParse(received).data;
-    if (message) obeyed = obeyed.then(() => obey(message));
+    if (message) queue = queue.then(() => handle(message));
   }, catchUp);
   const stopWatchingList = list$.onChange(catchUp);
   catchUp();
