@@ -201,6 +201,7 @@ test("what the user saves or renames during a run is kept", async () => {
   await report(run, write("a.txt", "second"));
   expect(await textsIn("renamed")).toEqual({ ...AT_START, "a.txt": "mine", "a 2.txt": "second" });
   expect(run.notes$.peek()).toEqual(["The script's a.txt was saved as a 2.txt."]);
+  expect(run.fileAt("a.txt")?.id).toBe(a.id);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { fitName } from "@/lib/files/names";
 import { comparable, nameOf } from "@/lib/files/paths";
 import { counted, listed } from "@/lib/format";
 
-import { batchIndexUpdates, fileAt } from "../files/file-index";
+import { batchIndexUpdates } from "../files/file-index";
 import { rememberAliases } from "./aliases";
 import { ChangeWriter } from "./change-writer";
 import { deleteUntouched, offerDeletions } from "./deletions";
@@ -25,7 +25,6 @@ export class ChangeQueue {
   /** A sentence for each surprise. */
   readonly notes$ = observable<string[]>([]);
   private readonly snapshot: ProjectSnapshot;
-  private readonly projectId: string | null;
   /** Made at the first change, so that other runs do not wait for it. */
   private links?: FileLinks;
   private waiting: EntryChange[] = [];
@@ -36,17 +35,12 @@ export class ChangeQueue {
 
   constructor(snapshot: ProjectSnapshot) {
     this.snapshot = snapshot;
-    this.projectId = fileAt(snapshot.project.location)?.id ?? null;
-  }
-
-  get isStoring(): boolean {
-    return this.storing !== undefined;
   }
 
   add(changes: EntryChange[]): void {
     if (changes.length === 0) return;
     this.waiting = mergeChanges([...this.waiting, ...changes]);
-    this.links ??= new FileLinks(this.snapshot, this.projectId);
+    this.links ??= new FileLinks(this.snapshot);
     this.storing ??= this.storeWaiting(this.links);
   }
 
@@ -57,7 +51,7 @@ export class ChangeQueue {
 
   /** For the end of a run: tries failed writes once more, then offers the script's deletions. */
   async finish(): Promise<void> {
-    if (!this.isStoring) this.add(this.failed);
+    if (!this.storing) this.add(this.failed);
     await this.stored();
     await offerDeletions(this.takeDeleted(() => true));
   }
@@ -102,7 +96,7 @@ export class ChangeQueue {
     const [{ entry, path }] = this.renamed;
     const others = this.renamed.length - 1;
     const more = others > 0 ? `, and ${counted(others, "other")} under a changed name too` : "";
-    return `The script's ${path} was saved as ${entry.name}${more}.`;
+    return `The script's ${nameOf(path)} was saved as ${entry.name}${more}.`;
   }
 
   private failureNote(): string | undefined {

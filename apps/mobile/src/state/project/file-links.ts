@@ -2,10 +2,10 @@ import type { EntryChange } from "@workbench/ruby-runtime/project";
 
 import type { FileEntry } from "@/lib/files/entry";
 import { fitName } from "@/lib/files/names";
-import { joinPath, nameOf, parentOf, pathFrom, ROOT } from "@/lib/files/paths";
+import { joinPath, nameOf, parentOf, pathFrom } from "@/lib/files/paths";
 
 import { fileAt, fileById } from "../files/file-index";
-import type { ProjectSnapshot } from "./project-files";
+import { folderPath, type ProjectSnapshot } from "./project-files";
 
 /** Ties a file or folder of the script's to the entry in Files that stores it. */
 export type FileLink = {
@@ -35,9 +35,9 @@ export class FileLinks {
   /** By the script's path. The root of Files has no id. */
   private readonly folderIds = new Map<string, string | null>();
 
-  constructor({ project, files }: ProjectSnapshot, projectId: string | null) {
+  constructor({ project, folderId, files }: ProjectSnapshot) {
     this.atStart = new Map(files.map((file) => [pathFrom(project.location, file.path), file]));
-    this.folderIds.set("", projectId);
+    this.folderIds.set("", folderId);
   }
 
   /** Links an entry that the run began with, and takes note of a deletion. */
@@ -65,7 +65,7 @@ export class FileLinks {
     const id = this.folderIds.has(parent)
       ? this.folderIds.get(parent)
       : this.atStart.get(parent)?.id;
-    const folder = id === null ? ROOT : fileById(id ?? "")?.path;
+    const folder = folderPath(id);
     if (folder === undefined) throw new Error(`The folder of ${path} is gone`);
     const name = fitName(nameOf(path));
     return { folder, name, occupant: fileAt(joinPath(folder, name)) };

@@ -7,20 +7,28 @@ import {
 
 import { disk } from "@/lib/disk";
 import type { FileEntry } from "@/lib/files/entry";
-import { isInside, parentOf, pathFrom } from "@/lib/files/paths";
+import { isInside, parentOf, pathFrom, ROOT } from "@/lib/files/paths";
 import { encodeText } from "@/lib/files/text";
 import { newId } from "@/lib/ids";
 
 import { openSessions } from "../editor/open-files";
 import type { EditorSession } from "../editor/session";
-import { allFiles, contentsOf, fileById } from "../files/file-index";
+import { allFiles, contentsOf, fileAt, fileById } from "../files/file-index";
 import { aliasOf } from "./aliases";
 
 /** The top-level folder that holds a file. For a file at the top of Files, that is the root. */
 export const projectFolderOf = (path: string) => parentOf(path).split("/")[0];
 
+/** Where a folder is now, if it still exists. Null stands for the root of Files. */
+export const folderPath = (id: string | null | undefined) =>
+  id === null ? ROOT : fileById(id ?? "")?.path;
+
 /** A project at one moment: what a script gets, and the entries of Files that it was made from. */
-export type ProjectSnapshot = { project: Project; files: readonly FileEntry[] };
+export type ProjectSnapshot = {
+  project: Project;
+  folderId: string | null;
+  files: readonly FileEntry[];
+};
 
 /** Entries and documents are never changed in place, so each object stands for one revision. */
 const contentsCache = new WeakMap<object, Contents>();
@@ -71,7 +79,8 @@ export function snapshotProject(location: string, scriptId?: string): ProjectSna
   if (!last?.sources.every((source, index) => source === sources[index])) {
     const files = contentsOf(location);
     const entries = files.map((file) => describeEntry(location, file, unsaved.get(file.id)));
-    last = { snapshot: { project: { location, entries }, files }, sources };
+    const folderId = fileAt(location)?.id ?? null;
+    last = { snapshot: { project: { location, entries }, folderId, files }, sources };
   }
   return last.snapshot;
 }

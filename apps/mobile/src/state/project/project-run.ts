@@ -8,7 +8,7 @@ import { isInside, joinPath, pathFrom } from "@/lib/files/paths";
 import { fileAt, fileById } from "../files/file-index";
 import { ChangeQueue } from "./change-queue";
 import { gemsForRuns } from "./gems";
-import { projectFolderOf, snapshotProject } from "./project-files";
+import { folderPath, projectFolderOf, snapshotProject } from "./project-files";
 import { runOptionsOf, splitArguments } from "./run-options";
 
 /** Without `sourceFileId` or `folder`, the code gets an empty folder and saves nothing. */
@@ -36,6 +36,7 @@ export class ProjectRun {
   /** What the app has to say about the run, such as files that it could not save. */
   readonly notes$ = observable<string[]>([]);
   readonly changes?: ChangeQueue;
+  private readonly folderId?: string | null;
   private readonly fileNotes = new Set<string>();
 
   constructor({ sourceFileId, folder, runSkipped }: ProjectRequest) {
@@ -55,12 +56,9 @@ export class ProjectRun {
       workingFolder: saved?.folder?.path,
       args: saved && splitArguments(saved.args),
     };
+    this.folderId = snapshot.folderId;
     this.changes = new ChangeQueue(snapshot);
     this.changes.notes$.onChange(() => this.showNotes());
-  }
-
-  get isStoring(): boolean {
-    return this.changes?.isStoring ?? false;
   }
 
   /** Takes every event of the run, and of the entries at its prompt. */
@@ -89,17 +87,17 @@ export class ProjectRun {
 
   /** The file that a path in a backtrace names. */
   fileAt(path: string): FileEntry | undefined {
-    const { project, fileName } = this.options;
-    if (path === fileName) return fileById(this.scriptId ?? "");
-    return project && fileAt(joinPath(project.location, path));
+    if (path === this.options.fileName) return fileById(this.scriptId ?? "");
+    const folder = folderPath(this.folderId);
+    return folder === undefined ? undefined : fileAt(joinPath(folder, path));
   }
 
   pathOf(fileId: string): string | undefined {
-    const { project, fileName } = this.options;
-    if (fileId === this.scriptId) return fileName;
+    if (fileId === this.scriptId) return this.options.fileName;
+    const folder = folderPath(this.folderId);
     const path = fileById(fileId)?.path;
-    if (!project || !path || !isInside(path, project.location)) return undefined;
-    return pathFrom(project.location, path);
+    if (folder === undefined || !path || !isInside(path, folder)) return undefined;
+    return pathFrom(folder, path);
   }
 
   private showNotes(): void {
