@@ -11,7 +11,7 @@ import { readProjects } from "./ranking/projects.ts";
 import { sample } from "./sample.ts";
 
 const FOLDS = 4;
-const FILES_PER_PROJECT = Number(process.env.FP ?? 16);
+const FILES_PER_PROJECT = 20;
 const LEXEMES_PER_FILE = 60;
 
 const projects = readProjects(process.argv.slice(2)).map((scripts, index) => {

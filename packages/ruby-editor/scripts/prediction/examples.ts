@@ -5,7 +5,6 @@ import { Hypothesis } from "../../src/completion/prediction/hypothesis.ts";
 import { isWord, lexemesOf, LINE_END } from "../../src/completion/prediction/lexemes.ts";
 import { lexemeCandidates } from "../../src/completion/prediction/next-lexeme.ts";
 import type { NgramSource } from "../../src/completion/prediction/ngram-counts.ts";
-import { predictorAt } from "../../src/completion/prediction/words.ts";
 import { rankNames } from "../../src/completion/ranking/rank-names.ts";
 import { createEditorState, replaceSelection, tokenize } from "../../src/index.ts";
 import { featuresOf, type Example } from "../ranking/fit-weights.ts";
@@ -49,7 +48,7 @@ export function* examplesIn(
       state = replaceSelection(state, source.slice(state.document.length, offset + typed));
       const context = contextAt(finish(session.read(state)));
       if (!context || (typed > 0 && context.typed !== text.slice(0, typed))) continue;
-      const predictor = predictorAt(context, session, corpus);
+      const sources = { ...session.sources, corpus };
       const start = Hypothesis.atCaret(context, session.fileNgrams.lineAbove);
       const followsWord = typed === 0 && context.typed !== "";
       const at = followsWord ? start.extend(context.typed) : start;
@@ -61,7 +60,7 @@ export function* examplesIn(
           : [rankNames(context), undefined];
       for (const names of rankings) {
         const { candidates, describe, describeOther, situation } = lexemeCandidates(
-          predictor,
+          sources,
           at,
           names,
         );

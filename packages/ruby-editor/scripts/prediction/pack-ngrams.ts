@@ -2,9 +2,9 @@ import { RADIX, type PackedNgrams } from "../../src/completion/prediction/corpus
 import { Followers, type NgramCounts } from "../../src/completion/prediction/ngram-counts.ts";
 
 /** A follower is kept only if this many projects have it there, which leaves out any one author's lines. */
-const LEAST_PROJECTS = Number(process.env.LP ?? 4);
+const LEAST_PROJECTS = 5;
 /** The same for a context. This sets the table's size. */
-const LEAST_PROJECTS_PER_CONTEXT = Number(process.env.LC ?? 8);
+const LEAST_PROJECTS_PER_CONTEXT = 13;
 const BUCKETS = 2048;
 
 /** An author's hundredth use of a phrase says less about other people than the first. */

@@ -58,7 +58,9 @@ function wordStart(text: string, column: number, isCode: boolean): number {
   let from = hasSuffix ? column - 1 : column;
   while (from > 0 && isWordCode(text.charCodeAt(from - 1))) from--;
   // The `n` of `\n` is no part of the word after it.
-  if (!isCode) return text[from - 1] === "\\" ? Math.min(from + 1, column) : from;
+  if (!isCode && text[from - 1] === "\\") return Math.min(from + 1, column);
+  // A lone `#` may be the start of `#{`.
+  if (!isCode) return from === column && text[from - 1] === "#" ? from - 1 : from;
   const sigil = SIGIL.exec(text.slice(Math.max(0, from - 2), from))?.[0] ?? "";
   return from - (sigil.endsWith(":") ? 1 : sigil.length);
 }

@@ -4,7 +4,10 @@ import type { Caret } from "./context.ts";
 import { Preamble, type LiveScope } from "./live-scope.ts";
 import { OutlineReader, tokenizeUpTo } from "./outline/outline-reader.ts";
 import { Outline, type Section } from "./outline/outline.ts";
+import { corpusNgrams } from "./prediction/corpus-ngrams.ts";
+import type { Sources } from "./prediction/evidence.ts";
 import { FileNgrams } from "./prediction/file-ngrams.ts";
+import { CORPUS_NGRAMS } from "./prediction/ngrams.generated.ts";
 import { Project } from "./project/project.ts";
 import type { Task } from "./task.ts";
 
@@ -15,6 +18,8 @@ export interface Surroundings {
   readonly live?: LiveScope;
 }
 
+const corpus = corpusNgrams(CORPUS_NGRAMS);
+
 const ROWS_BETWEEN_FILES = 50;
 const NO_LINES: ReadonlySet<string> = new Set();
 
@@ -23,12 +28,15 @@ export class CompletionSession {
   readonly path: string;
   readonly project: Project;
   readonly fileNgrams = new FileNgrams();
+  readonly sources: Sources;
   private readonly reader = new OutlineReader();
   private readonly preamble: Preamble | undefined;
 
   constructor({ path = "", project = new Project(), live }: Surroundings = {}) {
     this.path = path;
     this.project = project;
+    const { recent, near } = this.fileNgrams;
+    this.sources = { recent: recent.counts, file: near.counts, project: project.ngrams, corpus };
     this.preamble = live && new Preamble(live);
   }
 

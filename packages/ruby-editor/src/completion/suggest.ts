@@ -3,12 +3,12 @@ import type { EditorState } from "../commands/state.ts";
 import { chooseChips } from "./chips/choose.ts";
 import type { Proposal, Suggestion } from "./chips/suggestion.ts";
 import { contextAt, type CompletionContext } from "./context.ts";
+import { suffixFor } from "./grammar/spacing.ts";
 import { hintAt, type Hint } from "./hint.ts";
 import { idiomsAt } from "./idioms/index.ts";
 import { librarySuggestions } from "./idioms/libraries.ts";
+import { predictAtCaret } from "./prediction/first-lexeme.ts";
 import { searchContinuations, tapsFor } from "./prediction/search.ts";
-import { suffixFor } from "./prediction/spacing.ts";
-import { predictWords } from "./prediction/words.ts";
 import type { CompletionSession } from "./session.ts";
 import type { Task } from "./task.ts";
 
@@ -50,7 +50,7 @@ function chipsAt(
 ): Suggestion[] {
   const { typed, textAfter, slot } = context;
   const { predictSymbols } = context.state.options;
-  const { predictor, start, lexemes, words } = predictWords(context, session);
+  const { start, lexemes, words } = predictAtCaret(context, session);
   // Several tokens are safe only where nothing but closers follows them.
   const allowsPhrases =
     predictSymbols && (slot === "text" ? /^(?:["'][\s)\]}]*)?$/ : /^[\s)\]}|"']*$/).test(textAfter);
@@ -59,16 +59,13 @@ function chipsAt(
     .filter(({ lexeme }) => lexeme !== typed)
     .slice(0, MAX_WORDS)
     .map(({ lexeme, probability }, rank): Proposal => ({
-      text: predictSymbols ? lexeme + suffixFor(predictor.grammar, start, lexeme) : lexeme,
+      text: predictSymbols ? lexeme + suffixFor(start, lexeme) : lexeme,
       probability,
       taps: tapsFor(start, lexeme),
       isPinned: rank === 0 && typed !== "" && probability > LEAST_TO_PIN,
     }));
-  const idioms = idiomsAt(
-    { context, bindingOf: predictor.grammar.bindingOf, words },
-    allowsPhrases,
-  );
-  const continuations = allowsPhrases ? searchContinuations(predictor, start, lexemes) : [];
+  const idioms = idiomsAt({ context, bindingOf: start.bindingOf, words }, allowsPhrases);
+  const continuations = allowsPhrases ? searchContinuations(session.sources, start, lexemes) : [];
   // At a prompt Return runs the entry, which a chip must not.
   const phrases = continuations.filter(({ text }) => !session.isPrompt || !text.endsWith("\n"));
   return chooseChips(

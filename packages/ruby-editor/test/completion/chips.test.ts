@@ -17,6 +17,7 @@ test.each<[string, ...string[]]>([
   ["names = []\nnames ", "<<"],
   ["name = gets", ".chomp"],
   ['name = gets\nputs "Hi ‸"', "#{name}"],
+  ['name = gets\nputs "Hi #‸"', "#{name}"],
   ['@age = 3\nputs "I am ‸ years old"', "#{@age}"],
   [`${CAT}cat[`, ":name", '"eye colour"'],
   [`${CAT}cat[:`, ":name"],
@@ -58,6 +59,9 @@ test.each<[string, RegExp]>([
   ["a = [1]\nputs a.ma", /\bdo\b/],
   ["a = [1]\nputs a.map ", /\bdo\b/],
   ["def hi(name:) = name\nhi(name: 1, ", /^name:/],
+  ["a = 1\nif a == 1 ", /^==/],
+  ["if a\nelse\n  el", /^els/],
+  ["def a\n  el", /^els/],
   ["def add(a, b) ", /^(if|do)/],
   ['"a".length ', /^(=(?!=)|do|\{)/],
 ])("%j offers nothing like %s", (code, unwanted) =>
@@ -137,6 +141,8 @@ describe("in a project", () => {
 
   test("a required class gives its public methods, their types and their signatures", () => {
     expect(labels(`${GAME}game.`, setting)[0]).toBe("play()");
+    expect(labels(`${GAME}def run(game)\n  game.`, setting)[0]).toBe("play()");
+    expect(labels(`${GAME}game.`, setting)).not.toContain("play↵");
     expect(labels(`${GAME}game.ch`, setting)).not.toContain("cheat");
     expect(labels(`${GAME}game.play(1).`, setting)[0]).toBe("squares");
     expect(inView(`${GAME}game.play(1, `, setting)).toContain("loud:");

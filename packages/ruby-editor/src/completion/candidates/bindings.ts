@@ -7,9 +7,10 @@ import {
   libraryOf,
 } from "../core/core-table.ts";
 import { declaresMethod, isExported } from "../outline/chunk-summary.ts";
-import { rowOf } from "../outline/outline.ts";
+import { placeAt } from "../outline/outline.ts";
 import { declaresLocal, Scope } from "../outline/scope.ts";
 import { innermost, isClassBody, isDefinitionBody } from "../outline/uses.ts";
+import { openerOf } from "../outline/walk.ts";
 import { loadedLibraries } from "./core.ts";
 import { testHelpersAt } from "./test-helpers.ts";
 
@@ -45,7 +46,8 @@ export function bindingsAt(context: CompletionContext): (name: string) => Bindin
         isLocalElsewhere = true;
       }
       isMethod ||= declaresMethod(use);
-      isWritten ||= rowOf(at) !== context.row || use.role !== "read";
+      // The word that begins the caret's line may be a variable about to be assigned.
+      isWritten ||= at !== placeAt(context.row, 0) || use.role !== "read";
     }
     if (isMethod) return "method";
     return (isWritten && !isLocalElsewhere) || isBuiltIn(name) ? "defined" : "unknown";
@@ -57,4 +59,16 @@ export function bindingsAt(context: CompletionContext): (name: string) => Bindin
     known.set(name, binding);
     return binding;
   };
+}
+
+/** Whether the class around the caret, or else the file, defines the method further up. */
+export function isRedefinition(
+  { outline, place, before }: CompletionContext,
+  name: string,
+): boolean {
+  const latest = outline
+    .usesOf(name)
+    .findLast((each) => each.place < place && declaresMethod(each.use));
+  const body = innermost(before.frame, isClassBody);
+  return latest !== undefined && (!body || latest.place > openerOf(outline, body, place));
 }

@@ -1,7 +1,10 @@
 import { frameLeftOpen, layoutCloses } from "../../commands/auto-end.ts";
 import { clauses } from "../../ruby/keywords.ts";
+import type { Frame } from "../../ruby/nesting.ts";
 import type { CompletionContext } from "../context.ts";
+import { rowOf } from "../outline/outline.ts";
 import { innermost, isClassBody, isDefinitionBody } from "../outline/uses.ts";
+import { openerOf } from "../outline/walk.ts";
 
 const VALUES = ["true", "false", "nil", "self"];
 const FOLLOWERS = ["do", "if", "unless", "and", "or", "while", "until", "then", "in"];
@@ -23,8 +26,36 @@ function needsEnd({ slot, before, state, row, place, outline }: CompletionContex
   return document.lineCount - row > MAX_LINES_COUNTED || frameLeftOpen(state) !== null;
 }
 
+/** The `else`, `when` or the like whose part of the innermost construct the caret is in. */
+function latestClause({ outline, row, place, before: { frame } }: CompletionContext) {
+  if (!frame) return undefined;
+  const firstRow = Math.max(rowOf(openerOf(outline, frame, place)), row - MAX_LINES_COUNTED);
+  for (let above = row - 1; above > firstRow; above--) {
+    const first = outline.line(above).tokens[0];
+    if (first?.frame?.depth === frame.depth && clauses.has(first.text)) return first.text;
+  }
+  return undefined;
+}
+
+function nextClauses({ kind }: Frame, latest: string | undefined): string[] {
+  if (latest === "else" || latest === "ensure") return [];
+  if (kind === "if") return ["else", "elsif"];
+  if (kind === "unless") return ["else"];
+  if (kind === "case") return latest ? [latest, "else"] : ["when", "in"];
+  if (!clauses.get("rescue")?.includes(kind)) return [];
+  return latest ? ["rescue", "ensure", "else"] : ["rescue", "ensure"];
+}
+
+const keywordCache = new WeakMap<CompletionContext, readonly string[]>();
+
 /** The keywords that Ruby allows at the caret. */
-export function keywordsAt(context: CompletionContext): string[] {
+export function keywordsAt(context: CompletionContext): readonly string[] {
+  const keywords = keywordCache.get(context) ?? findKeywords(context);
+  keywordCache.set(context, keywords);
+  return keywords;
+}
+
+function findKeywords(context: CompletionContext): string[] {
   const { slot, previous, typed } = context;
   const { frame, expecting } = context.before;
   const closing = "end".startsWith(typed) && needsEnd(context) ? ["end"] : [];
@@ -45,12 +76,12 @@ export function keywordsAt(context: CompletionContext): string[] {
     const more = expecting === "value" ? ["if", "case", "not", "defined?", ...jumps] : FOLLOWERS;
     return [...words, ...more];
   }
-  const dividers = [...clauses].filter(([, kinds]) => frame && kinds.includes(frame.kind));
+  const clause = latestClause(context);
   const definitions = inMethod ? ["def"] : ["def", "class", "module", "alias"];
-  const retry = frame?.kind === "begin" || inMethod ? ["retry"] : [];
+  const retry = clause === "rescue" ? ["retry"] : [];
   return [
     ...closing,
-    ...dividers.map(([word]) => word),
+    ...(frame ? nextClauses(frame, clause) : []),
     ...definitions,
     ...OPENERS,
     ...jumps,

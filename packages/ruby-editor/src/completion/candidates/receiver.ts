@@ -1,9 +1,11 @@
 import type { CompletionContext } from "../context.ts";
 import { coreMethods } from "../core/core-table.ts";
-import { asReceiver, type RubyType } from "../core/ruby-type.ts";
+import { asReceiver, rubyType, type RubyType } from "../core/ruby-type.ts";
 import { LIKELY_RECEIVERS, yieldedBy } from "../inference/calls.ts";
 import { createInferrer } from "../inference/expression.ts";
+import type { Outline } from "../outline/outline.ts";
 import { openerOf, receiverEnd } from "../outline/walk.ts";
+import { toClassName } from "./inflections.ts";
 
 /** What the value before the dot is. */
 export interface Receiver {
@@ -40,11 +42,23 @@ function blockArgument({ outline, place, before }: CompletionContext): Receiver 
   return { type: usableType(call && yieldedBy(inferrer, call)[0]), possible: [] };
 }
 
-function valueBeforeDot({ outline, place }: CompletionContext): Receiver {
+/** `Game` for `game`, if a required script defines that class. */
+function namesake(outline: Outline, variable: string): RubyType | undefined {
+  const name = toClassName(variable);
+  const isRequired = outline
+    .usesOf(name)
+    .some(({ use, place }) => use.role === "class" && outline.fileAt(place).path);
+  return isRequired ? rubyType(name) : undefined;
+}
+
+function valueBeforeDot({ outline, place, typed }: CompletionContext): Receiver {
   const last = receiverEnd(outline, outline.previous(place));
   const type = usableType(createInferrer(outline).chainEndingAt(last).type);
   const { text, closes } = outline.token(last);
   if (type || closes) return { type, possible: [] };
+  // It is only a guess, so once a letter is typed every method is offered again.
+  const guess = typed === "" ? namesake(outline, text) : undefined;
+  if (guess) return { type: guess, possible: [] };
 
   let possible = LIKELY_RECEIVERS;
   const uses = outline.usesOf(text.replace(/^[@$]+/, "")).filter((use) => use.place < last);

@@ -1,6 +1,6 @@
 import { keywordRules } from "../../ruby/keywords.ts";
+import { singularOf } from "../candidates/inflections.ts";
 import { receiverAt } from "../candidates/receiver.ts";
-import { singularOf } from "../candidates/singular.ts";
 import type { Proposal } from "../chips/suggestion.ts";
 import { createInferrer } from "../inference/expression.ts";
 import type { Call } from "../inference/inferrer.ts";

@@ -1,3 +1,4 @@
+import { toClassName } from "../candidates/inflections.ts";
 import { coreConstants } from "../core/core-table.ts";
 import { methodAround } from "../inference/parameters.ts";
 import { placeAt, rowOf } from "../outline/outline.ts";
@@ -27,8 +28,7 @@ export const initializeBody: Idiom = ({ context }) => {
 export const classFromFileName: Idiom = ({ context }) => {
   const { path, outline, place, previous } = context;
   if (previous.opens?.kind !== "class" && previous.opens?.kind !== "module") return [];
-  const words = path.replace(/^.*\/|\.\w+$/g, "").match(/[a-z][a-z\d]*/gi) ?? [];
-  const name = words.map((word) => word[0].toUpperCase() + word.slice(1)).join("");
+  const name = toClassName(path.replace(/^.*\/|\.\w+$/g, ""));
   const isDefined = outline
     .usesOf(name)
     .some((found) => found.use.role === "class" && found.place !== place);

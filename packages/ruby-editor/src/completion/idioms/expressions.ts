@@ -1,5 +1,6 @@
 import { callAround } from "../inference/call-around.ts";
 import { createInferrer } from "../inference/expression.ts";
+import { NOWHERE } from "../outline/outline.ts";
 import { propose, type Idiom } from "./idiom.ts";
 
 const CONDITION = /\b(?:if|elsif|unless|while|until) /;
@@ -23,6 +24,13 @@ export const operators: Idiom = ({ context, bindingOf }) => {
   return propose(context, ["= ", type === "Array" ? "<< " : "+= ", "-= ", "== "], 0.1, 2);
 };
 
+/** A beginner's first word. */
+export const firstWord: Idiom = ({ context }) => {
+  const { state, outline, place, typed } = context;
+  const isFirst = typed === "" && outline.previous(place) === NOWHERE;
+  return isFirst ? propose(context, [state.options.predictSymbols ? "puts " : "puts"], 0.9) : [];
+};
+
 /** `.chomp` after `gets`. */
 export const chomp: Idiom = ({ context }) =>
   context.typed === "gets" && context.slot !== "text" ? propose(context, ["gets.chomp"], 0.99) : [];
@@ -33,25 +41,22 @@ const MAX_INTERPOLATIONS = 4;
 /** `#{name}` in a string, for the variables that were used last. */
 export const interpolations: Idiom = ({ context, bindingOf }) => {
   const { outline, row, before, typed, textBefore } = context;
-  if (
-    !before.frame?.literal?.interpolates ||
-    before.frame.kind === "regexp" ||
-    /\\#?$/.test(textBefore)
-  )
-    return [];
-  const isStarted = textBefore.endsWith("#");
+  const interpolates = before.frame?.literal?.interpolates && before.frame.kind !== "regexp";
+  if (!interpolates || textBefore.endsWith("\\")) return [];
+  const isStarted = typed === "#";
+  const letters = isStarted ? "" : typed;
   const names = new Set<string>();
   for (let at = row; at > row - LINES_SEARCHED && names.size < MAX_INTERPOLATIONS; at--) {
     for (const { spelling, stem, role } of outline.line(at).uses) {
       // In `text = "‸"`, the variable has no value yet.
-      if ((at === row && role === "assigned") || spelling[0] === "." || !stem.startsWith(typed))
+      if ((at === row && role === "assigned") || spelling[0] === "." || !stem.startsWith(letters))
         continue;
       if (spelling[0] === "@" || bindingOf(spelling) === "local") names.add(spelling);
     }
   }
   const startsWord = typed === "" && /[ "($]$/.test(textBefore);
   return [...names].slice(0, MAX_INTERPOLATIONS).map((name, rank) => ({
-    text: `${isStarted ? "" : "#"}{${name}}`,
+    text: `#{${name}}`,
     probability: (isStarted ? 0.5 : startsWord ? 0.05 : 0.004) / (rank + 1),
     taps: 3,
     isPinned: startsWord && rank === 0,

@@ -1,11 +1,12 @@
 import type { Proposal } from "../chips/suggestion.ts";
 import { blockParameters, blocks, constructs } from "./blocks.ts";
 import { classFromFileName, errorClasses, initializeBody } from "./classes.ts";
-import { chomp, interpolations, keywordArguments, operators } from "./expressions.ts";
+import { chomp, firstWord, interpolations, keywordArguments, operators } from "./expressions.ts";
 import { hashKeys } from "./hash-keys.ts";
 import type { IdiomInput } from "./idiom.ts";
 
 const WORDS = [
+  firstWord,
   hashKeys,
   keywordArguments,
   blockParameters,

@@ -1,5 +1,6 @@
 import { depthOf, initialState, type LineState } from "../../ruby/nesting.ts";
 import { tokenizeLine, type LineSyntax } from "../../ruby/tokenize.ts";
+import { addTo } from "../groups.ts";
 import { codeTokensOf, type CodeToken } from "./tokens.ts";
 import { usesOf, type Use } from "./uses.ts";
 
@@ -100,10 +101,4 @@ export function declaresMethod({ role }: Use): boolean {
 export function isExported(use: Use): boolean {
   const isGlobal = use.role === "assigned" && /^[A-Z$]/.test(use.spelling);
   return isGlobal || use.role === "class" || declaresMethod(use);
-}
-
-function addTo(groups: Map<string, ChunkUse[]>, key: string, entry: ChunkUse): void {
-  const group = groups.get(key);
-  if (group) group.push(entry);
-  else groups.set(key, [entry]);
 }

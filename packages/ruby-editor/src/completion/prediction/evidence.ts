@@ -2,8 +2,6 @@ import type { AddFeature } from "../ranking/features.ts";
 import { vocabularyKey, type NgramKeys } from "./ngram-context.ts";
 import type { Followers, NgramSource } from "./ngram-counts.ts";
 
-/** How far down a context's followers those that start with the typed letters are looked for. */
-const MAX_FOLLOWERS_SEARCHED = 250;
 /** Before a letter is typed, a follower that is less likely than this is not worth scoring. */
 const LEAST_SHARE = 0.012;
 
@@ -44,13 +42,13 @@ class Backoff {
   /** Adds each level's `limit` commonest followers that start with `prefix`. */
   collect(into: Set<string>, prefix: string, limit: number): void {
     for (let at = this.levels.length - 1; at >= 0; at--) {
-      const texts = this.levels[at].commonestFirst();
-      const end = Math.min(texts.length, MAX_FOLLOWERS_SEARCHED);
-      for (let index = 0, taken = 0; index < end && taken < limit; index++) {
+      const { counts } = this.levels[at];
+      const texts = this.levels[at].commonestFirst(prefix[0]);
+      const leastCount = prefix === "" ? LEAST_SHARE / this.weights[at] : 0;
+      for (let index = 0, taken = 0; index < texts.length && taken < limit; index++) {
         const text = texts[index];
-        if (prefix === "") {
-          if ((this.levels[at].counts.get(text) ?? 0) * this.weights[at] < LEAST_SHARE) break;
-        } else if (text[0] !== prefix[0] || !text.startsWith(prefix)) continue;
+        if (!text.startsWith(prefix)) continue;
+        if ((counts.get(text) ?? 0) < leastCount) break;
         into.add(text);
         taken++;
       }
@@ -75,6 +73,7 @@ const FEATURES = {
 };
 
 export type SourceName = keyof typeof FEATURES;
+export type Sources = Readonly<Record<SourceName, NgramSource>>;
 
 /** 0 for a probability of 0, and like its logarithm above about 1 in 500. */
 export const softLog = (probability: number) => Math.log1p(probability * 500) / 4;

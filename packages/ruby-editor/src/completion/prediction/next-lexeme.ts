@@ -1,19 +1,14 @@
+import { isRedefinition } from "../candidates/bindings.ts";
+import { canFollow } from "../grammar/can-follow.ts";
+import { namesMember, namesSomethingNew } from "../grammar/expectations.ts";
 import type { AddFeature } from "../ranking/features.ts";
 import { PREFIX } from "../ranking/match.ts";
 import type { RankedName } from "../ranking/rank-names.ts";
-import { Evidence, softLog, type SourceName } from "./evidence.ts";
-import { namesMember, namesSomethingNew } from "./expectations.ts";
-import type { Grammar } from "./grammar.ts";
+import { Evidence, softLog, type SourceName, type Sources } from "./evidence.ts";
 import type { Hypothesis } from "./hypothesis.ts";
 import { isWord, LINE_END, shapeOf, SPACE } from "./lexemes.ts";
 import { isInText, keysOf, vocabularyKey } from "./ngram-context.ts";
-import type { NgramSource } from "./ngram-counts.ts";
 import { LEXEME_WEIGHTS } from "./weights.generated.ts";
-
-export interface Predictor {
-  readonly sources: Readonly<Record<SourceName, NgramSource>>;
-  readonly grammar: Grammar;
-}
 
 export interface Prediction {
   readonly lexeme: string;
@@ -50,11 +45,7 @@ function situationOf(at: Hypothesis, hasNames: boolean): string {
 }
 
 /** The lexemes that may come next, and how to get their features. `names` is the ranking there, if one was made. */
-export function lexemeCandidates(
-  { sources, grammar }: Predictor,
-  at: Hypothesis,
-  names?: readonly RankedName[],
-) {
+export function lexemeCandidates(sources: Sources, at: Hypothesis, names?: readonly RankedName[]) {
   const { prefix, lexemes } = at;
   const inText = isInText(at.lineState.frame);
   const keys = keysOf(at.ngram);
@@ -73,7 +64,7 @@ export function lexemeCandidates(
   found.delete(prefix);
   const isMember = namesMember(at);
   const candidates = [...found].filter(
-    (text) => (isMember && ranked.has(text)) || grammar.allows(at, text),
+    (text) => (isMember && ranked.has(text)) || canFollow(at, text),
   );
   if (isWord(prefix)) candidates.push(prefix);
 
@@ -87,6 +78,8 @@ export function lexemeCandidates(
       add(rank.name.candidate.source, 1);
       add("nameShare", rank.share);
       add("nameShareLog", softLog(rank.share));
+      add("nameIsBest", Number(rank.name === names?.[0]));
+      add("nameScore", Math.tanh(rank.name.score / 8));
       likelihood += rank.share / 8;
     }
     add("allSourcesLog", softLog(likelihood));
@@ -103,7 +96,9 @@ export function lexemeCandidates(
       add(lexemes[lexemes.length - 2] === text ? "justWritten" : "onThisLine", 1);
     if (borrowed?.counts.has(text)) add("borrowed", 1);
     if (inText || isMember) return;
-    add(BINDING_FEATURES[grammar.bindingOf(text)], 1);
+    if (at.lineState.expecting === "definition" && isRedefinition(at.origin, text))
+      add("isRedefinition", 1);
+    add(BINDING_FEATURES[at.bindingOf(text)], 1);
   }
 
   /** The features of the choice that the next lexeme is none of the candidates. */
@@ -118,11 +113,11 @@ export function lexemeCandidates(
 
 /** What may come next, likeliest first. The probabilities leave room for what is not listed. */
 export function predictNext(
-  predictor: Predictor,
+  sources: Sources,
   at: Hypothesis,
   names?: readonly RankedName[],
 ): Prediction[] {
-  const { candidates, describe, describeOther, situation } = lexemeCandidates(predictor, at, names);
+  const { candidates, describe, describeOther, situation } = lexemeCandidates(sources, at, names);
   const weights = LEXEME_WEIGHTS[situation] ?? {};
   let score = 0;
   const add = (feature: string, value: number) => {

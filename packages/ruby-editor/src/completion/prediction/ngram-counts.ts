@@ -1,3 +1,4 @@
+import { addTo } from "../groups.ts";
 import { isWord, shapeOf } from "./lexemes.ts";
 import { vocabularyKey, type Ngram } from "./ngram-context.ts";
 
@@ -6,7 +7,8 @@ export class Followers {
   readonly counts = new Map<string, number>();
   /** In the shipped table this includes rare followers that were left out. */
   total = 0;
-  private sorted: string[] | undefined;
+  /** By first character, and all of them under "". */
+  private sorted: Map<string, string[]> | undefined;
 
   add(text: string, count: number): void {
     const sum = (this.counts.get(text) ?? 0) + count;
@@ -16,17 +18,21 @@ export class Followers {
     this.sorted = undefined;
   }
 
-  commonestFirst(): readonly string[] {
-    if (this.sorted) return this.sorted;
-    // Most followers share a few small counts, so grouping is far quicker than comparing.
+  /** Those that start with the character `first`, or all. */
+  commonestFirst(first = ""): readonly string[] {
+    this.sorted ??= new Map();
+    const texts = this.sorted.get(first) ?? this.sort(first);
+    this.sorted.set(first, texts);
+    return texts;
+  }
+
+  /** Most followers share a few small counts, so grouping them is far quicker than comparing. */
+  private sort(first: string): string[] {
     const byCount = new Map<number, string[]>();
     this.counts.forEach((count, text) => {
-      const group = byCount.get(count);
-      if (group) group.push(text);
-      else byCount.set(count, [text]);
+      if (first === "" || text[0] === first) addTo(byCount, count, text);
     });
-    this.sorted = [...byCount].sort((a, b) => b[0] - a[0]).flatMap((group) => group[1].sort());
-    return this.sorted;
+    return [...byCount].sort((a, b) => b[0] - a[0]).flatMap((group) => group[1].sort());
   }
 }
 
@@ -36,7 +42,7 @@ export interface NgramSource {
 
 /** Counts that lines can be added to and removed from. */
 export class NgramCounts implements NgramSource {
-  /** Most contexts occur once. To save memory, those hold just their follower. */
+  /** Most contexts occur once. To save memory, those hold just their follower until they are asked for. */
   private readonly table = new Map<number, Followers | string>();
 
   followersOf(key: number): Followers | undefined {
@@ -44,6 +50,7 @@ export class NgramCounts implements NgramSource {
     if (typeof entry !== "string") return entry;
     const followers = new Followers();
     followers.add(entry, 1);
+    this.table.set(key, followers);
     return followers;
   }
 

@@ -1,10 +1,10 @@
 import { keywordRules } from "../../ruby/keywords.ts";
 import type { Candidate, Source } from "../candidates/candidate.ts";
+import { singularAt } from "../candidates/inflections.ts";
 import { memberCandidates } from "../candidates/members.ts";
 import { nameCandidates } from "../candidates/names.ts";
 import { occurrencesAround } from "../candidates/occurrences.ts";
 import { receiverAt } from "../candidates/receiver.ts";
-import { singularAt } from "../candidates/singular.ts";
 import type { CompletionContext } from "../context.ts";
 import { featureExtractor } from "./features.ts";
 import { matchQuality } from "./match.ts";

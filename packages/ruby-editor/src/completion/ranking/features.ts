@@ -1,7 +1,7 @@
 import type { Candidate } from "../candidates/candidate.ts";
+import { singularAt } from "../candidates/inflections.ts";
 import type { Occurrences } from "../candidates/occurrences.ts";
 import type { Receiver } from "../candidates/receiver.ts";
-import { singularAt } from "../candidates/singular.ts";
 import type { CompletionContext } from "../context.ts";
 import { coreMethods } from "../core/core-table.ts";
 import { methodAround } from "../inference/parameters.ts";

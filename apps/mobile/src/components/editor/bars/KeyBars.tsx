@@ -1,5 +1,5 @@
 import type { LiveScope } from "@workbench/ruby-editor/completion";
-import { useDeferredValue, useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { classes } from "@/components/ui/class-names";
@@ -24,7 +24,11 @@ type Props = {
 /** What sits on the keyboard: chips, editing keys and symbols. No key ever changes place. */
 export function KeyBars({ session, merged, live }: Props) {
   // The code is drawn first when a file opens.
-  const filled = useDeferredValue(true, false);
+  const [filled, setFilled] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setFilled(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
   const [width, setWidth] = useState(SHARED_ROW_WIDTH);
   const sharesRow = merged && width >= SHARED_ROW_WIDTH;
   const row = sharesRow ? "h-[38px]" : merged ? "h-8" : "h-11";

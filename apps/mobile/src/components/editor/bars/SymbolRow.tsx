@@ -18,7 +18,7 @@ export function SymbolRow({ session }: { session: EditorSession }) {
   useEffect(() => {
     if (!isOpen) return undefined;
     const { state } = session.view;
-    return session.view$.onChange(() => session.view.state !== state && setOpened(undefined));
+    return session.subscribe(() => session.view.state !== state && setOpened(undefined));
   }, [session, isOpen]);
 
   const type = (symbol: string) => {

@@ -1,9 +1,8 @@
 import { receiverAt } from "../candidates/receiver.ts";
 import { testHelpersAt } from "../candidates/test-helpers.ts";
 import { needsArgument, signatureOf } from "../inference/signature.ts";
+import type { Hypothesis } from "../prediction/hypothesis.ts";
 import { ASSIGNMENTS, BINARY_OPERATORS, namesMember, namesSomethingNew } from "./expectations.ts";
-import type { Grammar } from "./grammar.ts";
-import type { Hypothesis } from "./hypothesis.ts";
 
 /** Keywords, and the methods that are called without parentheses. */
 const FOLLOWED_BY_SPACE = new Set(
@@ -13,31 +12,31 @@ const FOLLOWED_BY_SPACE = new Set(
 );
 
 /** Whether a space belongs after `lexeme`, written at `at`. */
-function needsSpace(grammar: Grammar, at: Hypothesis, lexeme: string): boolean {
+function needsSpace(at: Hypothesis, lexeme: string): boolean {
   const { frame, expecting } = at.lineState;
   if (frame?.literal || namesMember(at)) return false;
   if (/\w:$/.test(lexeme)) return true;
   if (namesSomethingNew(at)) return false;
-  if (FOLLOWED_BY_SPACE.has(lexeme)) return grammar.bindingOf(lexeme) !== "local";
+  if (FOLLOWED_BY_SPACE.has(lexeme)) return at.bindingOf(lexeme) !== "local";
   const isInfix = at.isSpaced && expecting !== "value" && !FOLLOWED_BY_SPACE.has(at.last);
   return isInfix && (ASSIGNMENTS.has(lexeme) || BINARY_OPERATORS.has(lexeme));
 }
 
 /** Whether `name`, written at `at`, calls a method that must be given an argument. */
-function needsParentheses(grammar: Grammar, at: Hypothesis, name: string): boolean {
+function needsParentheses(at: Hypothesis, name: string): boolean {
   if (at.lineState.frame?.literal || namesSomethingNew(at) || at.last === "&:") return false;
   if (!/^[a-z_]/.test(name)) return false;
   const context = namesMember(at) ? at.context : null;
-  if (!context && ["local", "unknown"].includes(grammar.bindingOf(name))) return false;
+  if (!context && ["local", "unknown"].includes(at.bindingOf(name))) return false;
   const receiver = context && receiverAt(context).type;
   const signature = signatureOf(at.origin.outline, { receiver, name });
   return signature !== undefined && needsArgument(signature);
 }
 
 /** The space or `(` that has to follow `lexeme`, if one has to. */
-export function suffixFor(grammar: Grammar, at: Hypothesis, lexeme: string): string {
-  if (needsSpace(grammar, at, lexeme)) return " ";
-  if (needsParentheses(grammar, at, lexeme)) return "(";
+export function suffixFor(at: Hypothesis, lexeme: string): string {
+  if (needsSpace(at, lexeme)) return " ";
+  if (needsParentheses(at, lexeme)) return "(";
   const isBareCall =
     at.prefix !== "" && (at.origin.slot === "statement" || at.origin.slot === "value");
   return (isBareCall && testHelpersAt(at.origin).get(lexeme)) || "";

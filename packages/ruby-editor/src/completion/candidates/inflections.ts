@@ -22,3 +22,9 @@ export function singularAt({ outline, row, slot, before }: CompletionContext): s
     .uses.map(({ stem }) => singularOf(stem))
     .findLast(Boolean);
 }
+
+/** `WordCount` for `word_count`, `@word_count` or `02-word-count`. */
+export function toClassName(name: string): string {
+  const words = name.match(/[a-z][a-z\d]*/gi) ?? [];
+  return words.map((word) => word[0].toUpperCase() + word.slice(1)).join("");
+}

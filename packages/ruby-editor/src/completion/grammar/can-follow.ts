@@ -1,0 +1,28 @@
+import type { Frame } from "../../ruby/nesting.ts";
+import type { Hypothesis } from "../prediction/hypothesis.ts";
+import { isWord, LINE_END, SPACE } from "../prediction/lexemes.ts";
+import { endsWithCall, lastCall, namesMember } from "./expectations.ts";
+import { allowsSymbol } from "./symbols.ts";
+import { allowsMember, allowsWord } from "./words.ts";
+
+/** Whether `lexeme` can be valid next. Where that is not certain, the answer is no. */
+export function canFollow(at: Hypothesis, lexeme: string): boolean {
+  const { frame } = at.lineState;
+  if (frame?.literal) return fitsLiteral(frame, lexeme);
+  if (namesMember(at)) return allowsMember(at, lexeme);
+  if (lexeme === LINE_END) return at.last !== "" && !lacksBlock(at);
+  if (lexeme === SPACE) return at.last !== "" && at.last !== "." && !at.isSpaced;
+  return isWord(lexeme) ? allowsWord(at, lexeme) : allowsSymbol(at, lexeme);
+}
+
+function fitsLiteral({ literal, closer, kind }: Frame, lexeme: string): boolean {
+  if (lexeme === "#{") return literal?.interpolates === true;
+  if (lexeme === LINE_END) return kind === "heredoc";
+  return lexeme === closer || !/[#\\]$/.test(lexeme);
+}
+
+/** `cats.select` alone gives an Enumerator, which is hardly ever meant. */
+function lacksBlock(at: Hypothesis): boolean {
+  const core = endsWithCall(at) ? lastCall(at)?.core : undefined;
+  return core !== undefined && core.block !== "" && core.result.startsWith("Enumerator");
+}

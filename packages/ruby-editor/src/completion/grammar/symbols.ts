@@ -1,0 +1,93 @@
+import { clauses, keywordRules } from "../../ruby/keywords.ts";
+import { COMMANDS } from "../../ruby/scan-word.ts";
+import { isList } from "../outline/tokens.ts";
+import type { Hypothesis } from "../prediction/hypothesis.ts";
+import {
+  ASSIGNMENTS,
+  BINARY_OPERATORS,
+  followsValue,
+  isCondition,
+  isHeader,
+  isUndefined,
+  lastCall,
+  namesClass,
+  namesParameter,
+  startsIndex,
+  takesArgument,
+  takesBlock,
+} from "./expectations.ts";
+
+const STARTS_VALUE = /^(?:["'[(!]|%[wi].|->)$/;
+const COMPARISON = /^(?:[=!]=|[<>]=?|<=>|===|=~)$/;
+const STARTS_ARGUMENT = /^(?:\*\*?|&:?)$/;
+
+export function allowsSymbol(at: Hypothesis, symbol: string): boolean {
+  if (at.lineState.expecting === "definition" || namesClass(at)) return false;
+  if (!followsValue(at)) return startsValue(at, symbol);
+  if (symbol === at.lineState.frame?.closer) return true;
+  return symbolsAfterNewName(at)?.includes(symbol) ?? continuesValue(at, symbol);
+}
+
+function startsValue(at: Hypothesis, symbol: string): boolean {
+  const { last } = at;
+  const { frame } = at.lineState;
+  if (symbol === "|") return last === "do" || (last === "{" && frame?.kind === "block");
+  if (symbol === frame?.closer) return last === "" || (/^[([{]$/.test(last) && !startsIndex(at));
+  if (STARTS_ARGUMENT.test(symbol)) return last === "(" || last === ",";
+  return !namesParameter(at) && (STARTS_VALUE.test(symbol) || /^[{/-]$/.test(symbol));
+}
+
+/** The few symbols that can follow a name that is being declared. Undefined after anything else. */
+function symbolsAfterNewName(at: Hypothesis): string[] | undefined {
+  const { last, lexemes } = at;
+  const { frame, awaiting } = at.lineState;
+  if (frame?.kind === "pipes") return [","];
+  if (awaiting === "defBody") return last === ")" ? [] : [last === "self" ? "." : "("];
+  if (frame?.outerAwaiting === "defBody") return lexemes.includes("=", -2) ? [","] : [",", "="];
+  if (lexemes[0] === "module") return [];
+  if (lexemes[0] === "class") return lexemes.length === 2 ? ["<"] : [];
+  const isNewVariable = lexemes.length === 1 && /^[@a-z]/.test(last) && isUndefined(at, last);
+  return isNewVariable ? ["=", "||=", ",", ...(last[0] === "@" ? [] : ["("])] : undefined;
+}
+
+function continuesValue(at: Hypothesis, symbol: string): boolean {
+  const { last, lexemes, isSpaced } = at;
+  if (ASSIGNMENTS.has(symbol)) return isAssignable(at);
+  if (symbol === "," || symbol === "=>") {
+    return (
+      isList(at.lineState.frame) || clauses.has(lexemes[0]) || !(isHeader(at) || isCondition(at))
+    );
+  }
+  if (COMPARISON.test(symbol) && isComparing(lexemes)) return false;
+  if (symbol === "?") return isSpaced;
+  if (symbol === ":") return isSpaced && lexemes.includes("?");
+  if (symbol === "::") return /^[A-Z]/.test(last);
+  if (BINARY_OPERATORS.has(symbol) || /^(?:&?\.+|;)$/.test(symbol)) return true;
+  if (symbol === "{") return takesBlock(at);
+  if (isSpaced) return STARTS_VALUE.test(symbol) && takesArgument(at);
+  return symbol === "[" || (symbol === "(" && takesArgument(at));
+}
+
+/** Whether the latest operand is the right side of a comparison, as in `a == b`. */
+function isComparing(lexemes: readonly string[]): boolean {
+  let depth = 0;
+  for (let index = lexemes.length - 1; index >= 0 && depth >= 0; index--) {
+    const lexeme = lexemes[index];
+    if (/^[)\]}]$/.test(lexeme)) depth++;
+    else if (/[([{]$/.test(lexeme)) depth--;
+    else if (depth === 0 && COMPARISON.test(lexeme)) return true;
+    else if (depth === 0 && /^(?:&&|\|\||[,?:]|and|or|if|unless)$/.test(lexeme)) break;
+  }
+  return false;
+}
+
+/** An assignment in a condition or an argument is valid, but a beginner means `==`. */
+function isAssignable(at: Hypothesis): boolean {
+  const { last, lexemes, lineState } = at;
+  const isArgument = COMMANDS.has(lexemes[0]) || lineState.frame?.kind === "parentheses";
+  if (isArgument || isCondition(at)) return false;
+  if (last === "]") return true;
+  if (lexemes[lexemes.length - 2] === ".") return /\w$/.test(last) && !lastCall(at)?.core;
+  if (/^[A-Z]/.test(last)) return isUndefined(at, last);
+  return /^[@$]*[a-z_]\w*$/i.test(last) && !keywordRules.has(last);
+}
