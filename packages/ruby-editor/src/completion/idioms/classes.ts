@@ -21,7 +21,7 @@ export const initializeBody: Idiom = ({ context }) => {
     .line(row)
     .uses.filter(({ role, stem }) => role === "parameter" && !isUsed(stem))
     .map(({ stem }) => `@${stem} = ${stem}`);
-  return propose(context, assignments, 0.9).slice(0, 1);
+  return propose(context, assignments, 1).slice(0, 1);
 };
 
 /** `Raindrops` after `class` in raindrops.rb. */
