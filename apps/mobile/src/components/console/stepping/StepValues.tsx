@@ -31,7 +31,7 @@ export function StepValues({ replay }: { replay: StepReplay }) {
           {gap && `\n${gap.isLowerBound ? "Some steps" : counted(gap.count, "step")} left out`}
         </Text>
       </View>
-      <ScrollView testID="step-values">
+      <ScrollView testID="step-values" tabIndex={0}>
         {variables.length === 0 && (
           <Text variant="note" className="px-3">
             No variables here.
