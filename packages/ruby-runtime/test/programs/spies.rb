@@ -1,5 +1,5 @@
-# Replaces every method of the core classes with one that notes its name in CALLED, and gives
-# Object methods with the names that learners like.
+# Replaces every method of the core classes with one that, while $spying, notes its name in
+# CALLED. A `method_missing` at the top level does the same.
 CALLED = {}
 note = CALLED.method(:store)
 modules = [
@@ -23,4 +23,8 @@ spies.each do |owner, name, label, original|
     note.(label, true) if $spying
     original.bind_call(self, *arguments, **options, &block)
   end
+end
+Object.define_method(:method_missing) do |name, *arguments|
+  note.("missing #{name}", true) if $spying
+  super(name, *arguments)
 end

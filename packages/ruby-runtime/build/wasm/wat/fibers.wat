@@ -16,8 +16,8 @@
 (global $floor (mut i32) (i32.const 0))
 (global $HEADER_BYTES i32 (i32.const 16))
 
-;; This many levels take about 100 KB of the engine's stack.
-(global $LEVELS_PER_SPILL i32 (i32.const 40))
+;; About a fifth of what the engine's stack holds on an iPhone.
+(global $LEVELS_PER_SPILL i32 (i32.const 24))
 (global $UNLIMITED i32 (i32.const 0x10000000))
 
 (func $use_area (param $low_end i32)
