@@ -14,12 +14,12 @@ const OUTPUTS = [
   },
   {
     name: "sandbox.html",
-    sources: ["build/page.ts", "src/*.ts", "sandbox/**/*.{ts,rb,html}"],
+    sources: ["build/page.ts", "src/**/*.ts", "sandbox/**/*.{ts,rb,html}"],
     make: async () => (await import("./page.ts")).buildPage(),
   },
 ];
 
-/** Brings dist/ up to date. Builds may overlap: each writes the same bytes, and by renaming. */
+/** Brings dist/ up to date. Builds may overlap: each publishes a whole file by renaming. */
 export async function buildDist(): Promise<void> {
   mkdirSync(DIST, { recursive: true });
   for (const { name, sources, make } of OUTPUTS) {

@@ -8,7 +8,13 @@ import { EXIT_HOOKS_SLOT, takeSnapshot } from "./snapshot.ts";
 /** Ruby, patched and booted. */
 export function buildWasm(): Buffer {
   const ruby = new RubyWasm();
-  for (const name of ["local-time", "stable-sort", "fiber-pressure", "direct-write"])
+  for (const name of [
+    "local-time",
+    "process-clock",
+    "stable-sort",
+    "fiber-pressure",
+    "direct-write",
+  ])
     link(ruby, readWat(name));
   link(ruby, readWat("end-blocks"), watConstants({ EXIT_HOOKS_SLOT }));
   addHeartbeat(ruby);
