@@ -114,6 +114,9 @@ test("an input that wraps differently is unwrapped, and the work stays in view",
 
 test("long paragraphs need no plain editor, and its search shows the match", async ({ app }) => {
   await open(app, "a.txt", `${`${"some words ".repeat(300)}\n`.repeat(20)}needle`);
+  await input(app).focus();
+  await app.page.keyboard.insertText("word ".repeat(200_000));
+  await expect(app.text("A line can have up to 50,000 characters.")).toBeVisible();
   await expect(app.text("21 lines · saved")).toBeVisible();
   await withOptions(app, () => app.toggle("Plain editor").click());
   await app.button("Search").click();

@@ -6,7 +6,8 @@ import { Refusal } from "@/lib/refusal";
 
 import { readText } from "../files/file-actions";
 import { fileById } from "../files/file-index";
-import { languageOf, refuseOverlongLine } from "./load";
+import { refuseOverlongLine } from "./line-limit";
+import { languageOf } from "./load";
 import type { EditorSession } from "./session";
 
 /**
@@ -17,10 +18,10 @@ export async function readChanges(session: EditorSession, file: FileEntry): Prom
   try {
     const { text, format } = await readText(file);
     const onDisk = TextDocument.from(text);
-    refuseOverlongLine(onDisk);
     const { saved, dirty } = session.view;
     session.format = format;
     if (sameText(saved, onDisk)) return true;
+    refuseOverlongLine(onDisk);
     if (!dirty) session.replaceText(text, { keepCaret: true });
     session.set({ saved: onDisk, conflict: dirty });
     return true;

@@ -1,26 +1,15 @@
-import {
-  applyEdit,
-  createEditorState,
-  select,
-  type Language,
-  type TextDocument,
-} from "@workbench/ruby-editor";
+import { applyEdit, createEditorState, select, type Language } from "@workbench/ruby-editor";
 import { difference } from "@workbench/ruby-editor/input";
 
-import { hasOverlongLine, LINE_TOO_LONG } from "@/lib/editor/long-lines";
 import type { FileEntry } from "@/lib/files/entry";
-import { Refusal } from "@/lib/refusal";
 
 import { readText } from "../files/file-actions";
 import { changedUnderDraft } from "./draft";
 import { editorStates } from "./editor-states";
+import { refuseOverlongLine } from "./line-limit";
 import { EditorSession } from "./session";
 
 export const languageOf = (file: FileEntry): Language => (file.kind === "ruby" ? "ruby" : "text");
-
-export function refuseOverlongLine(document: TextDocument): void {
-  if (hasOverlongLine(document)) throw new Refusal(`It has a very long line. ${LINE_TOO_LONG}`);
-}
 
 /** Whether the editor would take a file. This reads the file. */
 export const canEdit = (file: FileEntry): Promise<boolean> =>
@@ -37,7 +26,8 @@ export async function loadSession(file: FileEntry): Promise<EditorSession> {
   // The draft is an edit, so that undo leads from it back to the file.
   const draft = stored?.draft ?? null;
   const state = applyEdit(onDisk, { changes: draft === null ? [] : [difference(text, draft)] });
-  refuseOverlongLine(state.document);
+  // Unsaved text is never out of reach, however slow it is to show.
+  if (draft === null) refuseOverlongLine(state.document);
   if (!stored) return new EditorSession(file.id, state, onDisk.document, format);
 
   const caret = state.document.offsetAt({ row: stored.cursorLine, column: stored.cursorCol });

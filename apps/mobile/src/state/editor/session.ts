@@ -28,11 +28,10 @@ import { useSyncExternalStore } from "react";
 import { Platform } from "react-native";
 
 import { forgetTap } from "@/lib/double-tap";
-import { hasOverlongLine, LINE_TOO_LONG } from "@/lib/editor/long-lines";
 import { PLAIN_FORMAT, type TextFormat } from "@/lib/files/text";
 
-import { notify } from "../messages/notices";
 import { recall, submit, type FieldKeys } from "./field-keys";
+import { refusesEdit } from "./line-limit";
 import type { Mark, MarkKind } from "./marks";
 import { firstView, nextView, type EditorView, type ViewChanges } from "./view";
 
@@ -55,7 +54,7 @@ export class EditorSession {
   view: EditorView;
   readonly view$;
   /** For those who need not hear of every key. */
-  readonly dirty$ = observable(false);
+  readonly dirty$;
   /** The view a frame late, for work that must never delay a typed character. */
   readonly painted$;
   format: TextFormat;
@@ -83,7 +82,7 @@ export class EditorSession {
     this.view = firstView(this.input, saved);
     this.view$ = observable(opaqueObject(this.view));
     this.painted$ = observable(opaqueObject({ view: this.view }));
-    this.set({});
+    this.dirty$ = observable(this.view.dirty);
   }
 
   get onScreen(): boolean {
@@ -97,7 +96,7 @@ export class EditorSession {
     if (view.slice !== before.slice) this.selectionMoved = true;
     this.view = view;
     this.view$.set(opaqueObject(view));
-    this.dirty$.set(view.dirty);
+    if (view.dirty !== before.dirty) this.dirty$.set(view.dirty);
     for (const listener of this.listeners) listener(view, before);
     this.followAfterPaint();
   }
@@ -145,7 +144,9 @@ export class EditorSession {
   }
 
   dispatch(command: Command): void {
-    this.input.apply(command(this.input.state));
+    const before = this.input.state;
+    const after = command(before);
+    this.input.apply(refusesEdit(before, after) ? before : after);
     this.set({});
   }
 
@@ -198,10 +199,7 @@ export class EditorSession {
     const inserted = this.input.changed(after, pasted);
     if (this.fieldKeys && submit(this.fieldKeys, before, inserted)) return this.replaceText("");
     const { state } = this.input;
-    if (hasOverlongLine(state.document) && !hasOverlongLine(before.document)) {
-      notify(LINE_TOO_LONG, "error");
-      return this.dispatch(() => before);
-    }
+    if (refusesEdit(before, state)) return this.dispatch(() => before);
     const to = state.selection.head;
     const from = Math.max(0, to - inserted.length);
     const repair = inserted.length > 1 && offerRepair(state, { from, to });

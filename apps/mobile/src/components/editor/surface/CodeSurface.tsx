@@ -30,7 +30,7 @@ function Page({ viewport, children }: { viewport: Viewport; children: ReactNode 
   const moves = useSelector(viewport.moves$);
   useLayoutEffect(() => viewport.flush(), [viewport, moves]);
   return (
-    <View style={[{ height: frame.height, flexDirection: "row" }, adapter.pageStyle]}>
+    <View style={{ height: frame.height, flexDirection: "row" }}>
       {frame.tints.map(({ kind, top, height }, index) => (
         <View
           key={index}
@@ -60,6 +60,7 @@ export function CodeSurface({ session }: { session: EditorSession }) {
       <ScrollView
         testID="editor-scroll"
         indicatorStyle="white"
+        style={adapter.scrollerStyle}
         {...scrollProps(viewport.down)}
         onLayout={({ nativeEvent }) => viewport.resized({ height: nativeEvent.layout.height })}
         onContentSizeChange={(width) => {

@@ -42,7 +42,7 @@ export function LineRuler({ viewport }: { viewport: Viewport }) {
     };
     const { session, frame$, measured$ } = viewport;
     const stops = [
-      session.onEdit(postpone),
+      session.painted$.onChange(postpone),
       frame$.onChange(schedule),
       measured$.onChange(schedule),
     ];

@@ -13,8 +13,8 @@ export type InputAdapter = {
   clipStyle: ViewStyle;
   /** For a view whose changes need not lay out or paint its neighbours again. */
   layerStyle: ViewStyle;
-  /** For the content of the view that scrolls up and down. */
-  pageStyle: ViewStyle;
+  /** For the view that scrolls up and down. */
+  scrollerStyle: ViewStyle;
   inputStyle(caretColour: string, wraps: boolean): TextStyle;
   /** Whether the input takes its text as `value`, and reports its height by itself. */
   controlled: boolean;

@@ -18,7 +18,7 @@ export const adapter: InputAdapter = {
   textStyle: {},
   clipStyle: { overflow: "hidden" },
   layerStyle: {},
-  pageStyle: {},
+  scrollerStyle: {},
   inputStyle: () => ({}),
   controlled: true,
   contentHeight: () => undefined,

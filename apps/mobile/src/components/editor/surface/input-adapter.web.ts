@@ -1,20 +1,11 @@
 import "./code-input.css";
-import { redo, undo } from "@workbench/ruby-editor";
-import { difference, spanBetween, WEB_TAB_COLUMNS } from "@workbench/ruby-editor/input";
+import { difference, WEB_TAB_COLUMNS } from "@workbench/ruby-editor/input";
 import type { TextStyle, ViewStyle } from "react-native";
 
 import type { InputAdapter } from "./adapter-contract";
+import { isPaste, listenTo, selectionOf } from "./textarea-events";
 
 const textarea = (input: unknown) => input as HTMLTextAreaElement;
-
-const selectionOf = (area: HTMLTextAreaElement) =>
-  spanBetween(area.selectionStart, area.selectionEnd);
-
-/** Whether the text came all at once, and not from a key or an IME. */
-function isPaste({ inputType = "", data }: InputEvent): boolean {
-  if (inputType === "insertText") return data === null ? false : [...data].length > 1;
-  return !/^(?:delete|insert(?:LineBreak|Paragraph|CompositionText))/.test(inputType);
-}
 
 /** Past this, typing a change in is no quicker than replacing the text. */
 const LONGEST_TYPED_CHANGE = 100;
@@ -32,9 +23,6 @@ function setText(area: HTMLTextAreaElement, text: string): void {
   if (area.value !== text) area.value = text;
 }
 
-const VERTICAL_ARROWS: Record<string, "up" | "down"> = { ArrowUp: "up", ArrowDown: "down" };
-const HISTORY = { historyUndo: undo, historyRedo: redo } as const;
-
 export const adapter: InputAdapter = {
   textStyle: {
     tabSize: WEB_TAB_COLUMNS,
@@ -44,7 +32,7 @@ export const adapter: InputAdapter = {
   clipStyle: { overflow: "clip" } as unknown as ViewStyle,
   layerStyle: { contain: "content" } as ViewStyle,
   // The viewport keeps the user's place itself.
-  pageStyle: { overflowAnchor: "none" } as ViewStyle,
+  scrollerStyle: { overflowAnchor: "none", colorScheme: "dark" } as ViewStyle,
   inputStyle: (caretColor, wraps) =>
     ({
       caretColor,
@@ -73,36 +61,7 @@ export const adapter: InputAdapter = {
       session.changed(after, isPaste(nativeEvent as unknown as InputEvent));
     },
   }),
-  listen(input, session) {
-    const area = textarea(input);
-    const listeners = new AbortController();
-    const { signal } = listeners;
-    const readSelection = (event: Event) => {
-      // A browser selects the word being composed just before it replaces it.
-      if ((event as InputEvent).inputType === "insertCompositionText") return;
-      session.selected(selectionOf(area), area.value);
-    };
-    // `selectionchange` comes late, so a key must look for itself.
-    for (const type of ["selectionchange", "select", "beforeinput", "compositionstart", "blur"]) {
-      area.addEventListener(type, readSelection, { signal });
-    }
-    // React Native for Web ends any press on `select`, which would stop a held arrow key at once.
-    area.addEventListener("select", (event) => event.stopPropagation(), { signal });
-    const travelOurHistory = (event: InputEvent) => {
-      if (!(event.inputType in HISTORY)) return;
-      event.preventDefault();
-      session.dispatch(HISTORY[event.inputType as keyof typeof HISTORY]);
-    };
-    area.addEventListener("beforeinput", travelOurHistory, { signal });
-    const recall = (event: KeyboardEvent) => {
-      const direction = VERTICAL_ARROWS[event.key];
-      if (!direction || event.shiftKey || event.isComposing) return;
-      readSelection(event);
-      if (session.recall(direction)) event.preventDefault();
-    };
-    area.addEventListener("keydown", recall, { signal });
-    return () => listeners.abort();
-  },
+  listen: (input, session) => listenTo(textarea(input), session),
   // With `value`, React would put unchanged text back after our caret, which then jumps to the end.
   write(input, { text, selection }) {
     const area = textarea(input);

@@ -57,7 +57,7 @@ export function useHeightCheck(viewport: Viewport) {
     };
     recheck.current = schedule;
     const stops = [
-      session.onEdit(schedule),
+      session.painted$.onChange(schedule),
       viewport.frame$.onChange(schedule),
       viewport.measured$.onChange(schedule),
       settings$.wrapLinesOn.onChange(() => session.set({ wrappingFailed: false })),
