@@ -27,16 +27,11 @@ jest.mock("@/state/run/ruby-runner", () => ({ rubyRunner: {} }));
 
 const press = (name: RegExp) => fireEvent.press(screen.getByRole("button", { name }));
 
-const DONE = {
-  type: "done",
-  stopped: false,
-  changes: { written: [], createdFolders: [], deleted: [] },
-} as never;
-const FAILED = {
+const DONE: RunEvent = { type: "done", stopped: false };
+const FAILED: RunEvent = {
   type: "error",
-  failure: { cause: "timeout", places: [], message: "" },
-  changes: { written: [], createdFolders: [], deleted: [] },
-} as never;
+  failure: { cause: "exit", status: 1, places: [], message: "Exited with status 1" },
+};
 
 beforeEach(emptyFiles);
 

@@ -2,7 +2,7 @@ import { useSelector } from "@legendapp/state/react";
 import { usePathname } from "expo-router";
 import { useEffect } from "react";
 
-import { InstallGemSheet } from "@/components/project/InstallGemSheet";
+import { InstallGemSheet } from "@/components/gems/InstallGemSheet";
 import { ShareSheet } from "@/components/share/ShareSheet";
 import { fileSheet$ } from "@/state/files/file-browsing";
 import { useFile } from "@/state/files/file-index";

@@ -1,7 +1,7 @@
 import { ScrollView, View } from "react-native";
 
 import { EditorSettings } from "@/components/editor/EditorSettings";
-import { InstalledGems } from "@/components/project/InstalledGems";
+import { InstalledGems } from "@/components/gems/InstalledGems";
 import { Group } from "@/components/ui/Group";
 import { Header } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
