@@ -141,6 +141,16 @@ describe("wrapping", () => {
     },
   );
 
+  test("the plain editor shows the input's own text, and makes room if that is taller", async () => {
+    const session = await showWrapped();
+    await act(() => session.set({ plainChosen: true }));
+    const { height } = inputStyle();
+    await reportRows(6);
+    await wait(2000);
+    expect([wraps(), inputStyle().color]).toEqual([true, settings$.theme.plain.peek()]);
+    expect(inputStyle().height).toBeGreaterThanOrEqual(height + 2 * metrics$.peek().pitch);
+  });
+
   test("a stale report is asked for again by resizing the input", async () => {
     await showWrapped();
     const { height } = inputStyle();

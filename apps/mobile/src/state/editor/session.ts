@@ -51,8 +51,8 @@ export class EditorSession {
   readonly firstVersion: TextVersion;
   /** Names the console that shows this file's runs. */
   owner = EDITOR_CONSOLE;
+  /** Replaced at each change, which `subscribe` and `useEditor` report. */
   view: EditorView;
-  readonly view$;
   /** For those who need not hear of every key. */
   readonly dirty$;
   /** The view a frame late, for work that must never delay a typed character. */
@@ -80,7 +80,6 @@ export class EditorSession {
     this.format = format;
     this.input = new InputReconciler(state, inputPlatform, fileId === "");
     this.view = firstView(this.input, saved);
-    this.view$ = observable(opaqueObject(this.view));
     this.painted$ = observable(opaqueObject({ view: this.view }));
     this.dirty$ = observable(this.view.dirty);
   }
@@ -95,7 +94,6 @@ export class EditorSession {
     const view = nextView(before, this.input, changes);
     if (view.slice !== before.slice) this.selectionMoved = true;
     this.view = view;
-    this.view$.set(opaqueObject(view));
     if (view.dirty !== before.dirty) this.dirty$.set(view.dirty);
     for (const listener of this.listeners) listener(view, before);
     this.followAfterPaint();
