@@ -21,6 +21,11 @@ test.each([
   expect(helpFor(errorOf(name, message))).toBeUndefined();
 });
 
+test("a + is blamed only if it was written", () => {
+  const error = errorOf("TypeError", "String can't be coerced into Integer", "prices.sum");
+  expect(helpFor({ ...error, raisedIn: "Integer#+" })).toContain("where a number is needed");
+});
+
 test("gets is blamed only for a call made on it", () => {
   const message = "undefined method 'upcase' for nil";
   expect(helpFor(errorOf("NoMethodError", message, "gets.upcase"))).toContain("gets returned");
@@ -34,6 +39,7 @@ test.each([
   ["a.text", "Did you mean a.txt?"],
   ["(a.tx, b.txt)", "Did you mean a.txt?"],
   ["a.txt\n", "remove it with chomp"],
+  ["saves/a.txt", "No folder is called saves"],
   ["b.txt", "Nothing is at that path"],
 ])("a missing %j: %s", (path, advice) => {
   const error = errorOf("Errno::ENOENT", `No such file or directory @ rb_sysopen - ${path}`);
