@@ -53,14 +53,14 @@ export function Editor({ session, file, exercise }: Props) {
         <TopBars key={file.id} session={session} file={file} layout={layout} exercise={exercise} />
       </View>
       {exercise && <PinnedTask exercise={exercise} />}
-      {hasTabs && layout.inTopRow !== "tabs" && <FileTabs shown={session} />}
+      {hasTabs && !layout.inTopRow.tabs && <FileTabs shown={session} />}
       <ConflictNotice session={session} />
       <Well className="min-h-0 flex-1 overflow-hidden border-y border-line">
         <View key={file.id} className="flex-1">
           <CodeSurface session={session} />
         </View>
         {typing && repairable && <RepairOffer session={session} />}
-        {layout.inTopRow !== "hint" && !repairable && <Hint session={session} floating />}
+        {!layout.inTopRow.hint && !repairable && <Hint session={session} floating />}
       </Well>
       {typing && <KeyBars session={session} merged={landscape} />}
     </EditorConsole>

@@ -2,7 +2,14 @@ const BUTTON = 44;
 const MARGINS = 24;
 /** Back, Save and Run. */
 const MAIN_BUTTONS = 3 * BUTTON;
-const LEAST_WIDTH = { place: 56, name: 68, hint: 360, searchRow: 640, searchLabels: 340 };
+const LEAST_WIDTH = {
+  place: 56,
+  name: 68,
+  tabs: 180,
+  hint: 360,
+  searchRow: 640,
+  searchLabels: 340,
+};
 const LEAST_HEIGHT = { twoRows: 560, extraRows: 260 };
 
 export type BarLayout = {
@@ -11,7 +18,7 @@ export type BarLayout = {
   /** How many buttons the toolbar has room for. */
   toolSlots: number;
   /** What the top row holds besides its buttons, where no other row can be spared. */
-  inTopRow?: "tabs" | "hint";
+  inTopRow: { tabs: boolean; hint: boolean };
   /** Search stands in the top row, under it, or in its place. */
   search: "inside" | "below" | "instead";
   /** Replace and Replace all are words, and not icons. */
@@ -25,11 +32,12 @@ export function barLayout({ width, height, hasTabs }: Room): BarLayout {
   const folded = height < LEAST_HEIGHT.twoRows;
   const isLow = height < LEAST_HEIGHT.extraRows;
   const isWide = folded && width >= LEAST_WIDTH.searchRow;
-  const guest = hasTabs ? "tabs" : isWide ? "hint" : undefined;
-  const inTopRow = isLow ? guest : undefined;
+  const inTopRow = { tabs: isLow && hasTabs, hint: isLow && isWide };
 
   const besideTools = folded
-    ? MAIN_BUTTONS + LEAST_WIDTH.name + (inTopRow ? LEAST_WIDTH.hint : 0)
+    ? MAIN_BUTTONS +
+      LEAST_WIDTH[inTopRow.tabs ? "tabs" : "name"] +
+      (inTopRow.hint ? LEAST_WIDTH.hint : 0)
     : LEAST_WIDTH.place;
   return {
     folded,

@@ -45,8 +45,7 @@ export function RenameChip({ session }: { session: EditorSession }) {
   return (
     <Chip
       label="Rename"
-      icon="rename"
-      className="shrink-0 px-[3px]"
+      className="min-h-0 shrink-0 px-[3px]"
       onPress={() => openEditorSheet({ kind: "rename", session, ...variable })}
     />
   );

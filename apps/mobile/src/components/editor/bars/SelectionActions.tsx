@@ -40,6 +40,8 @@ export function SelectionActions({ session }: { session: EditorSession }) {
             key={label}
             label={label}
             icon={icon}
+            variant="quiet"
+            className="h-auto"
             repeatable={repeatable}
             onPress={() => {
               feelTap();

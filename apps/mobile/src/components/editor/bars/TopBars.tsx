@@ -104,7 +104,7 @@ function Title({ session, file, layout, exercise, actions }: Props & { actions: 
   if (!layout.folded)
     return <Header title={title} subtitle={status} left={<BackButton />} right={actions} />;
   return (
-    <View className={classes("min-w-0 pl-2", layout.inTopRow ? "max-w-32" : "flex-1")}>
+    <View className={classes("min-w-0 pl-2", layout.inTopRow.hint ? "max-w-32" : "flex-1")}>
       <Text role="heading" variant="label" numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {title}
       </Text>
@@ -136,10 +136,15 @@ export function TopBars(props: Props) {
       {hasToolbar && (
         <View className="h-11 flex-row items-center px-3">
           {folded ? <BackButton /> : <Place session={session} />}
-          {folded && inTopRow !== "tabs" && title}
-          {inTopRow && (
-            <View className="min-w-0 flex-1">
-              {inTopRow === "tabs" ? <FileTabs shown={session} /> : <Hint session={session} />}
+          {folded && !inTopRow.tabs && title}
+          {inTopRow.tabs && (
+            <View className="min-w-0 flex-[2]">
+              <FileTabs shown={session} />
+            </View>
+          )}
+          {inTopRow.hint && (
+            <View className="min-w-0 flex-[3]">
+              <Hint session={session} />
             </View>
           )}
           <Tools session={session} file={file} slots={layout.toolSlots} />

@@ -21,6 +21,7 @@ export function EditorSheets() {
       action="Rename"
       initial={name}
       autoFocus
+      selectTextOnFocus
       onSubmit={async (newName) => {
         await renameVariable(session, sheet.offset, newName);
         closeEditorSheet();
