@@ -5,7 +5,7 @@ import { applied, lineAt, readLines, type Line } from "./source.ts";
 
 type Search = { text: string; parse: Parse; causesIn: (text: string) => Cause[] };
 
-/** Leaves out the causes that lie in the statement at the caret, in the blocks open around it, or follow from those. */
+/** Leaves out the causes that come from the statement at the caret, or the blocks open around it. */
 export function finishedCauses(
   causes: Cause[],
   { caret, shownAt }: Typing,
@@ -13,7 +13,9 @@ export function finishedCauses(
 ): Cause[] {
   const lines = readLines(text);
   const statement = statementAt(lines, caret);
-  const allIsClosed = lines[lines.length - 1].end.frame === null;
+  const { frame, continuation } = lineAt(lines, caret).end;
+  const statementEnds = continuation === "none" && (frame === null || frame.closer === "end");
+  const allIsClosed = statementEnds && lines[lines.length - 1].end.frame === null;
   const isFinished = (cause: Cause) => {
     if (holds(statement, cause.from) || (cause.extent && holds(cause.extent, caret))) return false;
     if (cause.mend || cause.from === shownAt || allIsClosed) return true;
