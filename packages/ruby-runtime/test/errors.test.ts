@@ -12,7 +12,7 @@ test.each([
   ["puts “hello there”", "curly quotes"],
   ['"abc".include?(1)', "A number is used where text is needed"],
   ['"" + [1, 2].join(3)', "A number is used where text is needed"],
-  ['[1]["name"]', "This is an array"],
+  ['[1]["name"]', "Only a hash"],
   ["x = 1\nx++\nputs x", "write x += 1"],
   ["x = 1\nx--\nputs(x)", "write x -= 1"],
   ["total = 1\ndef show = total\nshow", "The total above cannot be seen"],
