@@ -1,8 +1,15 @@
 import { filesLeftOut } from "./choose-files.ts";
-import type { EntryChange, Gem, Project, ProjectEvent, ProjectOptions } from "./contract.ts";
+import type {
+  EntryChange,
+  Gem,
+  Project,
+  ProjectEntry,
+  ProjectEvent,
+  ProjectOptions,
+} from "./contract.ts";
 import { PROJECT_LIMIT_BYTES, PROJECT_LIMIT_FILES } from "./limits.ts";
 import { HELD_FILES, HELD_GEMS } from "./messages.ts";
-import type { ProjectFromPage, ProjectRequest, ProjectToPage } from "./messages.ts";
+import type { HeldEntry, ProjectFromPage, ProjectRequest, ProjectToPage } from "./messages.ts";
 import { foldersAbove, isInside, normalize, parentOf } from "./paths.ts";
 import { PieceJoiner } from "./pieces.ts";
 import { defaultWorkingFolder } from "./test-files.ts";
@@ -11,7 +18,7 @@ import { TreeSender, type WantedEntry } from "./tree-sender.ts";
 const DEFAULT_FILE_NAME = "main.rb";
 
 type Ends = { post(message: ProjectToPage): void; emit(event: ProjectEvent): void };
-type Cargo = { project?: Project; gems?: readonly Gem[]; scriptFolder: string };
+type RunFiles = { project?: Project; gems?: readonly Gem[]; scriptFolder: string };
 
 /** The runner's end of a run's files: it sends them to the page, and hears what became of them. */
 export class ProjectLink {
@@ -22,7 +29,7 @@ export class ProjectLink {
   private changes: EntryChange[] = [];
   private changesRun?: number;
   /** The latest transfer. `arrival` is set for as long as it is under way. */
-  private transfer?: Cargo & { arrival?: Promise<void> };
+  private transfer?: RunFiles & { arrival?: Promise<void> };
 
   constructor({ post, emit }: Ends) {
     this.emit = emit;
@@ -62,11 +69,11 @@ export class ProjectLink {
   }
 
   /** Takes the place of any other transfer that is under way. */
-  private deliver(cargo: Cargo): Promise<void> | undefined {
-    if (this.transfer && isSame(this.transfer, cargo)) return this.transfer.arrival;
-    const transfer: typeof this.transfer = (this.transfer = { ...cargo });
-    const wanted = [...(cargo.gems ?? []).map(gemEntry), ...projectEntries(cargo)];
-    this.sender.drop(this.unwanted(wanted, cargo.project));
+  private deliver(files: RunFiles): Promise<void> | undefined {
+    if (this.transfer && isSame(this.transfer, files)) return this.transfer.arrival;
+    const transfer: typeof this.transfer = (this.transfer = { ...files });
+    const wanted = [...(files.gems ?? []).map(gemEntry), ...projectEntries(files)];
+    this.sender.drop(this.unwanted(wanted, files.project));
     const missing = this.sender.missing(wanted);
     if (missing.length === 0) return undefined;
     const isCancelled = () => this.transfer !== transfer;
@@ -92,7 +99,7 @@ export class ProjectLink {
   }
 }
 
-const isSame = (a: Cargo, b: Cargo) =>
+const isSame = (a: RunFiles, b: RunFiles) =>
   a.project === b.project && a.gems === b.gems && a.scriptFolder === b.scriptFolder;
 
 const heldFolderOf = ({ location }: Project) => normalize(`${HELD_FILES}/${location}`);
@@ -112,19 +119,30 @@ function gemEntry({ fullName, archive }: Gem): WantedEntry {
   };
 }
 
-function projectEntries({ project, scriptFolder }: Cargo): WantedEntry[] {
+function projectEntry(source: ProjectEntry, folder: string, kind: HeldEntry["kind"]): WantedEntry {
+  const { alias } = source;
+  const file = source.kind === "file" ? source : undefined;
+  const { sizeBytes = 0, modifiedAt = 0, revision = "" } = file ?? {};
+  return {
+    entry: { path: `${folder}/${source.path}`, kind, alias, sizeBytes, modifiedAt },
+    stamp: `${kind}/${alias}/${revision}`,
+    contents: kind === "file" ? file : undefined,
+  };
+}
+
+/** After an edit, nearly all of a project's entries are the same objects as before. */
+const entryCache = new WeakMap<ProjectEntry, { folder: string; wanted: WantedEntry }>();
+
+function projectEntries({ project, scriptFolder }: RunFiles): WantedEntry[] {
   if (!project) return [];
   const folder = heldFolderOf(project);
   const leftOut = filesLeftOut(project.entries, scriptFolder);
   return project.entries.map((source) => {
-    const { alias } = source;
-    const file = source.kind === "file" ? source : undefined;
-    const kind = leftOut.has(source) ? "leftOut" : source.kind;
-    const { sizeBytes = 0, modifiedAt = 0, revision = "" } = file ?? {};
-    return {
-      entry: { path: `${folder}/${source.path}`, kind, alias, sizeBytes, modifiedAt },
-      stamp: `${kind}/${alias}/${revision}`,
-      contents: kind === "file" ? file : undefined,
-    };
+    if (leftOut.has(source)) return projectEntry(source, folder, "leftOut");
+    const cached = entryCache.get(source);
+    if (cached?.folder === folder) return cached.wanted;
+    const wanted = projectEntry(source, folder, source.kind);
+    entryCache.set(source, { folder, wanted });
+    return wanted;
   });
 }

@@ -62,6 +62,17 @@ function describeEntry(location: string, file: FileEntry, unsaved?: Contents): P
   };
 }
 
+const entryCache = new WeakMap<FileEntry, { location: string; entry: ProjectEntry }>();
+
+/** The same object while the file is unchanged, which spares the runner from comparing it again. */
+function savedEntry(location: string, file: FileEntry): ProjectEntry {
+  const cached = entryCache.get(file);
+  if (cached?.location === location) return cached.entry;
+  const entry = describeEntry(location, file);
+  entryCache.set(file, { location, entry });
+  return entry;
+}
+
 let last: { snapshot: ProjectSnapshot; sources: unknown[] } | undefined;
 
 /**
@@ -78,7 +89,11 @@ export function snapshotProject(location: string, scriptId?: string): ProjectSna
   const sources = [location, allFiles(), unsaved.size, ...unsaved.values()];
   if (!last?.sources.every((source, index) => source === sources[index])) {
     const files = contentsOf(location);
-    const entries = files.map((file) => describeEntry(location, file, unsaved.get(file.id)));
+    const entries = files.map((file) =>
+      unsaved.has(file.id)
+        ? describeEntry(location, file, unsaved.get(file.id))
+        : savedEntry(location, file),
+    );
     const folderId = fileAt(location)?.id ?? null;
     last = { snapshot: { project: { location, entries }, folderId, files }, sources };
   }
