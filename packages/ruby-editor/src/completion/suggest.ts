@@ -19,6 +19,8 @@ export interface Completions {
 }
 
 const MAX_WORDS = 9;
+/** The search tokenizes the line again for each step. */
+const LONGEST_PREDICTED_LINE = 160;
 /** The likeliest word that was begun has a chip to itself, unless it is less likely than this. */
 const LEAST_TO_PIN = 0.1;
 
@@ -43,17 +45,21 @@ function skippedKeyChips(state: EditorState): Suggestion[] {
     : [];
 }
 
+/** Several tokens are safe only where nothing but closers follows them. */
+function hasRoomForPhrase({ slot, textBefore, textAfter }: CompletionContext): boolean {
+  const onlyClosers = slot === "text" ? /^(?:["'][\s)\]}"]*)?$/ : /^[\s)\]}|]*(?:\}"[\s)\]}]*)?$/;
+  return textBefore.length <= LONGEST_PREDICTED_LINE && onlyClosers.test(textAfter);
+}
+
 function chipsAt(
   context: CompletionContext,
   session: CompletionSession,
   reserved: readonly Suggestion[],
 ): Suggestion[] {
-  const { typed, textAfter, slot } = context;
+  const { typed } = context;
   const { predictSymbols } = context.state.options;
   const { start, lexemes, words } = predictAtCaret(context, session);
-  // Several tokens are safe only where nothing but closers follows them.
-  const allowsPhrases =
-    predictSymbols && (slot === "text" ? /^(?:["'][\s)\]}]*)?$/ : /^[\s)\]}|"']*$/).test(textAfter);
+  const allowsPhrases = predictSymbols && hasRoomForPhrase(context);
 
   const names = words
     .filter(({ lexeme }) => lexeme !== typed)

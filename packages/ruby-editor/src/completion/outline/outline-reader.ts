@@ -9,7 +9,7 @@ import type { Section } from "./outline.ts";
 
 /** How many lines each way from the caret are read. */
 const REACH = 2000;
-const LINES_PER_STEP = 32;
+const LINES_PER_STEP = 8;
 
 const summaryCache = new WeakMap<Chunk, ChunkSummary>();
 

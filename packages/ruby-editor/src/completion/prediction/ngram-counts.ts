@@ -40,22 +40,28 @@ export interface NgramSource {
   followersOf(key: number): Followers | undefined;
 }
 
+/** A map copies itself whole as it grows, which for one large map would take more than a frame. */
+const SHARDS = 31;
+
 /** Counts that lines can be added to and removed from. */
 export class NgramCounts implements NgramSource {
   /** Most contexts occur once. To save memory, those hold just their follower until they are asked for. */
-  private readonly table = new Map<number, Followers | string>();
+  private readonly shards = Array.from(
+    { length: SHARDS },
+    () => new Map<number, Followers | string>(),
+  );
 
   followersOf(key: number): Followers | undefined {
-    const entry = this.table.get(key);
+    const entry = this.shards[key % SHARDS].get(key);
     if (typeof entry !== "string") return entry;
     const followers = new Followers();
     followers.add(entry, 1);
-    this.table.set(key, followers);
+    this.shards[key % SHARDS].set(key, followers);
     return followers;
   }
 
   keys(): Iterable<number> {
-    return this.table.keys();
+    return this.shards.flatMap((shard) => [...shard.keys()]);
   }
 
   /** A `change` of -1 removes n-grams that were added before. */
@@ -72,7 +78,7 @@ export class NgramCounts implements NgramSource {
   private countOne(key: number, text: string, change: 1 | -1): void {
     const followers = this.followersOf(key);
     followers?.add(text, change);
-    if (followers?.total === 0) this.table.delete(key);
-    else this.table.set(key, followers ?? text);
+    if (followers?.total === 0) this.shards[key % SHARDS].delete(key);
+    else this.shards[key % SHARDS].set(key, followers ?? text);
   }
 }
