@@ -7,6 +7,8 @@ import { Outline, type Section } from "./outline/outline.ts";
 import { corpusNgrams } from "./prediction/corpus-ngrams.ts";
 import type { Sources } from "./prediction/evidence.ts";
 import { FileNgrams } from "./prediction/file-ngrams.ts";
+import type { Hypothesis } from "./prediction/hypothesis.ts";
+import { predictNext, type Prediction } from "./prediction/next-lexeme.ts";
 import { CORPUS_NGRAMS } from "./prediction/ngrams.generated.ts";
 import { Project } from "./project/project.ts";
 import type { Task } from "./task.ts";
@@ -20,6 +22,7 @@ export interface Surroundings {
 
 const corpus = corpusNgrams(CORPUS_NGRAMS);
 
+const MAX_KEPT_PREDICTIONS = 500;
 const ROWS_BETWEEN_FILES = 50;
 const NO_LINES: ReadonlySet<string> = new Set();
 
@@ -29,6 +32,7 @@ export class CompletionSession {
   readonly project: Project;
   readonly fileNgrams = new FileNgrams();
   readonly sources: Sources;
+  private predicted = { version: 0, byLine: new Map<string, Prediction[]>() };
   private readonly reader = new OutlineReader();
   private readonly preamble: Preamble | undefined;
 
@@ -56,6 +60,18 @@ export class CompletionSession {
     const caret = { state, path, outline, row, column };
     yield* this.fileNgrams.follow(caret, preamble?.declarations ?? NO_LINES);
     return caret;
+  }
+
+  /** From one key to the next the search meets mostly the same hypotheses, so their answers are kept. */
+  predictAfter(at: Hypothesis): readonly Prediction[] {
+    const version = this.project.version + this.fileNgrams.version;
+    const isStale =
+      version !== this.predicted.version || this.predicted.byLine.size > MAX_KEPT_PREDICTIONS;
+    if (isStale) this.predicted = { version, byLine: new Map() };
+    const line = at.origin.textBefore + at.text;
+    const predictions = this.predicted.byLine.get(line) ?? predictNext(this.sources, at);
+    this.predicted.byLine.set(line, predictions);
+    return predictions;
   }
 
   private *relatedSections(own: Outline, firstRow: number): Task<Section[]> {

@@ -30,11 +30,12 @@ export function* complete(state: EditorState, session: CompletionSession): Task<
   const caret = yield* session.read(state);
   yield;
   const context = state.selection.anchor === state.selection.head ? contextAt(caret) : null;
+  const hint = hintAt(caret);
+  if (!context) return { suggestions: [], hint };
   const suggestions =
-    context &&
-    (librarySuggestions(context, session.project) ??
-      chipsAt(context, session, skippedKeyChips(state)));
-  return { suggestions: suggestions ?? [], hint: hintAt(caret) };
+    librarySuggestions(context, session.project) ??
+    (yield* chipsAt(context, session, skippedKeyChips(state)));
+  return { suggestions, hint };
 }
 
 /** Typing the space or `(` that a chip has just added does nothing, so a second one gets a chip. */
@@ -51,14 +52,15 @@ function hasRoomForPhrase({ slot, textBefore, textAfter }: CompletionContext): b
   return textBefore.length <= LONGEST_PREDICTED_LINE && onlyClosers.test(textAfter);
 }
 
-function chipsAt(
+function* chipsAt(
   context: CompletionContext,
   session: CompletionSession,
   reserved: readonly Suggestion[],
-): Suggestion[] {
+): Task<Suggestion[]> {
   const { typed } = context;
   const { predictSymbols } = context.state.options;
   const { start, lexemes, words } = predictAtCaret(context, session);
+  yield;
   const allowsPhrases = predictSymbols && hasRoomForPhrase(context);
 
   const names = words
@@ -71,7 +73,7 @@ function chipsAt(
       isPinned: rank === 0 && typed !== "" && probability > LEAST_TO_PIN,
     }));
   const idioms = idiomsAt({ context, bindingOf: start.bindingOf, words }, allowsPhrases);
-  const continuations = allowsPhrases ? searchContinuations(session.sources, start, lexemes) : [];
+  const continuations = allowsPhrases ? searchContinuations(session, start, lexemes) : [];
   // At a prompt Return runs the entry, which a chip must not.
   const phrases = continuations.filter(({ text }) => !session.isPrompt || !text.endsWith("\n"));
   return chooseChips(

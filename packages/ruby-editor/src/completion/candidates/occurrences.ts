@@ -4,7 +4,7 @@ import { placeAt, type LocatedUse } from "../outline/outline.ts";
 
 /** Within this many lines every use counts. Further off, each name counts once per chunk. */
 const NEAR = 200;
-/** Before the first letter every name is a candidate, so less is read. */
+/** Before the first letter every name is a candidate, so only these lines are read. */
 const NEAR_UNTYPED = 80;
 
 /** How one spelling is used around the caret. */
@@ -31,6 +31,7 @@ export function occurrencesAround(context: CompletionContext): Map<string, Occur
   for (const { summary, row, file } of context.outline.sections) {
     const gap = Math.max(row - context.row, context.row - row - summary.lines.length);
     const isNear = !file.path && gap <= (group === BARE_NAMES ? NEAR_UNTYPED : NEAR);
+    if (!isNear && group === BARE_NAMES) continue;
     for (const { use, line } of (isNear
       ? summary.usesInGroup(group)
       : summary.distinctUses(initial)) ?? []) {

@@ -45,8 +45,17 @@ function bodyOf(outline: Outline, { use, place }: LocatedUse): Body {
 
 const MOST_ANCESTORS = 16;
 
-/** Undefined if the file does not define `name`. */
+const ancestries = new WeakMap<Outline, Map<string, Ancestry | undefined>>();
+
+/** Undefined if the outline does not define `name`. */
 export function ancestryOf(outline: Outline, name: string): Ancestry | undefined {
+  const known = ancestries.get(outline) ?? new Map<string, Ancestry | undefined>();
+  ancestries.set(outline, known);
+  if (!known.has(name)) known.set(name, findAncestry(outline, name));
+  return known.get(name);
+}
+
+function findAncestry(outline: Outline, name: string): Ancestry | undefined {
   const bodies: Body[] = [];
   const core: string[] = [];
   const ancestors = new Set([name]);

@@ -3,7 +3,7 @@ import { vocabularyKey, type NgramKeys } from "./ngram-context.ts";
 import type { Followers, NgramSource } from "./ngram-counts.ts";
 
 /** Before a letter is typed, a follower that is less likely than this is not worth scoring. */
-const LEAST_SHARE = 0.012;
+const LEAST_SHARE = 0.02;
 
 /** The counts for ever narrower contexts, interpolated as Witten and Bell do. */
 class Backoff {

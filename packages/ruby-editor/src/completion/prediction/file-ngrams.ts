@@ -60,6 +60,8 @@ export class FileNgrams {
   readonly recent = new LineWindow();
   /** The nearest line of code above the caret's. */
   lineAbove: readonly Lexeme[] = [];
+  /** Rises whenever a line other than the caret's changes. */
+  version = 0;
   private countedFrom: readonly (ChunkSummary | null)[] = [];
 
   /** `skipped` are lines that the user did not write. */
@@ -73,6 +75,7 @@ export class FileNgrams {
       summaries.every((each, at) => each === countedFrom[at]);
     if (isCurrent) return;
     this.countedFrom = [];
+    this.version++;
 
     const lines: CountedLine[] = [];
     const addRows = (first: number, last: number) => {

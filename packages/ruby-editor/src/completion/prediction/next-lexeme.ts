@@ -23,6 +23,9 @@ const BINDING_FEATURES = {
   unknown: "isUnknown",
 };
 const MAX_NAMES = 10;
+/** How many candidates each context gives for a chip's first lexeme, and for a later one. */
+const FIRST_FOLLOWERS = 4;
+const LATER_FOLLOWERS = 2;
 
 /** The best names that start with what was typed, each with its share of the ranking's odds. */
 function sharesOf(names: readonly RankedName[]) {
@@ -57,7 +60,8 @@ export function lexemeCandidates(sources: Sources, at: Hypothesis, names?: reado
   const borrowed = prefix ? sources.file.followersOf(vocabularyKey(prefix, !inText)) : undefined;
 
   const found = new Set([...ranked.keys()].slice(0, MAX_NAMES));
-  for (const source of evidence) source.collect(found, prefix, at.text === "" ? 5 : 3);
+  for (const source of evidence)
+    source.collect(found, prefix, at.text === "" ? FIRST_FOLLOWERS : LATER_FOLLOWERS);
   for (const word of borrowed?.commonestFirst().slice(0, MAX_NAMES) ?? []) {
     if (word.startsWith(prefix) && /\w$/.test(word)) found.add(word);
   }

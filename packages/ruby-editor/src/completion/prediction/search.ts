@@ -2,16 +2,16 @@ import type { Proposal } from "../chips/suggestion.ts";
 import { canFollow } from "../grammar/can-follow.ts";
 import { followsValue, isUndefined } from "../grammar/expectations.ts";
 import { suffixFor } from "../grammar/spacing.ts";
-import type { Sources } from "./evidence.ts";
+import type { CompletionSession } from "../session.ts";
 import type { Hypothesis } from "./hypothesis.ts";
 import { isWord, LINE_END, SPACE } from "./lexemes.ts";
-import { predictNext, type Prediction } from "./next-lexeme.ts";
+import type { Prediction } from "./next-lexeme.ts";
 import { isInText } from "./ngram-context.ts";
 
 /** These bound the work for one key. */
 const MAX_EXPANSIONS = 8;
-const LEAST_TO_EXPAND = 0.06;
-const LEAST_TO_PROPOSE = 0.018;
+const LEAST_TO_EXPAND = 0.09;
+const LEAST_TO_PROPOSE = 0.025;
 const MAX_CHIP_LENGTH = 36;
 
 /** Past a chip's first lexeme, others cost less, since the next chip might hold several. */
@@ -59,7 +59,7 @@ const leadsToArgument = (lexeme: string) => isWord(lexeme) || /^[ ("']$/.test(le
 
 /** Best-first search for the likely ways in which the line goes on, given its likely next lexemes. */
 export function searchContinuations(
-  sources: Sources,
+  session: CompletionSession,
   start: Hypothesis,
   first: readonly Prediction[],
 ): Proposal[] {
@@ -90,7 +90,7 @@ export function searchContinuations(
     if (!step) break;
     const extended = step.from.extend(step.lexeme);
     const next = step.suffix === SPACE ? extended.extend(SPACE) : extended;
-    branch(next, predictNext(sources, next), step);
+    branch(next, session.predictAfter(next), step);
   }
   return proposals;
 }

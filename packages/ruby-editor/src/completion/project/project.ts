@@ -28,6 +28,8 @@ const linesOf = (text: string) =>
 /** What completion has learned from the scripts around the open one. */
 export class Project {
   readonly ngrams = new NgramCounts();
+  /** Rises whenever the counts change. */
+  version = 0;
   private readonly scripts = new Map<string, Script>();
   private related = { question: "", answer: [] as string[] };
 
@@ -65,6 +67,7 @@ export class Project {
       start = line.end;
       if (lexemes.length === 0) continue;
       this.ngrams.count(ngramsOf(lexemes, above, line.start.frame), change);
+      this.version++;
       above = lexemes;
       yield;
     }

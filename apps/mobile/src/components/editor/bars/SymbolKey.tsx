@@ -88,7 +88,7 @@ export function SymbolKey({ symbols, isOpen, onOpen, onClose, onType }: Props) {
       <View
         className={classes(
           "flex-1 items-center justify-center rounded-lg",
-          pressed ? "bg-selected" : "bg-card",
+          pressed ? "bg-ink/20" : "bg-ink/8",
         )}
       >
         <Text
