@@ -27,7 +27,7 @@ export const watConstants = (constants: Record<string, number>) =>
  * - `(import "ruby" "f")` is Ruby's function or global `f`.
  * - `(export "replace:f")` takes the place of `f` for all its callers.
  * - `(import "stock" "f")` is `f` as it was before that.
- * - Any other export becomes an export of the wasm.
+ * - Any other export becomes an export of the wasm, and `ruby` can find it by that name.
  */
 export function link(ruby: RubyWasm, ...sources: string[]): void {
   const patch = assemble([readWat("common"), watConstants(HOST_CALL), ...sources]);

@@ -12,14 +12,7 @@ import { encode, OP } from "./instructions.ts";
 import type { RubyWasm } from "./ruby-wasm.ts";
 
 const HOST_FOLDER = join(import.meta.dirname, "../../sandbox/ruby");
-const ARGUMENTS = [
-  "ruby",
-  "-EUTF-8",
-  "--disable-gems",
-  "-rerror_highlight",
-  "-rdid_you_mean",
-  "-e_=0",
-];
+const ARGUMENTS = "ruby -EUTF-8 --disable-gems -rerror_highlight -rdid_you_mean -e_=0".split(" ");
 const ENVIRONMENT = [
   "HOME=/script",
   "PWD=/script",

@@ -39,7 +39,8 @@
   (call $enter_root_fiber)
   (call $stock.init (local.get 0)))
 
-;; If JavaScript has thrown out of a fiber, that fiber's loop is gone and nothing can spill.
+;; A snapshot keeps no globals, so the first call sets them. Later, JavaScript may have thrown out of
+;; a fiber, whose loop is then gone, so nothing may spill.
 (func (export "replace:rb_abi_guest_rb_eval_string_protect") (param i32 i32)
   (if (i32.eqz (global.get $area)) (then (call $enter_root_fiber)))
   (global.set $free_levels (global.get $UNLIMITED))
