@@ -72,6 +72,15 @@ test("the caret stays clear of the hint when the keyboard comes up", () => {
   expect(viewport.down.offset + 150 - viewport.layout.topOf(6)).toBeGreaterThanOrEqual(18 + 48);
 });
 
+test("where no hint floats, a low view is filled with the lines above the caret", () => {
+  const session = longSession();
+  const { viewport, rowsInView } = show(session);
+  session.dispatch((state) => goToRow(state, 1000));
+  viewport.resized({ ...LANDSCAPE, height: 76 });
+  viewport.setHintFloats(false);
+  expect(rowsInView()).toEqual([997, 1000]);
+});
+
 test("a marked line is tinted over all its rows, and the tint moves with it", () => {
   const session = longSession();
   const { viewport } = show(session);

@@ -57,7 +57,7 @@ export function Editor({ session, file, exercise }: Props) {
       <ConflictNotice session={session} />
       <Well className="min-h-0 flex-1 overflow-hidden border-y border-line">
         <View key={file.id} className="flex-1">
-          <CodeSurface session={session} />
+          <CodeSurface session={session} hintFloats={!layout.inTopRow.hint} />
         </View>
         {typing && repairable && <RepairOffer session={session} />}
         {!layout.inTopRow.hint && !repairable && <Hint session={session} floating />}

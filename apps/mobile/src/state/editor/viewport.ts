@@ -19,8 +19,8 @@ import type { EditorSession } from "./session";
 
 type Size = { width: number; height: number };
 
-/** Room kept around the caret. That below it clears the hint that floats there. */
-const MARGIN = { above: 12, below: 48, columns: 3 };
+/** Room kept around the caret. */
+const MARGIN = { above: 12, below: 4, belowWithHint: 48, columns: 3 };
 
 /** Lays a session's text out in a scrolling view, and keeps the user's place as either changes. */
 export class Viewport {
@@ -37,6 +37,7 @@ export class Viewport {
   overflow = 0;
   private width: number;
   private started = false;
+  private hintFloats = true;
   private heightIsGuessed = true;
   /** Whether the view was last moved to show the selection. */
   private showsSelection = false;
@@ -102,6 +103,13 @@ export class Viewport {
     this.measured$.set((count) => count + 1);
   }
 
+  /** Whether a hint may cover the bottom of the view. */
+  setHintFloats(floats: boolean): void {
+    if (floats === this.hintFloats) return;
+    this.hintFloats = floats;
+    this.update({ reshaped: true });
+  }
+
   setOverflow(overflow: number): void {
     this.overflow = overflow;
     this.update();
@@ -122,6 +130,7 @@ export class Viewport {
     const textMoved = reshaped || layout.wrapper !== before;
     const selectionMoved = this.session.takeSelectionMove();
     if (textMoved) this.returnToTopRow();
+    if (textMoved && this.showsSelection) this.hideRoomUnderText();
     if (selectionMoved || (textMoved && this.showsSelection)) this.revealSelection();
     // Near the end of the text, a view that is guessed too high cannot reach the stored place.
     if (!this.heightIsGuessed || this.showsSelection) this.noteTopRow();
@@ -172,10 +181,15 @@ export class Viewport {
     this.scrollDownTo(layout.topOf(row) + (topRow - row) * layout.heightOf(row));
   }
 
+  private hideRoomUnderText(): void {
+    const { down, layout } = this;
+    this.scrollDownTo(Math.min(down.offset, INSET.top + layout.height + this.overflow - down.size));
+  }
+
   private revealSelection(): void {
     const { down, across, layout } = this;
     const side = MARGIN.columns * layout.wrapper.metrics.advance;
-    const below = Math.min(MARGIN.below, down.size / 2);
+    const below = Math.min(this.hintFloats ? MARGIN.belowWithHint : MARGIN.below, down.size / 2);
     const room = { width: across.size - INSET.left, height: down.size - MARGIN.above - below };
     const { x, y } = boxToReveal(this.session.view.state.selection, layout, room);
     const rows = { from: INSET.top + y.from - MARGIN.above, to: INSET.top + y.to + below };

@@ -50,9 +50,12 @@ function Page({ viewport, children }: { viewport: Viewport; children: ReactNode 
   );
 }
 
+type Props = { session: EditorSession; hintFloats?: boolean };
+
 /** A transparent input over coloured rows. Both scroll in the same views, so they cannot drift. */
-export function CodeSurface({ session }: { session: EditorSession }) {
+export function CodeSurface({ session, hintFloats = true }: Props) {
   const viewport = useViewport(session);
+  useLayoutEffect(() => viewport.setHintFloats(hintFloats), [viewport, hintFloats]);
   return (
     <>
       <FontRuler />
