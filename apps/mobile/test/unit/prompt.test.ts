@@ -82,7 +82,7 @@ test("an error shows until the next entry, and gets works after an earlier End i
   ]);
   run.sendLine("gets.chomp");
   await reach(run, "waitingInput");
-  run.endInput();
+  run.input.end();
   await reach(run, "ready");
   expect(run.view.failure).toBe(FAILURE);
   run.sendLine("gets.to_i");
@@ -96,7 +96,7 @@ test("after an error the prompt stands where it was raised", async () => {
   replay([{ ...ERROR, canPrompt: true }, answered({ kind: "blank" }, IN_METHOD)]);
   const run = (await startRun({ owner: OWNER, code: "half" }))!;
   await run.result;
-  run.openPrompt();
+  run.promptController.open();
   await reach(run, "ready");
   expect(run.terminal.text()).toBe("At main.rb line 2, in half\n");
 });
@@ -141,7 +141,7 @@ test("binding.irb pauses until Continue or exit", async () => {
   const { run } = await pause([value("2"), PAUSE, answered({ kind: "exit" }), DONE]);
   run.sendLine("n");
   await reach(run, "paused");
-  run.resume();
+  run.promptController.resume();
   await reach(run, "paused");
   run.sendLine("exit");
   await reach(run, "finished");

@@ -55,7 +55,7 @@ describe("a run", () => {
   test("loses no line that was typed ahead of End input", async () => {
     const { run, runner } = await start([]);
     run.sendLine("a");
-    run.endInput();
+    run.input.end();
     expect(runner.inputs).toEqual(["a", null]);
   });
 
@@ -73,7 +73,7 @@ describe("a run", () => {
     await reach(next, "waitingInput");
     run.stop();
     run.sendLine("late");
-    run.endInput();
+    run.input.end();
     expect([run.view.state, next.view.state]).toEqual(["stopped", "waitingInput"]);
     expect(run.terminal.text()).toBe("hello");
     expect(runner.inputs).toEqual([]);
@@ -97,7 +97,7 @@ describe("input", () => {
   test("goes by the key as soon as the script reads keys, waiting or not", async () => {
     const { run, runner } = await start([{ type: "inputMode", mode: "key" }]);
     await expect.poll(() => run.view.takesInput).toBe(true);
-    run.sendKey("w");
+    run.input.sendKey("w");
     expect([runner.keys, run.terminal.text()]).toEqual([["w"], ""]);
   });
 });

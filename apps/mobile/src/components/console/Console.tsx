@@ -18,7 +18,7 @@ import { ConsoleInput } from "./input/ConsoleInput";
 import { RunReport } from "./RunReport";
 import { StepControls } from "./stepping/StepControls";
 import { StepValues } from "./stepping/StepValues";
-import { useOutputWidth } from "./use-output-width";
+import { useOutputArea } from "./use-output-area";
 
 type Props = {
   session: RunSession;
@@ -33,7 +33,7 @@ type Props = {
 export function Console({ session, owner, placement, isOfOtherFile, room = {}, onRepair }: Props) {
   const run = useSelector(() => session.view$.get());
   const [expanded, setExpanded] = useState(false);
-  const outputWidth = useOutputWidth(session.terminal);
+  const outputArea = useOutputArea(session.terminal);
   const { cramped, stopTyping } = room;
   const folded = Boolean(cramped && stopTyping);
   useAndroidBack(useIsFocused() && placement !== "alone", () => hideConsole(owner));
@@ -79,11 +79,12 @@ export function Console({ session, owner, placement, isOfOtherFile, room = {}, o
         placement={placement}
         isOfOtherFile={isOfOtherFile}
         expanded={expanded && !folded}
-        outputWidth={outputWidth}
+        folded={folded}
+        width={outputArea.width}
         onToggleExpanded={() => (folded ? stopTyping?.() : setExpanded(!expanded))}
         onOpenPrompt={() => {
           stopTyping?.();
-          session.openPrompt();
+          session.promptController.open();
         }}
         onRunAgain={() => repeat()}
         onClose={close}
@@ -95,7 +96,7 @@ export function Console({ session, owner, placement, isOfOtherFile, room = {}, o
             key={session.terminal.id}
             session={session}
             run={run}
-            width={outputWidth}
+            area={outputArea}
             footer={reportFollowsOutput ? report : null}
           />
           {!reportFollowsOutput && report}

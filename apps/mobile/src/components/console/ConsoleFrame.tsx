@@ -42,7 +42,9 @@ export function ConsoleFrame({ run, placement, room, expanded, folded, input, ch
   function size(): ViewStyle | undefined {
     if (placement === "beside")
       return split ? StyleSheet.absoluteFill : { width: `${BESIDE_SHARE * 100}%` };
-    return folded ? undefined : { flex: expanded ? 20 : heightRatio(run, room) };
+    if (folded) return undefined;
+    if (run.prompt && room.tiny) return StyleSheet.absoluteFill;
+    return { flex: expanded ? 20 : heightRatio(run, room) };
   }
 
   return (

@@ -14,7 +14,6 @@ import { HEADER_HEIGHT, type Placement } from "./console-layout";
 import { ElapsedTime } from "./ElapsedTime";
 import { StateBadge } from "./StateBadge";
 import { StopButton } from "./StopButton";
-import type { OutputWidth } from "./use-output-width";
 import { useSteadyState } from "./use-steady-state";
 
 const BUTTON_WIDTH = 44;
@@ -33,7 +32,8 @@ type Props = {
   placement: Placement;
   isOfOtherFile?: boolean;
   expanded: boolean;
-  outputWidth: OutputWidth;
+  folded: boolean;
+  width: number;
   onToggleExpanded: () => void;
   onOpenPrompt: () => void;
   onRunAgain: () => void;
@@ -46,15 +46,15 @@ export function ConsoleHeader({
   placement,
   isOfOtherFile,
   expanded,
-  outputWidth,
+  folded,
+  width,
   ...on
 }: Props) {
   const state = useSteadyState(run);
   const name = useSelector(() => session.name);
   const active = isActive({ ...run, state });
-  const { width, overflows, wraps, toggleWrap } = outputWidth;
   const offersPrompt = run.canPrompt && !run.prompt;
-  const buttonCount = 3 + [overflows, offersPrompt, placement !== "beside"].filter(Boolean).length;
+  const buttonCount = 3 + Number(offersPrompt) + Number(placement !== "beside");
   // Where the buttons do not fit, Copy gives way, since the output can also be selected.
   const crowded = STATE_WIDTH + buttonCount * BUTTON_WIDTH > width;
   const isOnlyPrompt = run.prompt !== null && session.firstRequest.opensPrompt;
@@ -84,15 +84,7 @@ export function ConsoleHeader({
         )}
         {showsTime && <ElapsedTime run={run} />}
       </View>
-      {overflows && (
-        <IconButton
-          label={wraps ? "Unwrap lines" : "Wrap lines"}
-          icon={wraps ? "transition" : "wrap"}
-          variant="quiet"
-          onPress={toggleWrap}
-        />
-      )}
-      {!active && !crowded && (
+      {!active && !crowded && !folded && (
         <IconButton
           label="Copy output"
           icon="copy"

@@ -3,6 +3,7 @@ import { useSelector } from "@legendapp/state/react";
 import { useEffect, useRef, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
+import { IconButton } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { BLOCK_ROWS } from "@/lib/console/transcript";
 import type { RunSession } from "@/state/run/run-session";
@@ -11,10 +12,11 @@ import { settings$ } from "@/state/settings/settings";
 
 import { OUTPUT_PADDING, outputLineHeight, widthOfColumns } from "./console-layout";
 import { OutputBlock } from "./OutputBlock";
-import type { OutputWidth } from "./use-output-width";
+import type { OutputArea } from "./use-output-area";
 
 /** Platforms round a font's size, so a row can be a little wider than its columns. */
 const WIDTH_MARGIN = 1.1;
+const WRAP_BUTTON_HEIGHT = 44;
 
 function placeholder({ state, startedAt, prompt, replay }: RunView): string {
   if (replay) return "Nothing printed so far.";
@@ -23,9 +25,9 @@ function placeholder({ state, startedAt, prompt, replay }: RunView): string {
   return state === "running" && startedAt === null ? "Loading Ruby…" : "";
 }
 
-type Props = { session: RunSession; run: RunView; width: OutputWidth; footer: ReactElement | null };
+type Props = { session: RunSession; run: RunView; area: OutputArea; footer: ReactElement | null };
 
-export function ConsoleOutput({ session, run, width, footer }: Props) {
+export function ConsoleOutput({ session, run, area, footer }: Props) {
   const { replay, waitCount } = run;
   const stepOutput = useSelector(() => replay?.view$.get().output);
   const allOutput = useSelector(() => session.terminal.output$.get());
@@ -40,9 +42,11 @@ export function ConsoleOutput({ session, run, width, footer }: Props) {
       void list.current?.scrollToEnd({ animated: false });
   }, [waits, waitCount, stepOutput]);
 
-  const unwrapped = width.overflows && !width.wraps;
+  const clearsButton = area.overflows && area.height > 3 * WRAP_BUTTON_HEIGHT;
+  const paddingBottom = clearsButton ? WRAP_BUTTON_HEIGHT : OUTPUT_PADDING;
+  const unwrapped = area.overflows && !area.wraps;
   return (
-    <View className="min-h-0 flex-1" onLayout={width.onLayout}>
+    <View className="min-h-0 flex-1" onLayout={area.onLayout}>
       <ScrollView
         testID="console-output"
         horizontal
@@ -65,10 +69,18 @@ export function ConsoleOutput({ session, run, width, footer }: Props) {
           recycleItems
           maintainScrollAtEnd
           keyboardShouldPersistTaps="always"
-          contentContainerStyle={{ padding: OUTPUT_PADDING }}
+          contentContainerStyle={{ padding: OUTPUT_PADDING, paddingBottom }}
           style={{ flex: 1 }}
         />
       </ScrollView>
+      {area.overflows && (
+        <IconButton
+          label={area.wraps ? "Unwrap lines" : "Wrap lines"}
+          icon={area.wraps ? "transition" : "wrap"}
+          className="absolute right-1.5 bottom-0"
+          onPress={area.toggleWrap}
+        />
+      )}
       {blocks.length === 0 && !run.failure && (
         <Text variant="note" className="absolute inset-x-3 top-2.5">
           {placeholder(run)}

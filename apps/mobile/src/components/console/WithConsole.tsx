@@ -15,6 +15,7 @@ import { useConsoleHost } from "./use-console-host";
 
 /** Below this height there is no room both to type and to read the console. */
 const CRAMPED_HEIGHT = 660;
+const TINY_HEIGHT = 400;
 
 /** The run that this owner's console shows, if it is open. */
 export const useShownRun = (owner: string): RunView | null =>
@@ -63,7 +64,7 @@ export function WithConsole({ owner, children, fileId, stopTyping, onRepair, reo
           owner={owner}
           placement={landscape ? "beside" : "below"}
           isOfOtherFile={fileId !== session.firstRequest.sourceFileId}
-          room={{ cramped, stopTyping }}
+          room={{ cramped, tiny: cramped && height < TINY_HEIGHT, stopTyping }}
           onRepair={onRepair}
         />
       )}

@@ -9,6 +9,8 @@ export type Size = Pick<LayoutRectangle, "width" | "height">;
 export type Room = {
   /** The screen is upright, and a keyboard has taken much of it. */
   cramped?: boolean;
+  /** It is so low that a prompt needs all of it. */
+  tiny?: boolean;
   /** Given while the user types in the screen's content. */
   stopTyping?: () => void;
 };

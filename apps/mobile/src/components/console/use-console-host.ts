@@ -16,7 +16,7 @@ export function useConsoleHost(owner: string, reopens = isActiveRun): RunSession
   const focused = useIsFocused();
   const reopen = useEffectEvent(() => {
     const { run } = console$.peek();
-    if (run?.request.owner === owner && !run.closed && reopens(run)) openConsole(owner);
+    if (run?.request.owner === owner && !run.view.closed && reopens(run)) openConsole(owner);
   });
   useLayoutEffect(() => {
     if (!focused) return;

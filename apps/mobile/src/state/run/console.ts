@@ -56,7 +56,7 @@ export function attachConsole(run: RunSession): void {
   noticeUnseenNotes(run);
   void run.result.then(({ state }) => {
     const wasExpected =
-      run.stopRequested || run.view.prompt || (run.closed && state === "finished");
+      run.stopRequested || run.view.prompt || (run.view.closed && state === "finished");
     if (owner && hiddenRun() === run && !wasExpected) update({ endedUnseen: true });
   });
 }
@@ -73,8 +73,7 @@ function noticeUnseenNotes(run: RunSession): void {
 
 /** Shows the last run's console on this owner's screen. */
 export function openConsole(owner: string): void {
-  const { run } = console$.peek();
-  if (run) run.closed = false;
+  console$.peek().run?.reopen();
   update({ openOn: owner, endedUnseen: false });
 }
 

@@ -1,3 +1,4 @@
+import { observable, opaqueObject } from "@legendapp/state";
 import type { InputMode, RunFailure } from "@workbench/ruby-runtime";
 
 import type { Prompt } from "./prompt";
@@ -33,6 +34,10 @@ export type RunView = {
   waitCount: number;
   /** The script's, or else the last entry's. */
   failure: RunFailure | null;
+  /** How the script ended. The view goes back to this when the prompt is left. */
+  ending: { state: EndState; failure: RunFailure | null } | null;
+  /** The user closed the console, and did not just leave it. */
+  closed: boolean;
   /** The script has ended, and its variables are still there. */
   canPrompt: boolean;
   /** Null until the prompt is opened. */
@@ -46,3 +51,36 @@ export const isBusy = (run: RunView | null | undefined) =>
 
 /** There is something to stop. */
 export const isActive = (run: RunView | null | undefined) => isBusy(run) || run?.state === "paused";
+
+/** Holds the view that a run, its input and its prompt all change. */
+export class RunStore {
+  readonly view$;
+
+  constructor(request: RunRequest) {
+    this.view$ = observable(
+      opaqueObject<RunView>({
+        request,
+        state: "running",
+        startedAt: null,
+        endedAt: null,
+        takesInput: false,
+        inputMode: "line",
+        waitCount: 0,
+        failure: null,
+        ending: null,
+        closed: false,
+        canPrompt: false,
+        prompt: null,
+        replay: null,
+      }),
+    );
+  }
+
+  get view(): RunView {
+    return this.view$.peek();
+  }
+
+  update(change: Partial<RunView>): void {
+    this.view$.set(opaqueObject({ ...this.view, ...change }));
+  }
+}

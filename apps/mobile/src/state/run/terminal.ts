@@ -2,6 +2,7 @@ import { observable, opaqueObject } from "@legendapp/state";
 
 import type { Pen } from "@/lib/console/ansi";
 import type { Stream } from "@/lib/console/line";
+import type { OutputLog } from "@/lib/console/output-log";
 import { Transcript } from "@/lib/console/transcript";
 import { newId } from "@/lib/ids";
 
@@ -19,11 +20,16 @@ export class Terminal {
   readonly output$ = observable(opaqueObject(this.transcript.output()));
   /** What the user has typed for `gets` and not sent yet. It outlives the screen. */
   readonly draft$ = observable("");
+  /** Set for a recorded run. */
+  log?: OutputLog;
+  /** Off at `binding.irb`, whose entries are no part of the recording. */
+  isLogging = true;
   private drawnRows = 1;
   private drawnAt = 0;
   private drawTimer?: ReturnType<typeof setTimeout>;
 
   write(stream: Stream, text: string): void {
+    if (this.isLogging) this.log?.add(stream, text);
     this.transcript.write(stream, text);
     const floods = this.transcript.rowCount - this.drawnRows > FLOOD_ROWS;
     const wait = this.drawnAt + FLOOD_DRAW_INTERVAL_MS - Date.now();

@@ -48,13 +48,13 @@ export class WatchRun {
   answer(line: string): void {
     if (!this.run) return;
     const { inputMode } = this.run.view;
-    if (inputMode === "key") return this.run.sendKey([...line][0] ?? KEYS.return);
+    if (inputMode === "key") return this.run.input.sendKey([...line][0] ?? KEYS.return);
     if (inputMode === "line") this.outbox.post("output", `${line}\n`);
     this.run.sendLine(line);
   }
 
   endInput(): void {
-    this.run?.endInput();
+    this.run?.input.end();
   }
 
   /** The watch has stopped the script or moved on, and is told nothing more. */

@@ -38,7 +38,8 @@ export function KeyInput({ session, turn }: { session: RunSession; turn: Turn })
   const typed = useRef("");
 
   function sendNewText(text: string) {
-    for (const character of difference(typed.current, text).insert) session.sendKey(character);
+    for (const character of difference(typed.current, text).insert)
+      session.input.sendKey(character);
     typed.current = text;
   }
 
@@ -63,17 +64,17 @@ export function KeyInput({ session, turn }: { session: RunSession; turn: Turn })
           submitBehavior="submit"
           blurOnSubmit={false}
           onChangeText={sendNewText}
-          onSubmitEditing={() => session.sendKey(KEYS.return)}
+          onSubmitEditing={() => session.input.sendKey(KEYS.return)}
           onKeyPress={({ nativeEvent }) => {
             const key = NAMED_KEYS[nativeEvent.key];
-            if (key) session.sendKey(key);
+            if (key) session.input.sendKey(key);
           }}
           style={[StyleSheet.absoluteFill, UNSEEN]}
         />
       </View>
       <View {...keepFocus} className="flex-row">
         {SHOWN_KEYS.map(({ sends, ...key }) => (
-          <Key key={key.label} {...key} onPress={() => session.sendKey(sends)} />
+          <Key key={key.label} {...key} onPress={() => session.input.sendKey(sends)} />
         ))}
       </View>
     </View>

@@ -21,7 +21,7 @@ export function LineInput({ session, turn, hidden }: Props) {
 
   return (
     <Composer
-      action={{ label: "End input", onPress: () => session.endInput() }}
+      action={{ label: "End input", onPress: () => session.input.end() }}
       onSend={() => send(line)}
     >
       <Field

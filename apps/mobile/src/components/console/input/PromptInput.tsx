@@ -39,7 +39,9 @@ export function PromptInput({ session, turn, prompt, pausesScript }: Props) {
   }
   function action(): ComposerAction | undefined {
     if (unfinished) return { label: "Discard", onPress: () => prompt.discardUnfinished() };
-    return pausesScript ? { label: "Continue", onPress: () => session.resume() } : undefined;
+    return pausesScript
+      ? { label: "Continue", onPress: () => session.promptController.resume() }
+      : undefined;
   }
 
   return (

@@ -7,10 +7,11 @@ import { settings$ } from "@/state/settings/settings";
 
 import { reportOutputSize, widthOfColumns, type Size } from "./console-layout";
 
-export type OutputWidth = {
+export type OutputArea = {
   onLayout: (event: LayoutChangeEvent) => void;
   /** In points. Infinite until it has been measured. */
   width: number;
+  height: number;
   /** A row of the output is wider than the console. */
   overflows: boolean;
   wraps: boolean;
@@ -18,7 +19,7 @@ export type OutputWidth = {
 };
 
 /** Measures the output's area, tells Ruby its size, and holds whether wide rows wrap. */
-export function useOutputWidth(terminal: Terminal): OutputWidth {
+export function useOutputArea(terminal: Terminal): OutputArea {
   const fontSize = useSelector(settings$.fontSize);
   const [size, setSize] = useState<Size>();
   const [wraps, setWraps] = useState(true);
@@ -32,6 +33,7 @@ export function useOutputWidth(terminal: Terminal): OutputWidth {
   return {
     onLayout: (event) => setSize(event.nativeEvent.layout),
     width,
+    height: size?.height ?? 0,
     overflows,
     wraps,
     toggleWrap: () => setWraps(!wraps),
