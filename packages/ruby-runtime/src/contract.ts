@@ -107,6 +107,8 @@ export interface RubyRunner {
    * being stopped: then that ends at once, without its last writes. Frees the last run's VM.
    */
   run(code: string, options?: RunOptions): void;
+  /** Sends the files of a run that is likely to come, so that it starts sooner. Safe at any time. */
+  prepare(options: ProjectOptions): void;
   /** Answers `needInput` with a line, without its newline. `null` ends the input of this run or entry. */
   sendInput(line: string | null): void;
   /** Sends what a key sends in a terminal: a character, or one of `KEYS`. */

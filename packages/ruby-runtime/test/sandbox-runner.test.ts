@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
+import { memoryProject } from "../node/memory-project.ts";
 import { OUTPUT_LIMIT_BYTES, type RunEvent, SandboxRunner, TIME_LIMIT_MS } from "../src/index.ts";
 import type { ToPage } from "../src/messages.ts";
 
@@ -189,6 +190,24 @@ test("a question for the parser reloads a page that died, but not one that will 
     void runner.parser.ask(source, { about: "problem" });
   }
   expect(reload).toHaveBeenCalledOnce();
+});
+
+test("a project that was sent ahead is not sent again, and never displaces a run's own", async () => {
+  const [first, second] = ["a", "b"].map((path) =>
+    memoryProject([{ path, bytes: Buffer.from(path) }]),
+  );
+  runner.frameLost();
+  runner.prepare({ project: first });
+  pageSays("loaded");
+  await vi.advanceTimersByTimeAsync(0);
+  runner.run("1", { project: first });
+  expect(posted.splice(0).map(({ type }) => type)).toEqual(["holdEntries", "run"]);
+
+  runner.stop();
+  runner.run("1", { project: second });
+  runner.prepare({ project: first });
+  await vi.advanceTimersByTimeAsync(0);
+  expect(posted.slice(-2)).toMatchObject([{ piece: [{ path: "files/b" }] }, { type: "run" }]);
 });
 
 test("the page cannot report a file outside the project", () => {

@@ -15,6 +15,8 @@ export class PageLink {
   private state: "loading" | "ready" | "lost" | "failed" = "loading";
   /** The script that has not started yet. */
   private pending?: Launch & { mayRetry: boolean };
+  /** The files to send ahead once the page has loaded. */
+  private upcoming?: RunOptions;
 
   constructor(frame: SandboxFrame, emit: (event: ProjectEvent) => void) {
     this.frame = frame;
@@ -29,6 +31,12 @@ export class PageLink {
   readonly post = (message: ToPage): void => {
     if (this.state === "ready") this.frame.post(JSON.stringify(message));
   };
+
+  /** A script that waits for its own files goes first. */
+  prepare(options: RunOptions): void {
+    this.upcoming = this.state === "ready" ? undefined : options;
+    if (this.state === "ready" && !this.pending) void this.project.send(options);
+  }
 
   /** Sends the script now, and to every page that loads before `settleLaunch`. */
   launch(launch: Launch): void {
@@ -53,6 +61,7 @@ export class PageLink {
     this.state = "ready";
     this.project.pageReset();
     this.parser.pageLoaded();
+    if (this.upcoming) this.prepare(this.upcoming);
     void this.sendPending();
   }
 

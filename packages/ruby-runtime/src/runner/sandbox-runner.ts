@@ -52,6 +52,10 @@ export class SandboxRunner implements RubyRunner {
     this.page.launch({ run: this.script.id, code, options, size: this.size });
   }
 
+  prepare(options: RunOptions): void {
+    this.page.prepare(options);
+  }
+
   sendInput(line: string | null): void {
     if (line === null) this.resume();
     this.giveInput({ type: "input", line });

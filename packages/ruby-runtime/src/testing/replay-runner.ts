@@ -34,6 +34,9 @@ export class ReplayRunner implements RubyRunner {
     void this.play();
   }
 
+  /** There are no files to send. */
+  prepare(): void {}
+
   sendInput(line: string | null): void {
     this.inputs.push(line);
     void this.play();

@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 
 import { acceptRepair } from "@/state/editor/running";
 import { useEditor, type EditorSession } from "@/state/editor/session";
 import { fileById } from "@/state/files/file-index";
+import { prepareRunSoon } from "@/state/project/prepare-run";
 import type { RunSession } from "@/state/run/run-session";
 import { isActive } from "@/state/run/run-view";
 
@@ -19,6 +20,7 @@ export function EditorConsole({ session, children }: Props) {
   const repairable = useEditor(session, (view) => view.repair !== null);
   const focused = useEditor(session, (view) => view.focused);
   useSteppedLines(session);
+  useEffect(() => prepareRunSoon(session.fileId), [session.fileId]);
 
   const concernsFile = ({ view, request }: RunSession) =>
     (isActive(view) || view.failure !== null) &&
