@@ -212,5 +212,9 @@ test("a lesson takes the user's code colours, stays where it is, and runs its ow
   expect(view().props.source.html).toContain(".string{color:#123456}");
   expect(loads(SITE)).toBe(false);
   await post({ action: "run", example: 0 });
-  expect(startRun).toHaveBeenCalledWith({ owner: "lesson", code: 'puts "Hello, world!"\n' });
+  expect(startRun).toHaveBeenCalledWith({
+    owner: "lesson",
+    name: "Hello, Ruby",
+    code: 'puts "Hello, world!"\n',
+  });
 });
