@@ -7,7 +7,6 @@ import {
   CompletionSession,
   finish,
   subjectOf,
-  tokenizeUpTo,
   type Completions,
   type Hint,
   type LiveScope,
@@ -18,6 +17,7 @@ import { runInSlices } from "@/lib/editor/run-in-slices";
 
 import { fileById } from "../files/file-index";
 import { followProject, learnedProject } from "./learned-project";
+import { readAhead } from "./read-ahead";
 import { explain } from "./reference";
 import type { EditorSession } from "./session";
 
@@ -47,16 +47,14 @@ class Suggester {
 
   /** Follows the session until the returned function is called. */
   start(live: LiveScope = NO_SCOPE): () => void {
-    const { fileId, painted$, view } = this.session;
-    const { syntax, document } = view.state;
+    const { fileId, painted$ } = this.session;
     this.completion = new CompletionSession({ live });
     const firstTime = setTimeout(() => this.refresh());
     const stops = [
       observe(() => this.moveTo(fileById(fileId)?.path)),
       followProject(fileId, () => this.refresh()),
       painted$.onChange(() => this.session.view.state !== this.latest.state && this.refresh()),
-      // Read ahead, so that a jump to the end of a long file finds its tokens ready.
-      runInSlices(tokenizeUpTo(syntax, document.lineCount - 1), () => {}),
+      readAhead(this.session),
     ];
     return () => {
       clearTimeout(firstTime);

@@ -10,6 +10,8 @@ const MAX_IN_VIEW = 5;
 const MAX_CHIPS = 9;
 /** How much a chip's width counts against it, from 0 (not at all) to 1 (in proportion). */
 const WIDTH_PENALTY = 0.6;
+/** A chip that goes further than another saves at least this much more. */
+const LEAST_EXTRA_TAPS = 0.6;
 
 interface Chip extends Proposal {
   readonly suggestion: Suggestion;
@@ -27,7 +29,7 @@ function gainOf(chip: Chip, chosen: readonly Chip[]): number {
     const other = chosen[index];
     if (other.suggestion.label === chip.suggestion.label) return 0;
     if (leadsTo(other, chip))
-      tapsCovered = Math.max(tapsCovered, Math.min(other.taps, chip.taps - 0.6));
+      tapsCovered = Math.max(tapsCovered, Math.min(other.taps, chip.taps - LEAST_EXTRA_TAPS));
     else if (leadsTo(chip, other) && other.probability <= chip.probability)
       probabilityCovered += other.probability;
   }

@@ -71,15 +71,7 @@ export function toSuggestion(
   if (keys.trim() === "" && !proposal.block) return undefined;
   if (open.length > 0 && text.endsWith("\n")) return undefined;
 
-  // A word that is typed out is not repeated: `gets` is followed by the chip `.chomp`.
-  const isTypedOut = continues && /\w[?!]?$/.test(typed) && !/^[\w?!:\u0080-\uffff]/.test(keys);
-  const shown = isTypedOut && proposal.block !== "header" ? keys : text;
-  const closers = open.map(({ closer }) => closer).join("");
-  const gap = closers && !/(?:[([{"'|]|[{|] )$/.test(text) ? "…" : "";
-  const label =
-    proposal.block === "header"
-      ? `${shown}… end`
-      : (shown + gap + closers).replace("\n", "↵").trim();
+  const label = proposal.block === "header" ? `${text}… end` : labelFor(typed, text, open);
   const opensBlock =
     BLOCK_HEADER.test(text) &&
     context.slot !== "text" &&
@@ -87,4 +79,15 @@ export function toSuggestion(
     open.length === 0;
   const replaces = { before: continues ? 0 : typed.length, after };
   return { label, keys, replaces, block: opensBlock ? "body" : proposal.block };
+}
+
+function labelFor(typed: string, text: string, open: readonly Frame[]): string {
+  const rest = text.slice(typed.length);
+  // A word that is typed out is not repeated: `gets` is followed by the chip `.chomp`.
+  const isTypedOut =
+    text.startsWith(typed) && /\w[?!]?$/.test(typed) && !/^[\w?!:\u0080-\uffff]/.test(rest);
+  const closers = open.map(({ closer }) => closer).join("");
+  const isPairEmpty = /(?:[([{"'|]|[{|] )$/.test(text);
+  const caretMark = closers && !isPairEmpty ? "…" : "";
+  return ((isTypedOut ? rest : text) + caretMark + closers).replace("\n", "↵").trim();
 }

@@ -62,7 +62,7 @@ function statementEndsBetween(outline: Outline, from: Place, to: Place): boolean
   return false;
 }
 
-export function declaredType(inferrer: TypeInferrer, { use, place }: LocatedUse): MaybeType {
+function declaredType(inferrer: TypeInferrer, { use, place }: LocatedUse): MaybeType {
   const { outline } = inferrer;
   if (use.role === "parameter") return parameterType(inferrer, place);
   if (use.role === "blockParameter") return blockParameterType(inferrer, place);
