@@ -2377,19 +2377,19 @@ strftime	format = '%FT%T%:z'		String	String
 xmlschema	[n = 0]		String	String
 zone			String` },
 "DateTime.": { parent: `Date.`, library: `date`, lacks: `today`, methods: `civil	*args		DateTime	DateTime
-commercial	[cwyear = -4712, [cweek = 1], [cwday = 1], [hour = 0], [minute = 0], [second = 0], [offset = 0], [start = Date::ITALY]		DateTime	DateTime
+commercial	[cwyear = -4712], [cweek = 1], [cwday = 1], [hour = 0], [minute = 0], [second = 0], [offset = 0], [start = Date::ITALY]		DateTime	DateTime
 httpdate	string = 'Mon, 01 Jan -4712 00:00:00 GMT', [start = Date::ITALY]			DateTime
 iso8601	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY], limit: 128			DateTime
-jd	[jd = 0, [hour = 0], [minute = 0], [second = 0], [offset = 0], [start = Date::ITALY]		DateTime	DateTime
+jd	[jd = 0], [hour = 0], [minute = 0], [second = 0], [offset = 0], [start = Date::ITALY]		DateTime	DateTime
 jisx0301	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY], limit: 128			DateTime
 new	*args		DateTime	DateTime
 now	[start = Date::ITALY]		DateTime	DateTime
-ordinal	[year = -4712, [yday = 1], [hour = 0], [minute = 0], [second = 0], [offset = 0], [start = Date::ITALY]		DateTime	DateTime
+ordinal	[year = -4712], [yday = 1], [hour = 0], [minute = 0], [second = 0], [offset = 0], [start = Date::ITALY]		DateTime	DateTime
 parse	string = '-4712-01-01T00:00:00+00:00', [comp = true], [start = Date::ITALY], limit: 128			DateTime
 rfc2822	string = 'Mon, 1 Jan -4712 00:00:00 +0000', [start = Date::ITALY], limit: 128			DateTime
 rfc3339	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY], limit: 128			DateTime
 rfc822	string = 'Mon, 1 Jan -4712 00:00:00 +0000', [start = Date::ITALY], limit: 128			DateTime
-strptime	[string = '-4712-01-01T00:00:00+00:00', [format = '%FT%T%z'][ ,start = Date::ITALY]			DateTime
+strptime	[string = '-4712-01-01T00:00:00+00:00'], [format = '%FT%T%z'], [start = Date::ITALY]			DateTime
 xmlschema	string = '-4712-01-01T00:00:00+00:00', [start = Date::ITALY], limit: 128			DateTime` },
 "CSV": { parent: `Object`, library: `csv`, methods: `add_row	*objects
 all?	[pattern]		Boolean		Boolean	?
@@ -3135,7 +3135,7 @@ print	*values		NilClass	NilClass
 printf	*values			NilClass
 putc	obj			?
 puts	*values		NilClass	NilClass
-read	[length, [outbuf]		String	String
+read	[length], [outbuf]		String	String
 read_nonblock	*values			String
 readbyte			Integer
 readchar			String
@@ -3149,7 +3149,7 @@ reverse_each	*values
 rewind			Integer
 seek	offset, whence = SEEK_SET			Integer
 select	read_ios, write_ios = [], error_ios = [], timeout = nil			Array[String]
-set_encoding	ext_enc, [int_enc, [opt]		self	self
+set_encoding	ext_enc, [int_enc], [opt]		self	self
 set_encoding_by_bom
 size			Integer
 slice_after	*values
