@@ -56,7 +56,9 @@ async function bench(args: string[]) {
   await installChromium();
   await installWebKit();
   await build();
-  const paths = globSync(["packages/*/bench/index.ts", "e2e/bench/*.ts"], { cwd: root }).sort();
+  const paths = globSync(["packages/*/bench/{index,console}.ts", "e2e/bench/*.ts"], {
+    cwd: root,
+  }).sort();
   const failed: string[] = [];
   for (const path of paths) {
     console.log(`\n# ${path}`);
