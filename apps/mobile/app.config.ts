@@ -8,7 +8,7 @@ const PHOTOS_REASON = "You can choose a photo as the app's background.";
 const config: ExpoConfig = {
   name: "Ruby Script Learning",
   slug: "ruby-script-learning",
-  version: "1.0.0",
+  version: "2.0.0",
   scheme: "rubyscriptlearning",
   orientation: "default",
   userInterfaceStyle: "dark",
