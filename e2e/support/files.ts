@@ -8,7 +8,7 @@ export const row = (app: App, name: string) =>
   app.part("file-row").filter({ has: app.page.getByText(name, { exact: true }) });
 
 /** The names in the list, from the top. The list recycles its rows, so their place decides. */
-export const listedNames = (app: App) =>
+const listedNames = (app: App) =>
   app.part("file-row").evaluateAll((rows) =>
     rows
       .map((row) => ({

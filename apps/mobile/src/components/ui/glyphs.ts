@@ -28,7 +28,6 @@ export { default as fontSize } from "lucide-react-native/icons/a-large-small";
 export { default as forward } from "lucide-react-native/icons/arrow-right";
 export { default as gem } from "lucide-react-native/icons/package";
 export { default as help } from "lucide-react-native/icons/lightbulb";
-export { default as hideKeyboard } from "lucide-react-native/icons/keyboard-off";
 export { default as history } from "lucide-react-native/icons/history";
 export { default as home } from "lucide-react-native/icons/house";
 export { default as image } from "lucide-react-native/icons/image";
