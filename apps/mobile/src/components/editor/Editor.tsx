@@ -44,6 +44,7 @@ export function Editor({ session, file, exercise }: Props) {
 
   const searching = useEditor(session, (view) => view.query !== null);
   const typing = focused || (!run && !searching);
+  const hasTabRow = hasTabs && !layout.inTopRow.tabs && !(focused && layout.tabsGiveWay);
 
   // The same tree serves both orientations, so that turning the phone keeps the input mounted.
   return (
@@ -53,7 +54,7 @@ export function Editor({ session, file, exercise }: Props) {
         <TopBars key={file.id} session={session} file={file} layout={layout} exercise={exercise} />
       </View>
       {exercise && <PinnedTask exercise={exercise} />}
-      {hasTabs && !layout.inTopRow.tabs && <FileTabs shown={session} />}
+      {hasTabRow && <FileTabs shown={session} />}
       <ConflictNotice session={session} />
       <Well className="min-h-0 flex-1 overflow-hidden border-y border-line">
         <View key={file.id} className="flex-1">

@@ -10,7 +10,7 @@ const LEAST_WIDTH = {
   searchRow: 640,
   searchLabels: 340,
 };
-const LEAST_HEIGHT = { twoRows: 560, extraRows: 260 };
+const LEAST_HEIGHT = { twoRows: 560, tabsWhileTyping: 360, extraRows: 260 };
 
 export type BarLayout = {
   /** The header and the toolbar share one row. */
@@ -19,6 +19,8 @@ export type BarLayout = {
   toolSlots: number;
   /** What the top row holds besides its buttons, where no other row can be spared. */
   inTopRow: { tabs: boolean; hint: boolean };
+  /** The row of tabs gives way to the code while the user types. */
+  tabsGiveWay: boolean;
   /** Search stands in the top row, under it, or in its place. */
   search: "inside" | "below" | "instead";
   /** Replace and Replace all are words, and not icons. */
@@ -43,6 +45,7 @@ export function barLayout({ width, height, hasTabs }: Room): BarLayout {
     folded,
     toolSlots: Math.max(1, Math.floor((width - MARGINS - besideTools) / BUTTON)),
     inTopRow,
+    tabsGiveWay: height < LEAST_HEIGHT.tabsWhileTyping,
     search: isWide ? "inside" : isLow ? "instead" : "below",
     replaceLabels: !isWide && width >= LEAST_WIDTH.searchLabels,
   };
