@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { createEditorState } from "@workbench/ruby-editor";
+import { createEditorState, goToRow } from "@workbench/ruby-editor";
 import { Platform, processColor, StyleSheet } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
@@ -96,6 +96,18 @@ test("a field offers its text on Return, and breaks the line if that is declined
   await typeKeys("if a\nend\n");
   expect(onSubmit.mock.calls).toEqual([["if a"], ["if a\nend"]]);
   expect(fieldText()).toBe("‸");
+});
+
+test("a jump far into a file draws the text at once, and its colours soon after", async () => {
+  const session = await show(`${"a\n".repeat(3000)}p :last`);
+  let now = 0;
+  const clock = jest.spyOn(performance, "now").mockImplementation(() => now++);
+  await act(() => session.dispatch((state) => goToRow(state, 3000)));
+  expect(screen.getByText("p :last", HIDDEN)).toBeTruthy();
+  expect(screen.queryByText(":last", HIDDEN)).toBeNull();
+  await wait(100);
+  expect(screen.getByText(":last", HIDDEN)).toBeTruthy();
+  clock.mockRestore();
 });
 
 describe("wrapping", () => {

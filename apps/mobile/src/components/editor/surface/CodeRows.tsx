@@ -13,12 +13,17 @@ import { codeStyle, INVISIBLE, TINTS } from "./code-style";
 import { CodeRow, NO_TOKENS } from "./CodeRow";
 import { adapter } from "./input-adapter";
 import { useCodeTheme, type CodeTheme } from "./use-code-theme";
+import { useTokenized } from "./use-tokenized";
 import { useFrame } from "./use-viewport";
 
 /** Android draws an underline in the text's own colour, so a problem is tinted as well. */
 const PROBLEM = { background: TINTS.problem, underline: TINTS.problemUnderline };
 
-function highlightsIn({ state, matches, marks, focused }: EditorView, rows: Span): Highlight[] {
+function highlightsIn(
+  { state, matches, marks, focused }: EditorView,
+  rows: Span,
+  tokenized: boolean,
+): Highlight[] {
   const selected = selectionSpan(state.selection);
   const isCaret = selected.from === selected.to;
   const start = state.document.lineStart(rows.from);
@@ -29,7 +34,8 @@ function highlightsIn({ state, matches, marks, focused }: EditorView, rows: Span
       const current = from === selected.from && to === selected.to;
       return { from, to, background: current ? TINTS.currentMatch : TINTS.match };
     });
-  const pair = (focused && isCaret && matchingPair(state.syntax, selected.from)) || [];
+  const showsPair = focused && isCaret && tokenized && selected.from <= end;
+  const pair = (showsPair && matchingPair(state.syntax, selected.from)) || [];
   return [
     ...found,
     // An input draws its selection only while it has the keyboard.
@@ -50,18 +56,19 @@ type RowsProps = {
 function Rows({ session, rows, theme, styles }: RowsProps) {
   const view = useEditor(session, (all) => all);
   const { document, syntax } = view.state;
-  const highlights = highlightsByRow(document, rows, highlightsIn(view, rows));
+  const tokenized = useTokenized(syntax, rows.to - 1);
+  const coloured = tokenized && !view.plain;
+  const highlights = highlightsByRow(document, rows, highlightsIn(view, rows, tokenized));
   const [rowKeys] = useState(() => new RowKeys());
   const keys = rowKeys.keysFor(view.state, rows);
   const held = view.slice.rows;
   return keys.map((key, index) => {
     const row = rows.from + index;
-    const { text, tokens } = syntax.line(row);
     return (
       <CodeRow
         key={key}
-        text={text}
-        tokens={view.plain ? NO_TOKENS : tokens}
+        text={document.line(row)}
+        tokens={coloured ? syntax.line(row).tokens : NO_TOKENS}
         highlights={highlights.get(row)}
         theme={theme}
         style={view.plain && held.from <= row && row < held.to ? styles.hidden : styles.shown}
