@@ -41,6 +41,8 @@ test.each<[string, ...string[]]>([
   ["def hi(name:, age: 1) = name\nhi(name: 1, ", "age:"],
   ["begin\n  1\nrescue ", "StandardError", "ArgumentError"],
   ["class Oops < StandardError; end\nraise ", "Oops"],
+  ["begin\n  1\nrescue => ", "e"],
+  ["class Cat\n  def self.stray = new(1)\n  def purr = 1\nend\nCat.stray.", "purr"],
   ["Thre", "Thread"],
   ["lock = Mutex.new\nlock.sy", "synchronize"],
   ['require "minitest/autorun"\nclass T < Minitest::Test\n  def test_a\n    ass', "assert_equal"],
@@ -64,6 +66,14 @@ test.each<[string, RegExp]>([
   ["def a\n  el", /^els/],
   ["def add(a, b) ", /^(if|do)/],
   ['"a".length ', /^(=(?!=)|do|\{)/],
+  ["begin\n  1\nrescue TypeError ", /^=> \W/],
+  ["a = [1]\nfor x in ", /^a ?=$/],
+  ["class Oops < ", /^(Oops|\d)/],
+  ["class Cat\n  include ", /^(Cat|[a-z])/],
+  ["class Cat\n  LIVES = 9\nend\nCat::", /^Cat/],
+  ["module Tools\nend\nTools.", /^new/],
+  ["a = [1]\nputs(a.map‸)", /^[-+]/],
+  ['require "minitest/autorun"\nclass T < Minitest::Test\n  def test_a\n    ref', /=/],
 ])("%j offers nothing like %s", (code, unwanted) =>
   expect(labels(code).filter((label) => unwanted.test(label))).toEqual([]),
 );
@@ -133,7 +143,7 @@ describe("in a project", () => {
   const scripts = {
     "lib/game.rb":
       'require_relative "board"\nclass Game\n  def play(rounds, loud: false) = Board.new\n  private\n  def cheat; end\nend',
-    "lib/board.rb": "class Board\n  attr_reader :squares\nend",
+    "lib/board.rb": "class Board\n  SIZE = 3\n  attr_reader :squares\nend",
     "other.rb": 'puts "Welcome to the dungeon"\n'.repeat(2),
   };
   const setting = { path: "main.rb", scripts };
@@ -151,6 +161,10 @@ describe("in a project", () => {
       signature: "play(rounds, loud: false)",
       definition: { path: "lib/game.rb", row: 2 },
     });
+  });
+
+  test("a required class gives its constants before any letter is typed", () => {
+    expect(labels(`${GAME}Board::`, setting)).toContain("SIZE");
   });
 
   test("phrases are learned from the other scripts, and forgotten with them", () => {

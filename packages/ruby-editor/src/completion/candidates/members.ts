@@ -31,6 +31,10 @@ export function memberCandidates(
     (isClassMethod(outline, declaration) === onClass || (onClass && ancestry.extendsItself)) &&
     (context.preceding === "self" || !isPrivate(outline, ancestry, declaration));
 
+  // A body begins with the name of its own class.
+  const isInside = ({ place }: LocatedUse) =>
+    belongsTo(ancestry, place) && !ancestry?.bodies.some(({ from }) => from === place);
+
   // A class that is still being written may call methods that it does not have yet.
   const unfinished = belongsTo(ancestry, context.place);
   for (const [spelling, { declarations, afterSameToken }] of seen) {
@@ -38,7 +42,7 @@ export function memberCandidates(
     const label = spelling.replace(/^[.@:]+|:$/g, "");
     if (label === "initialize" || label[0] === "$") continue;
     if (isConstantName(label)) {
-      if (scoped && declarations.some(({ place }) => belongsTo(ancestry, place))) {
+      if (scoped && declarations.some(isInside)) {
         found.push({ label, kind: "constant", source: "own" });
       } else if (scoped && isCall && !owners)
         found.push({ label, kind: "constant", source: "seen" });
@@ -62,8 +66,8 @@ export function memberCandidates(
   }
   if (!owners && isConstantName(context.preceding))
     found.push({ label: "new", kind: "method", source: "core" });
-  const isClass = ancestry && outline.token(ancestry.bodies[0].from - 1).text !== "module";
-  if (onClass && isClass) found.push({ label: "new", kind: "method", source: "own" });
+  if (onClass && ancestry && !ancestry.isModule)
+    found.push({ label: "new", kind: "method", source: "own" });
   const libraries = loadedLibraries(outline);
   for (const owner of owners ?? [undefined]) {
     for (const method of coreCandidates(owner, initialOf(context.typed))) {

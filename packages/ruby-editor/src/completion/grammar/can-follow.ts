@@ -1,7 +1,7 @@
 import type { Frame } from "../../ruby/nesting.ts";
 import type { Hypothesis } from "../prediction/hypothesis.ts";
 import { isWord, LINE_END, SPACE } from "../prediction/lexemes.ts";
-import { endsWithCall, lastCall, namesMember } from "./expectations.ts";
+import { BINARY_OPERATORS, endsWithCall, lastCall, namesMember } from "./expectations.ts";
 import { allowsSymbol } from "./symbols.ts";
 import { allowsMember, allowsWord } from "./words.ts";
 
@@ -12,6 +12,7 @@ export function canFollow(at: Hypothesis, lexeme: string): boolean {
   if (namesMember(at)) return allowsMember(at, lexeme);
   if (lexeme === LINE_END) return at.last !== "" && !lacksBlock(at);
   if (lexeme === SPACE) return at.last !== "" && at.last !== "." && !at.isSpaced;
+  if (BINARY_OPERATORS.has(lexeme) && lacksBlock(at)) return false;
   return isWord(lexeme) ? allowsWord(at, lexeme) : allowsSymbol(at, lexeme);
 }
 

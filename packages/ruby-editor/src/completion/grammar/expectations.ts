@@ -42,6 +42,16 @@ export function lastCall({ lexemes, origin }: Hypothesis): Signature | undefined
 export const namesClass = ({ lexemes, last }: Hypothesis): boolean =>
   lexemes.length === 1 && (last === "class" || last === "module");
 
+/** After `class Cat <`, `include` or `extend`. */
+export const namesAncestor = ({ lexemes, last }: Hypothesis): boolean =>
+  lexemes.length === 1
+    ? last === "include" || last === "extend"
+    : lexemes[0] === "class" && last === "<";
+
+/** After `for`, or the `=>` of a `rescue`. */
+export const namesVariable = ({ lexemes, last }: Hypothesis): boolean =>
+  last === "for" || (lexemes[0] === "rescue" && last === "=>");
+
 const HEADERS = setOf("def class module if elsif else unless while until for case when rescue");
 const CONDITIONALS = setOf("if elsif unless while until");
 

@@ -1,5 +1,6 @@
 import { clauses, keywordRules } from "../../ruby/keywords.ts";
 import { COMMANDS } from "../../ruby/scan-word.ts";
+import { testHelpersAt } from "../candidates/test-helpers.ts";
 import { isList } from "../outline/tokens.ts";
 import type { Hypothesis } from "../prediction/hypothesis.ts";
 import {
@@ -10,8 +11,10 @@ import {
   isHeader,
   isUndefined,
   lastCall,
+  namesAncestor,
   namesClass,
   namesParameter,
+  namesVariable,
   startsIndex,
   takesArgument,
   takesBlock,
@@ -22,7 +25,8 @@ const COMPARISON = /^(?:[=!]=|[<>]=?|<=>|===|=~)$/;
 const STARTS_ARGUMENT = /^(?:\*\*?|&:?)$/;
 
 export function allowsSymbol(at: Hypothesis, symbol: string): boolean {
-  if (at.lineState.expecting === "definition" || namesClass(at)) return false;
+  if (at.lineState.expecting === "definition" || namesClass(at) || namesVariable(at)) return false;
+  if (namesAncestor(at)) return false;
   if (!followsValue(at)) return startsValue(at, symbol);
   if (symbol === at.lineState.frame?.closer) return true;
   return symbolsAfterNewName(at)?.includes(symbol) ?? continuesValue(at, symbol);
@@ -85,7 +89,8 @@ function isComparing(lexemes: readonly string[]): boolean {
 function isAssignable(at: Hypothesis): boolean {
   const { last, lexemes, lineState } = at;
   const isArgument = COMMANDS.has(lexemes[0]) || lineState.frame?.kind === "parentheses";
-  if (isArgument || isCondition(at)) return false;
+  if (isArgument || isCondition(at) || lexemes[0] === "for") return false;
+  if (testHelpersAt(at.origin).has(last) && at.bindingOf(last) !== "local") return false;
   if (last === "]") return true;
   if (lexemes[lexemes.length - 2] === ".") return /\w$/.test(last) && !lastCall(at)?.core;
   if (/^[A-Z]/.test(last)) return isUndefined(at, last);

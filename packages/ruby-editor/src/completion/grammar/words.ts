@@ -5,6 +5,7 @@ import { receiverAt } from "../candidates/receiver.ts";
 import { isTestHelper } from "../candidates/test-helpers.ts";
 import { coreConstants, everydayMethods } from "../core/core-table.ts";
 import { coreMethodOf, coreTypesOf } from "../inference/calls.ts";
+import { classAround } from "../outline/classes.ts";
 import { innermost } from "../outline/uses.ts";
 import { isCommandArgument } from "../outline/walk.ts";
 import type { Hypothesis } from "../prediction/hypothesis.ts";
@@ -13,8 +14,10 @@ import {
   isCondition,
   isHeader,
   isUndefined,
+  namesAncestor,
   namesClass,
   namesParameter,
+  namesVariable,
   startsIndex,
   takesArgument,
   takesBlock,
@@ -37,14 +40,16 @@ export function allowsWord(at: Hypothesis, word: string): boolean {
     return isName && (isSpaced || last === ".");
   }
   if (!isSpaced && (isWordEnd(last) || followsValue(at))) return false;
-  if (keywordRules.has(word)) return !namesParameter(at) && allowsKeyword(at, word);
+  if (keywordRules.has(word))
+    return !namesParameter(at) && !namesVariable(at) && allowsKeyword(at, word);
   if (namesParameter(at)) {
     const hidesLocal = at.prefix === "" && at.bindingOf(word) === "local";
     const isTaken = hidesLocal || lexemes.includes(word, 2);
     return /^[a-z_]\w*:?$/.test(word) && !isTaken;
   }
   if (namesClass(at)) return /^[A-Z]\w*$/.test(word);
-  if (last === "for") return /^[a-z_]\w*$/.test(word);
+  if (namesAncestor(at) && !couldBeAncestor(at, word)) return false;
+  if (namesVariable(at)) return /^[a-z_]\w*$/.test(word);
   if (lexemes[0]?.startsWith("attr_")) return word[0] === ":";
   if (last.startsWith("require") && lexemes.length === 1 && !at.prefix) return false;
   if (followsValue(at) && !takesArgument(at)) return false;
@@ -63,6 +68,11 @@ const startsStatement = ({ text, origin }: Hypothesis) =>
 function couldNameVariable(word: string): boolean {
   const isMethodName = /[?!]$/.test(word) || everydayMethods().has(word) || isTestHelper(word);
   return !isMethodName || ALSO_VARIABLES.has(word);
+}
+
+function couldBeAncestor({ origin, lexemes }: Hypothesis, word: string): boolean {
+  const heir = lexemes[1] ?? classAround(origin.outline, origin.place, origin.before.frame);
+  return /^[A-Z]\w*$/.test(word) && word !== heir;
 }
 
 function allowsLabel({ last, lexemes, lineState }: Hypothesis, label: string): boolean {

@@ -19,6 +19,7 @@ export function coreTypesOf(outline: Outline, type: RubyType): string[] | undefi
   if (isCoreType(name)) return [name];
   const ancestry = ancestryOf(outline, className(type));
   if (!ancestry || ancestry.open) return undefined;
+  if (ancestry.isModule && name.endsWith(".")) return ["Module"];
   return [...ancestry.core, "Object"].map((core) => (name.endsWith(".") ? `${core}.` : core));
 }
 

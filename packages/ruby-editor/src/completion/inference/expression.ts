@@ -95,7 +95,14 @@ export function createInferrer(outline: Outline): TypeInferrer {
       block = next;
       next = stepOver(outline, next);
     }
-    const made: Call = { receiver, name: named.text, place, argument, block };
+    const buildsSelf = receiver === null && named.text === "new";
+    const made: Call = {
+      receiver: buildsSelf ? selfType(outline, place, named.frame) : receiver,
+      name: named.text,
+      place,
+      argument,
+      block,
+    };
     return { type: resultOf(inferrer, made), next, call: made };
   }
 

@@ -62,7 +62,7 @@ export class ChunkSummary {
     addTo(this.byGroup, use.initial, entry);
     if (isCalled || isConstant || declaresMethod(use)) addTo(this.byGroup, MEMBERS, entry);
     if (!isCalled) addTo(this.byGroup, BARE_NAMES, entry);
-    if (declaresMethod(use)) addTo(this.distinct, "", entry);
+    if (isExported(use)) addTo(this.distinct, "", entry);
     if (use.role !== "read" || !read.has(use.spelling)) addTo(this.distinct, use.initial, entry);
     if (use.role === "read") read.add(use.spelling);
   }
@@ -86,7 +86,7 @@ export class ChunkSummary {
 
   /**
    * The declarations and one read of each name that starts with `initial`.
-   * With no initial, just the declarations of methods and attributes.
+   * With no initial, just the declarations that other scripts can refer to.
    */
   distinctUses(initial: string): readonly ChunkUse[] | undefined {
     return this.distinct.get(initial);

@@ -12,6 +12,7 @@ interface Body {
 /** A class or module of the file, with all that it inherits and includes. */
 export interface Ancestry {
   readonly bodies: readonly Body[];
+  readonly isModule: boolean;
   /** The core types among its ancestors. */
   readonly core: readonly string[];
   /** Whether an ancestor is defined somewhere else, and so may add any method. */
@@ -88,7 +89,8 @@ function findAncestry(outline: Outline, name: string): Ancestry | undefined {
   const extendsItself = [...outline.usesOf("module_function"), ...extendsSelf].some(({ place }) =>
     contains(bodies[0], place),
   );
-  return { bodies, core, open, extendsItself };
+  const isModule = outline.token(bodies[0].from - 1).text === "module";
+  return { bodies, isModule, core, open, extendsItself };
 }
 
 const contains = ({ from, to }: Body, place: Place) => from <= place && place < to;
