@@ -4,7 +4,12 @@ import { describeErrors } from "./parser-errors.ts";
 import type { Diagnostic, Parse, Suspect } from "./problem.ts";
 import { applied, lineAt, readLines, type Line } from "./source.ts";
 import { blockSuspects } from "./suspects/blocks.ts";
-import { elseIfSuspects, incrementSuspects, pasteSuspects } from "./suspects/habits.ts";
+import {
+  comparisonSuspects,
+  elseIfSuspects,
+  incrementSuspects,
+  pasteSuspects,
+} from "./suspects/habits.ts";
 import { quoteSuspects } from "./suspects/quotes.ts";
 
 /** Ranking a suspect reads the whole text again, so a long text gets fewer of them. */
@@ -52,7 +57,12 @@ export function findCauses(
 function bestSuspect(text: string, lines: Line[], errors: readonly Diagnostic[], parse: Parse) {
   const pairing = pairUp(lines);
   const misfitsBefore = countMisfits(pairing);
-  const habits = [...pasteSuspects(text), ...incrementSuspects(lines), ...elseIfSuspects(lines)];
+  const habits = [
+    ...pasteSuspects(text),
+    ...incrementSuspects(lines),
+    ...elseIfSuspects(lines),
+    ...comparisonSuspects(lines, errors),
+  ];
   const ranked = [...habits, ...quoteSuspects(lines, pairing), ...blockSuspects(lines, pairing)]
     .slice(0, Math.min(MAX_RANKED, Math.ceil(RANKING_BUDGET_CHARACTERS / text.length)))
     .map((suspect) => {

@@ -48,7 +48,7 @@ export function pairUp(lines: readonly Line[]): Pairing {
   return { pairs, strays };
 }
 
-function isCloser(line: Line, token: Token): boolean {
+export function isCloser(line: Line, token: Token): boolean {
   if (token.kind === "keyword") return textOf(line, token) === "end";
   return token.role === "punctuation" && ")]}".includes(textOf(line, token));
 }

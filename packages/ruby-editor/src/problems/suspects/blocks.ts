@@ -1,5 +1,5 @@
 import { headOf, layoutOf, type Layout } from "../layout.ts";
-import { startsLine, type Delimiter, type Pair, type Pairing } from "../pairing.ts";
+import { isCloser, startsLine, type Delimiter, type Pair, type Pairing } from "../pairing.ts";
 import type { Suspect } from "../problem.ts";
 import { codeOf, insertion, spanOf, startsWithCode, textOf, type Line } from "../source.ts";
 import { WORDS } from "../words/index.ts";
@@ -8,6 +8,8 @@ const OPENERS: Record<string, string> = { ")": "(", "]": "[", "}": "{", end: "do
 /** What may follow a closing bracket on its line: `,`, `do |item|` or `{`. */
 const AFTER_BRACKET = /(?:,|\s+(?:do|\{)\s*(?:\|[^|]*\|)?)?$/;
 const BLOCK_PARAMETERS = /(?:\s*\|[^|]*\|)?$/;
+const BLOCK_KEYWORD = /^(?:if|unless|while|until|for|case|begin|def|class|module)$/;
+const MISTYPED_END = /^(?:end|en|edn|ned|emd|endd|end(?:if|while|for|def))$/i;
 
 /** The keywords and brackets whose partners, going by the indentation, are missing. */
 export function blockSuspects(lines: readonly Line[], { pairs, strays }: Pairing): Suspect[] {
@@ -20,7 +22,9 @@ export function blockSuspects(lines: readonly Line[], { pairs, strays }: Pairing
     if (closesEarly) {
       if (layout.closed) suspects.push(...unopened(lines, closer));
     } else if (!layout.closed || !closer) {
-      if (frame.closer === "end") suspects.push(missingEnd(lines, pair, layout));
+      const wrong = wrongCloser(pair, layout);
+      if (wrong) suspects.push(wrong);
+      else if (frame.closer === "end") suspects.push(missingEnd(lines, pair, layout));
       else suspects.push(...unclosedBracket(pair, layout));
     }
   }
@@ -32,6 +36,25 @@ function extentOf({ opener }: Pair, { last, next }: Layout) {
   const from = opener.line.from;
   if (!next || last === opener.line) return { from, to: Infinity };
   return { from, to: /^\s*(?!end$)[a-z]+$/.test(next.text) ? next.to : next.from - 1 };
+}
+
+/** Another closer, or a mistyped `end`, stands just where the pair's own belongs. */
+function wrongCloser({ frame, opener }: Pair, { last, next }: Layout): Suspect | undefined {
+  if (!next || next.indent !== frame.indent || last === opener.line) return undefined;
+  const [token] = next.tokens;
+  const found = textOf(next, token);
+  const isMistyped = frame.closer === "end" && MISTYPED_END.test(codeOf(next).trim());
+  const mayCloseAnother =
+    next.start.frame?.depth !== frame.depth || frame.parent?.indent === frame.indent;
+  if (mayCloseAnother || found === frame.closer || !(isCloser(next, token) || isMistyped))
+    return undefined;
+  const span = spanOf(next, token);
+  return {
+    ...span,
+    message: WORDS.wrongCloser(textOf(opener.line, opener.token), frame.closer, found),
+    mend: { ...span, insert: frame.closer },
+    certain: true,
+  };
 }
 
 function missingEnd(lines: readonly Line[], pair: Pair, layout: Layout): Suspect {
@@ -79,6 +102,13 @@ function unopened(lines: readonly Line[], closer: Delimiter): Suspect[] {
     extent: head,
   };
   if (!head) return [extra];
+  const lead = textOf(head, head.tokens[0]);
+  const keyword = lead.toLowerCase();
+  if (lead !== keyword && BLOCK_KEYWORD.test(keyword)) {
+    const word = spanOf(head, head.tokens[0]);
+    const mend = { ...word, insert: keyword };
+    return [{ ...word, message: WORDS.capitalKeyword(keyword), mend, certain: true }, extra];
+  }
   const code = codeOf(head);
   const missing: Suspect = {
     ...spanOf(head, { from: head.tokens[0].from, to: code.length }),

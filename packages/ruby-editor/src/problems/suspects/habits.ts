@@ -1,12 +1,22 @@
 import { repairPaste } from "../../ruby/paste/repair.ts";
 import type { Diagnostic, Suspect } from "../problem.ts";
-import { codeOf, codeTokens, spanOf, startsWithCode, type Line } from "../source.ts";
+import {
+  codeOf,
+  codeTokens,
+  lineAt,
+  spanOf,
+  startsWithCode,
+  textOf,
+  type Line,
+} from "../source.ts";
 import { WORDS } from "../words/index.ts";
 
 const ELSE_IF = /^(\s*)(else\s+if)\b/;
 /** `count++` as the last thing in its statement. */
 const INCREMENT = /(\+\+|--)(?=\s*(?:$|[;})]|(?:if|unless|while|until|end)\b))/g;
 const INCREMENTED = /[@$]*[A-Za-z_][\w.]*(?:\[[^\]]*\])*$/;
+const CONDITIONAL = /^(?:if|elsif|unless|while|until)$/;
+const BODY_START = /^(?:then|do|;)$/;
 const LONGEST_NAME = 80;
 
 export function elseIfSuspects(lines: readonly Line[]): Suspect[] {
@@ -55,10 +65,25 @@ export function pasteSuspects(text: string): Suspect[] {
 export function assignmentSuspects(text: string, warnings: readonly Diagnostic[]): Suspect[] {
   return warnings
     .filter(({ message }) => message.includes("= literal' in conditional"))
-    .map((literal) => {
-      const from = text.lastIndexOf("=", literal.from - 1);
-      const span = { from, to: from + 1 };
-      const message = WORDS.assignmentInCondition;
-      return { ...span, message, mend: { ...span, insert: "==" }, certain: true };
-    });
+    .map((literal) => singleEquals(text.lastIndexOf("=", literal.from - 1)));
+}
+
+/** `if n % 2 = 0`, which Ruby refuses at the `=`. */
+export function comparisonSuspects(
+  lines: readonly Line[],
+  errors: readonly Diagnostic[],
+): Suspect[] {
+  return errors.slice(0, 1).flatMap(({ from }) => {
+    const line = lineAt(lines, from);
+    const upToError = codeTokens(line).filter((token) => line.from + token.from <= from);
+    const words = upToError.map((token) => textOf(line, token));
+    const lead = words.findLast((word) => CONDITIONAL.test(word) || BODY_START.test(word));
+    return words.at(-1) === "=" && CONDITIONAL.test(lead ?? "") ? singleEquals(from) : [];
+  });
+}
+
+function singleEquals(from: number): Suspect {
+  const span = { from, to: from + 1 };
+  const message = WORDS.assignmentInCondition;
+  return { ...span, message, mend: { ...span, insert: "==" }, certain: true };
 }

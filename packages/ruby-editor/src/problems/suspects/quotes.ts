@@ -64,10 +64,12 @@ function unclosedLiteral({ frame, opener: { line, token } }: Pair): Suspect {
   const isOnlyText = /\w/.test(text) && !CODE_IN_TEXT.test(text.replace(INTERPOLATION, ""));
   const mayHoldArguments = around.length > 0 && /[,)\]}]/.test(text.replace(INTERPOLATION, ""));
   const isString = quote === '"' || quote === "'";
+  const span = spanOf(line, { from: token.from, to: token.to + text.length });
+  const endsCurly = (quote === '"' ? /^[^“”]*[“”]$/ : /^[^‘]*[‘’]$/).test(text);
   return {
-    ...spanOf(line, { from: token.from, to: token.to + text.length }),
+    ...span,
     message: isString ? WORDS.unclosedString(quote) : WORDS.unclosed(quote, frame.closer),
-    mend: insertion(line.from + token.to + text.length, frame.closer),
+    mend: { from: span.to - Number(endsCurly), to: span.to, insert: frame.closer },
     certain: isString && startsValue && isOnlyText && !mayHoldArguments,
     extent: isString ? undefined : { from: line.from, to: Infinity },
   };

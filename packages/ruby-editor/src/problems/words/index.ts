@@ -5,6 +5,9 @@ export const WORDS = {
     `An end is missing, for this ‘${keyword}’ or for a block inside it.`,
   extraEnd:
     "This end has nothing to close: remove it, or add the ‘if’, ‘def’ or ‘do’ that it ends.",
+  wrongCloser: (opener: string, closer: string, found: string) =>
+    `The ‘${opener}’ above is closed by ‘${closer}’, not by ‘${found}’.`,
+  capitalKeyword: (keyword: string) => `Ruby's keywords are in lower case: write ${keyword}.`,
   missingDo: "A block seems to start here, but its ‘do’ is missing.",
   elseIf: "‘else if’ opens a second ‘if’, which has no ‘end’: write elsif instead.",
   unclosedString: (quote: string) => `A string is never closed: a ${quote} is missing.`,
