@@ -8,6 +8,7 @@ import { useEditor, type EditorSession } from "@/state/editor/session";
 import { suggesterOf, useChipLabels } from "@/state/editor/suggestions";
 import { settings$ } from "@/state/settings/settings";
 
+import { cancelClick } from "./cancel-click";
 import { CodeChip } from "./CodeChip";
 import { RenameChip } from "./RenameChip";
 import { SelectionActions } from "./SelectionActions";
@@ -26,7 +27,10 @@ const SuggestionChip = memo(function SuggestionChip(
       onPressIn={() => suggesterOf(session).hold(label)}
       onPressOut={() => suggesterOf(session).release(label)}
       onPress={() => suggesterOf(session).accept(label)}
-      onLongPress={() => suggesterOf(session).explain(label)}
+      onLongPress={(hold) => {
+        cancelClick(hold);
+        suggesterOf(session).explain(label);
+      }}
     />
   );
 });
