@@ -117,7 +117,16 @@ test.each([
   expect(show(perform(code, steps))).toBe(expected),
 );
 
+test("a block's parameter is interpolated before its collection", () => {
+  expect(labels('dogs = []\ndogs.each do |dog|\n  puts "Hi ‸"')[0]).toBe("#{dog}");
+});
+
 describe("the switches", () => {
+  test("without pairs, no chip ends a line between a block's pipes", () => {
+    const code = "dogs.each do |dog|\n  p dog\nend\ndogs.map { ";
+    expect(labels(code, { options: { closePairs: false } })).not.toContain("|↵");
+  });
+
   test("without predicted symbols, a chip is a word and adds no space", () => {
     const setting = { options: { predictSymbols: false } };
     expect(show(perform("", "pu«puts»", setting))).toBe("puts‸");

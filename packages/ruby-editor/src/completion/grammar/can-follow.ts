@@ -10,7 +10,7 @@ export function canFollow(at: Hypothesis, lexeme: string): boolean {
   const { frame } = at.lineState;
   if (frame?.literal) return fitsLiteral(frame, lexeme);
   if (namesMember(at)) return allowsMember(at, lexeme);
-  if (lexeme === LINE_END) return at.last !== "" && !lacksBlock(at);
+  if (lexeme === LINE_END) return at.last !== "" && frame?.kind !== "pipes" && !lacksBlock(at);
   if (lexeme === SPACE) return at.last !== "" && at.last !== "." && !at.isSpaced;
   if (BINARY_OPERATORS.has(lexeme) && lacksBlock(at)) return false;
   return isWord(lexeme) ? allowsWord(at, lexeme) : allowsSymbol(at, lexeme);

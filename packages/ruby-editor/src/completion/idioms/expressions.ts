@@ -1,6 +1,7 @@
 import { callAround } from "../inference/call-around.ts";
 import { createInferrer } from "../inference/expression.ts";
 import { NOWHERE } from "../outline/outline.ts";
+import { declaresLocal } from "../outline/scope.ts";
 import { propose, type Idiom } from "./idiom.ts";
 
 const CONDITION = /\b(?:if|elsif|unless|while|until) /;
@@ -47,7 +48,8 @@ export const interpolations: Idiom = ({ context, bindingOf }) => {
   const letters = isStarted ? "" : typed;
   const names = new Set<string>();
   for (let at = row; at > row - LINES_SEARCHED && names.size < MAX_INTERPOLATIONS; at--) {
-    for (const { spelling, stem, role } of outline.line(at).uses) {
+    const { uses } = outline.line(at);
+    for (const { spelling, stem, role } of [...uses.filter(declaresLocal), ...uses]) {
       // In `text = "‸"`, the variable has no value yet.
       if ((at === row && role === "assigned") || spelling[0] === "." || !stem.startsWith(letters))
         continue;
