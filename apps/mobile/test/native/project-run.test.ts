@@ -2,7 +2,7 @@ import type { EntryChange, ProjectFile } from "@workbench/ruby-runtime/project";
 import { File } from "expo-file-system";
 
 import type { FileEntry } from "@/lib/files/entry";
-import { closeSession, openSession } from "@/state/editor/open-files";
+import { closeSession, openSession, openSessions, unsavedText } from "@/state/editor/open-files";
 import {
   createFile,
   createFolder,
@@ -202,6 +202,52 @@ test("what the user saves or renames during a run is kept", async () => {
   expect(await textsIn("renamed")).toEqual({ ...AT_START, "a.txt": "mine", "a 2.txt": "second" });
   expect(run.notes$.peek()).toEqual(["The script's a.txt was saved as a 2.txt."]);
   expect(run.fileAt("a.txt")?.id).toBe(a.id);
+});
+
+describe("a file with unsaved text", () => {
+  async function typeIn(file: FileEntry, text: string) {
+    const session = await openSession(file);
+    session.replaceText(text);
+    await new Promise(requestAnimationFrame);
+    return session;
+  }
+  afterEach(() => openSessions().forEach(({ fileId }) => closeSession(fileId)));
+
+  test.each([
+    ["typed", "typed, appended", false],
+    ["typed", "rewritten", true],
+    ["", "A, appended", true],
+  ])("%j, which a script writes as %j, is in conflict: %s", async (typed, written, conflict) => {
+    const session = await typeIn(a, typed);
+    await report(startRun(), write("a.txt", written));
+    await session.diskWork;
+    expect(session.view).toMatchObject({ conflict, dirty: conflict });
+    expect(session.view.state.document.toString()).toBe(conflict ? typed : written);
+  });
+
+  test("keeps what one run wrote from the next, which is not given it", async () => {
+    const session = await typeIn(a, "typed");
+    await report(startRun(), write("a.txt", "first"));
+    await session.diskWork;
+    await report(startRun(), write("a.txt", "second"));
+    expect(await textsIn()).toEqual({ ...AT_START, "a.txt": "first", "a 2.txt": "second" });
+  });
+
+  test("is not replaced by a rename without a question", async () => {
+    await typeIn(a, "typed");
+    const run = startRun();
+    await report(run, change("b.txt", "a.txt"), remove("a.txt"));
+    expect(await finish(run)).toBe("The script deleted a 2.txt");
+    expect([(await textsIn())["a.txt"], unsavedText(a.id)]).toEqual(["B", "typed"]);
+  });
+
+  test("is not deleted without a question by the script that made it", async () => {
+    const run = startRun();
+    await report(run, create("made.txt", "M"));
+    await typeIn(fileAt("game/made.txt")!, "typed");
+    await report(run, remove("new made.txt"));
+    expect(await finish(run)).toBe("The script deleted made.txt");
+  });
 });
 
 test.each([

@@ -10,9 +10,18 @@ import { refuseOverlongLine } from "./line-limit";
 import { languageOf } from "./load";
 import type { EditorSession } from "./session";
 
+/** Whether `text` is the text on screen with more at its end, as when a run has appended to it. */
+function continuesScreenText({ view }: EditorSession, text: string): boolean {
+  const shown = view.state.document.toString();
+  const saved = view.saved.toString();
+  const restoresDeletedEnd = saved.length > shown.length && text.startsWith(saved);
+  return text.startsWith(shown) && !restoresDeletedEnd;
+}
+
 /**
- * Takes in what something else, such as a script, wrote to the file. Unsaved text stays, and is
- * marked as in conflict. Resolves to false if the file no longer holds text that can be edited.
+ * Takes in what something else, such as a script, wrote to the file. Unsaved text that the file
+ * lacks stays, and is marked as in conflict. Resolves to false if the file no longer holds text
+ * that can be edited.
  */
 export async function readChanges(session: EditorSession, file: FileEntry): Promise<boolean> {
   try {
@@ -22,8 +31,9 @@ export async function readChanges(session: EditorSession, file: FileEntry): Prom
     session.format = format;
     if (sameText(saved, onDisk)) return true;
     refuseOverlongLine(onDisk);
-    if (!dirty) session.replaceText(text, { keepCaret: true });
-    session.set({ saved: onDisk, conflict: dirty });
+    const conflict = dirty && !continuesScreenText(session, text);
+    if (!conflict) session.replaceText(text, { keepCaret: true });
+    session.set({ saved: onDisk, conflict });
     return true;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

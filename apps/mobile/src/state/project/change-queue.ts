@@ -9,7 +9,7 @@ import { batchIndexUpdates } from "../files/file-index";
 import { rememberAliases } from "./aliases";
 import { ChangeWriter } from "./change-writer";
 import { deleteUntouched, offerDeletions } from "./deletions";
-import { FileLinks, type FileLink } from "./file-links";
+import { FileLinks, needsConsent, type FileLink } from "./file-links";
 import type { ProjectSnapshot } from "./project-files";
 
 /** Fewer changes are stored before anyone could read a progress bar. */
@@ -79,7 +79,7 @@ export class ChangeQueue {
     this.renamed = this.renamed.concat(writer.renamed);
     const aliases = writer.renamed.map(({ entry, path }) => ({ entry, alias: nameOf(path) }));
     rememberAliases(aliases.filter(({ alias }) => breaksRules(alias)));
-    await deleteUntouched(this.takeDeleted(({ isUsers }) => !isUsers));
+    await deleteUntouched(this.takeDeleted((link) => !needsConsent(link)));
     this.notes$.set([this.renameNote(), this.failureNote()].filter((note) => note !== undefined));
   }
 

@@ -4,10 +4,11 @@ import { disk } from "@/lib/disk";
 import type { FileEntry } from "@/lib/files/entry";
 import { comparable, nameOf, parentOf } from "@/lib/files/paths";
 
+import { hasUnsavedText } from "../editor/open-files";
 import { createFolder, deleteFile, freeName, relocate, saveFile } from "../files/file-actions";
 import { entryFor, fileAt, fileById, updateIndex } from "../files/file-index";
 import { claimPath, inTurn } from "../files/file-turns";
-import { untouched, type FileLinks } from "./file-links";
+import { needsConsent, untouched, type FileLinks } from "./file-links";
 
 const FILES_PER_TURN = 100;
 
@@ -78,13 +79,11 @@ export class ChangeWriter {
     const movedWithFolder = link.name === nameOf(change.path) && parentOf(entry.path) === folder;
     if (movedWithFolder) return this.links.link(change.id, change.path, link.entry);
 
-    if (occupant && change.kind === "file" && this.links.canTakeOver(occupant, "file")) {
-      // A script that saves through a temporary file means to write the file that it replaces.
-      if (!link.isUsers) return this.copyOnto(change, entry, occupant);
-      await deleteFile(occupant.id);
-    } else {
-      await this.moveAside(occupant);
-    }
+    const replaces = occupant && change.kind === "file" && this.links.canTakeOver(occupant, "file");
+    // A script that saves through a temporary file means to write the file that it replaces.
+    if (replaces && !needsConsent(link)) return this.copyOnto(change, entry, occupant);
+    if (replaces && !hasUnsavedText(occupant.id)) await deleteFile(occupant.id);
+    else await this.moveAside(occupant);
     const newName = occupant?.id === entry.id ? name : freeName(folder, name);
     await relocate(entry.id, { folder, name: newName });
     this.link(change, { ...link.entry, name: newName });

@@ -4,6 +4,7 @@ import type { FileEntry } from "@/lib/files/entry";
 import { fitName } from "@/lib/files/names";
 import { joinPath, nameOf, parentOf, pathFrom } from "@/lib/files/paths";
 
+import { hasUnsavedText } from "../editor/open-files";
 import { fileAt, fileById } from "../files/file-index";
 import { folderPath, type ProjectSnapshot } from "./project-files";
 
@@ -13,13 +14,19 @@ export type FileLink = {
   entry: FileEntry;
   /** The script's own name for it. */
   name: string;
-  /** It was in Files before the run, so only the user may delete it. */
+  /** It was in Files before the run. */
   isUsers: boolean;
+  /** Its saved text has changes that the script was not given. */
+  inConflict: boolean;
 };
 
-/** The entry as it is now, unless the user has since deleted it or changed its contents. */
+/** Whether only the user may delete it. */
+export const needsConsent = ({ isUsers, entry }: FileLink) => isUsers || hasUnsavedText(entry.id);
+
+/** The entry as it is now, unless it is gone or has contents that the script has not seen. */
 export function untouched(link: FileLink | undefined): FileEntry | undefined {
-  const now = link && fileById(link.entry.id);
+  if (!link || link.inConflict) return undefined;
+  const now = fileById(link.entry.id);
   if (!now || now.kind === "folder") return now;
   const { modifiedAt, sizeBytes } = link.entry;
   return now.modifiedAt === modifiedAt && now.sizeBytes === sizeBytes ? now : undefined;
@@ -32,10 +39,12 @@ export class FileLinks {
   /** What the script has deleted and Files still has, by the entry's id. */
   readonly deleted = new Map<string, FileLink>();
   private readonly atStart: Map<string, FileEntry>;
+  private readonly conflicts: string[];
   /** By the script's path. The root of Files has no id. */
   private readonly folderIds = new Map<string, string | null>();
 
-  constructor({ project, folderId, files }: ProjectSnapshot) {
+  constructor({ project, folderId, files, conflicts }: ProjectSnapshot) {
+    this.conflicts = conflicts;
     this.atStart = new Map(files.map((file) => [pathFrom(project.location, file.path), file]));
     this.folderIds.set("", folderId);
   }
@@ -43,7 +52,7 @@ export class FileLinks {
   /** Links an entry that the run began with, and takes note of a deletion. */
   follow({ id, origin, path }: EntryChange): void {
     const entry = origin === undefined ? undefined : this.atStart.get(origin);
-    const link = this.present.get(id) ?? (entry && { entry, name: entry.name, isUsers: true });
+    const link = this.present.get(id) ?? (entry && this.newLink(entry, entry.name, true));
     if (!link) return;
     if (path !== null) return void this.present.set(id, link);
     this.present.delete(id);
@@ -54,7 +63,7 @@ export class FileLinks {
   link(id: number, path: string, entry: FileEntry): void {
     const own = this.present.get(id);
     const earlier = own?.entry.id === entry.id ? own : this.deleted.get(entry.id);
-    this.present.set(id, { entry, name: nameOf(path), isUsers: earlier?.isUsers ?? false });
+    this.present.set(id, this.newLink(entry, nameOf(path), earlier?.isUsers ?? false));
     this.deleted.delete(entry.id);
     if (entry.kind === "folder") this.folderIds.set(path, entry.id);
   }
@@ -75,5 +84,9 @@ export class FileLinks {
   canTakeOver(occupant: FileEntry, kind: EntryChange["kind"]): boolean {
     const isSameKind = (occupant.kind === "folder") === (kind === "folder");
     return isSameKind && untouched(this.deleted.get(occupant.id)) !== undefined;
+  }
+
+  private newLink(entry: FileEntry, name: string, isUsers: boolean): FileLink {
+    return { entry, name, isUsers, inConflict: this.conflicts.includes(entry.id) };
   }
 }

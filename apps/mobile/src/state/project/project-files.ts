@@ -28,6 +28,8 @@ export type ProjectSnapshot = {
   project: Project;
   folderId: string | null;
   files: readonly FileEntry[];
+  /** The ids of open files whose saved text has changes that the text on screen lacks. */
+  conflicts: string[];
 };
 
 /** Entries and documents are never changed in place, so each object stands for one revision. */
@@ -86,7 +88,8 @@ export function snapshotProject(location: string, scriptId?: string): ProjectSna
       .filter(({ fileId }) => isInside(fileById(fileId)?.path ?? "", location))
       .map((session) => [session.fileId, unsavedContents(session)]),
   );
-  const sources = [location, allFiles(), unsaved.size, ...unsaved.values()];
+  const conflicts = openSessions().flatMap(({ fileId, view }) => (view.conflict ? fileId : []));
+  const sources = [location, allFiles(), conflicts.join(), unsaved.size, ...unsaved.values()];
   if (!last?.sources.every((source, index) => source === sources[index])) {
     const files = contentsOf(location);
     const entries = files.map((file) =>
@@ -95,7 +98,7 @@ export function snapshotProject(location: string, scriptId?: string): ProjectSna
         : savedEntry(location, file),
     );
     const folderId = fileAt(location)?.id ?? null;
-    last = { snapshot: { project: { location, entries }, folderId, files }, sources };
+    last = { snapshot: { project: { location, entries }, folderId, files, conflicts }, sources };
   }
   return last.snapshot;
 }
