@@ -14,7 +14,7 @@ import { BESIDE_SHARE, HEADER_HEIGHT, reportOutputSize, type Size } from "./cons
 import { useConsoleHost } from "./use-console-host";
 
 /** Below this height there is no room both to type and to read the console. */
-const CRAMPED_HEIGHT = 660;
+const CRAMPED_HEIGHT = 720;
 const TINY_HEIGHT = 400;
 
 /** The run that this owner's console shows, if it is open. */
