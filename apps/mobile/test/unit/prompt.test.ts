@@ -5,6 +5,7 @@ import { afterEach, expect, test } from "vitest";
 
 import { returnSendsEntry } from "@/lib/console/entry";
 import { createFile } from "@/state/files/file-actions";
+import { fileAt } from "@/state/files/file-index";
 import { answer, questions$ } from "@/state/messages/questions";
 import { closeConsole, shownRun } from "@/state/run/console";
 import { PromptHistory } from "@/state/run/prompt-history";
@@ -108,7 +109,7 @@ test("an idle prompt gives way to a run without a question", async () => {
   expect(run.view).toMatchObject({ prompt: null, canPrompt: false });
 });
 
-test("Prompt in Files returns to the one that was left, unless a file has changed since", async () => {
+test("Prompt in Files returns to the one that was left, unless the user has changed a file", async () => {
   const runner = replay([{ ...DONE, canPrompt: true }, answered({ kind: "blank" })]);
   async function visit() {
     await openPromptInFiles("");
@@ -116,6 +117,13 @@ test("Prompt in Files returns to the one that was left, unless a file has change
     return runner.runs.length;
   }
   expect([await visit(), await visit()]).toEqual([1, 1]);
+  const { project } = shownRun(CONSOLE_SCREEN)!;
+  project.receive({
+    type: "filesChanged",
+    changes: [{ id: 1, kind: "file", path: "own.txt", moved: false, base64: "" }],
+  });
+  await expect.poll(() => fileAt("own.txt") && project.seesPresentFiles()).toBe(true);
+  expect(await visit()).toBe(1);
   await createFile("", "new.rb", new Uint8Array());
   expect(await visit()).toBe(2);
 });

@@ -102,3 +102,12 @@ export function snapshotProject(location: string, scriptId?: string): ProjectSna
   }
   return last.snapshot;
 }
+
+const listing = ({ entries }: Project) =>
+  entries.map((entry) => [entry.path, entry.kind === "file" && entry.revision]).join("\n");
+
+/** Whether a run that started now would get the same files. */
+export function isUpToDate(project: Project): boolean {
+  const present = snapshotProject(project.location).project;
+  return present === project || listing(present) === listing(project);
+}

@@ -1,6 +1,11 @@
 import { observable, opaqueObject } from "@legendapp/state";
 import type { RunEvent } from "@workbench/ruby-runtime";
-import type { ProjectOptions, Suggestion, TestReport } from "@workbench/ruby-runtime/project";
+import type {
+  Project,
+  ProjectOptions,
+  Suggestion,
+  TestReport,
+} from "@workbench/ruby-runtime/project";
 
 import type { FileEntry } from "@/lib/files/entry";
 import { isInside, joinPath, pathFrom } from "@/lib/files/paths";
@@ -8,7 +13,7 @@ import { isInside, joinPath, pathFrom } from "@/lib/files/paths";
 import { fileAt, fileById } from "../files/file-index";
 import { ChangeQueue } from "./change-queue";
 import { gemsForRuns } from "./gems";
-import { folderPath, projectFolderOf, snapshotProject } from "./project-files";
+import { folderPath, isUpToDate, projectFolderOf, snapshotProject } from "./project-files";
 import { runOptionsOf, splitArguments } from "./run-options";
 
 /** Without `sourceFileId` or `folder`, the code gets an empty folder and saves nothing. */
@@ -38,6 +43,8 @@ export class ProjectRun {
   readonly changes?: ChangeQueue;
   private readonly folderId?: string | null;
   private readonly fileNotes = new Set<string>();
+  /** For code that has no file: the project as it was at the start, or after the run's own changes. */
+  private seen?: Project;
 
   constructor({ sourceFileId, folder, runSkipped }: ProjectRequest) {
     const script = fileById(sourceFileId ?? "");
@@ -57,6 +64,7 @@ export class ProjectRun {
       args: saved && splitArguments(saved.args),
     };
     this.folderId = snapshot.folderId;
+    this.seen = script ? undefined : snapshot.project;
     this.changes = new ChangeQueue(snapshot);
     this.changes.notes$.onChange(() => this.showNotes());
   }
@@ -65,7 +73,7 @@ export class ProjectRun {
   receive(event: RunEvent): void {
     switch (event.type) {
       case "filesChanged":
-        return this.changes?.add(event.changes);
+        return void this.changeFiles(() => this.changes?.add(event.changes));
       case "fileNote":
         this.fileNotes.add(event.text);
         return this.showNotes();
@@ -76,7 +84,7 @@ export class ProjectRun {
       case "done":
       case "error":
       case "answer":
-        return void this.changes?.finish();
+        return void this.changeFiles(() => this.changes?.finish());
     }
   }
 
@@ -98,6 +106,18 @@ export class ProjectRun {
     const path = fileById(fileId)?.path;
     if (folder === undefined || !path || !isInside(path, folder)) return undefined;
     return pathFrom(folder, path);
+  }
+
+  /** For code that has no file: whether nothing but this run has changed its project. */
+  seesPresentFiles(): boolean {
+    return this.seen !== undefined && isUpToDate(this.seen);
+  }
+
+  private async changeFiles(change: () => Promise<void> | void): Promise<void> {
+    const seen = this.seesPresentFiles() && this.seen;
+    await change();
+    await this.stored();
+    if (seen) this.seen = snapshotProject(seen.location).project;
   }
 
   private showNotes(): void {

@@ -2,10 +2,9 @@ import { router } from "expo-router";
 
 import { sessionOf } from "../editor/open-files";
 import { showFile } from "../editor/show-file";
-import { snapshotProject } from "../project/project-files";
+import { notify } from "../messages/notices";
 import { hiddenRun, openConsole, ownerInView$ } from "./console";
 import { startPrompt } from "./run";
-import type { RunSession } from "./run-session";
 
 /** The owner of the screen that holds nothing but the console. */
 export const CONSOLE_SCREEN = "console";
@@ -25,16 +24,14 @@ export function showLastConsole(): void {
   void showFile(sourceFileId);
 }
 
-/** Opens a prompt in a folder of Files. One that was left open there goes on, if no file has changed. */
+/** Opens a prompt in a folder of Files. One that was left open there goes on, unless its files are stale. */
 export async function openPrompt(folder: string): Promise<void> {
   const last = hiddenRun();
-  const wasLeftOpen = last?.view.prompt && last.request.folder === folder && seesPresentFiles(last);
-  if (wasLeftOpen || (await startPrompt({ owner: CONSOLE_SCREEN, folder }))) showConsoleScreen();
-}
-
-function seesPresentFiles(run: RunSession): boolean {
-  const { project } = run.project.options;
-  return project !== undefined && project === snapshotProject(project.location).project;
+  const wasLeftOpen = last?.view.prompt && last.request.folder === folder;
+  if (wasLeftOpen && last.project.seesPresentFiles()) return showConsoleScreen();
+  if (!(await startPrompt({ owner: CONSOLE_SCREEN, folder }))) return;
+  showConsoleScreen();
+  if (wasLeftOpen) notify("Your files have changed, so the prompt starts afresh");
 }
 
 function showConsoleScreen(): void {
