@@ -25,6 +25,8 @@ const NOTHING: Completions = { suggestions: [] };
 const NO_SCOPE: LiveScope = { variables: [], methods: [] };
 /** A browser reports a tap a moment after the finger has lifted. */
 const RELEASE_MS = 60;
+/** A prompt's field is empty just after an entry was sent, and the answer should be drawn first. */
+const EMPTY_PROMPT_DELAY_MS = 100;
 
 /** The chips and the signature of one editor session. They are worked out after a key is painted. */
 class Suggester {
@@ -109,6 +111,12 @@ class Suggester {
   private refresh(): void {
     const { state } = this.session.view;
     this.abandonWork();
+    if (this.session.fileId || state.document.length > 0) return this.compute(state);
+    const timer = setTimeout(() => this.compute(state), EMPTY_PROMPT_DELAY_MS);
+    this.abandonWork = () => clearTimeout(timer);
+  }
+
+  private compute(state: EditorState): void {
     this.abandonWork = runInSlices(complete(state, this.completion), (completions) => {
       this.latest = { state, completions };
       this.publish();
