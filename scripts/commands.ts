@@ -24,24 +24,26 @@ async function start() {
   console.log(`Ruby Script Learning is at ${url}`);
 }
 
-async function test() {
+async function installTestTools() {
   await installChromium();
   await installWebKit();
   await installZbar();
   await installTestGems();
+}
+
+async function checkSource() {
   await execute("oxlint", ["--deny-warnings"]);
   await execute("oxfmt", ["--check"]);
-  for (const project of globSync(
-    ["{apps,packages}/*/tsconfig.json", "apps/mobile/pages/tsconfig.json", "scripts/tsconfig.json"],
-    {
-      cwd: root,
-    },
-  )) {
-    await execute("tsc", ["-p", project]);
-  }
+  const projects = "{apps/*,apps/mobile/pages,packages/*,scripts}/tsconfig.json";
+  for (const project of globSync(projects, { cwd: root })) await execute("tsc", ["-p", project]);
+}
+
+async function test() {
+  await checkSource();
+  // Installing mostly waits for the network and the disk, so the build runs meanwhile.
+  await Promise.all([installTestTools(), buildWeb()]);
   await execute("vitest", ["run"]);
   await execute("jest", [], { cwd: app });
-  await buildWeb();
   await execute("playwright", ["test"]);
 }
 
