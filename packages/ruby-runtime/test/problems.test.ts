@@ -59,6 +59,7 @@ test.each([
   "if a\n  1\nels‸\np 2",
   "a = [\n  [1, ‸\n\nputs a",
   "a = {\n  b: 1,\n  ‸\n\ndef c\nend",
+  "def a\n  b { |c|\n    c‸\n  end\n",
   "total = 1 +\n  ‸",
   "return if ‸\nlist = []",
   "text = <<~TEXT\n  Dear‸",

@@ -54,6 +54,7 @@ function wrongCloser({ frame, opener }: Pair, { last, next }: Layout): Suspect |
     message: WORDS.wrongCloser(textOf(opener.line, opener.token), frame.closer, found),
     mend: { ...span, insert: frame.closer },
     certain: true,
+    extent: { from: opener.line.from, to: next.to },
   };
 }
 
