@@ -74,6 +74,16 @@ test.each<[string, RegExp]>([
   ["module Tools\nend\nTools.", /^new/],
   ["a = [1]\nputs(a.map‸)", /^[-+]/],
   ['require "minitest/autorun"\nclass T < Minitest::Test\n  def test_a\n    ref', /=/],
+  ["days = %w", /^w/],
+  ["a = 1\ndays = %", /^\w/],
+  ["a = 1\ncase a\n", /^(?!when|in)/],
+  ["[1].each do |n|\nend\nfor i in 1..8 do", /\|/],
+  ["a = [1].map(&:abs)\ndef a_test", /&:/],
+  ["a = 1\nb = 2 * (a‸)", /^,/],
+  ["a = {}\na[1] = 2\nb = [a[1], 1]", /^\+?=(?!=)/],
+  ["a = { 1 => 2‸ }", /^=>/],
+  ["zebra = 1\np zebra", /^=(?!=)/],
+  ["a = 1\na > 1 ? a ", /^(?:if|=(?!=))/],
 ])("%j offers nothing like %s", (code, unwanted) =>
   expect(labels(code).filter((label) => unwanted.test(label))).toEqual([]),
 );

@@ -9,6 +9,8 @@ import { allowsMember, allowsWord } from "./words.ts";
 export function canFollow(at: Hypothesis, lexeme: string): boolean {
   const { frame } = at.lineState;
   if (frame?.literal) return fitsLiteral(frame, lexeme);
+  if (beginsPercentLiteral(at)) return false;
+  if (awaitsFirstClause(at)) return lexeme === "when" || lexeme === "in";
   if (namesMember(at)) return allowsMember(at, lexeme);
   if (lexeme === LINE_END) return at.last !== "" && frame?.kind !== "pipes" && !lacksBlock(at);
   if (lexeme === SPACE) return at.last !== "" && at.last !== "." && !at.isSpaced;
@@ -20,6 +22,22 @@ function fitsLiteral({ literal, closer, kind }: Frame, lexeme: string): boolean 
   if (lexeme === "#{") return literal?.interpolates === true;
   if (lexeme === LINE_END) return kind === "heredoc";
   return lexeme === closer || !/[#\\]$/.test(lexeme);
+}
+
+/** `%` or `%w` where a value belongs, before its bracket is typed. */
+function beginsPercentLiteral({ origin: { textBefore, typed } }: Hypothesis): boolean {
+  if (!textBefore.endsWith("%")) return false;
+  return (
+    /(?:^|[=([{,])\s*%$/.test(textBefore) || (/^[wi]$/i.test(typed) && textBefore.endsWith(" %"))
+  );
+}
+
+function awaitsFirstClause({ last, lineState, origin }: Hypothesis): boolean {
+  if (last !== "" || lineState.frame?.kind !== "case") return false;
+  const above = origin.outline
+    .line(origin.row - 1)
+    .tokens.findLast(({ kind }) => kind === "keyword");
+  return above?.text === "case";
 }
 
 /** `cats.select` alone gives an Enumerator, which is hardly ever meant. */

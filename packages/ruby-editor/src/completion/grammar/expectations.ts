@@ -61,6 +61,10 @@ export const isHeader = ({ lexemes }: Hypothesis): boolean => HEADERS.has(lexeme
 export const isCondition = ({ lexemes }: Hypothesis): boolean =>
   lexemes.some((each) => CONDITIONALS.has(each));
 
+/** Between the `?` and the `:` of a choice. */
+export const awaitsColon = ({ lexemes }: Hypothesis): boolean =>
+  lexemes.lastIndexOf("?") > lexemes.lastIndexOf(":");
+
 /** Whether the hypothesis ends as `cat[` does. */
 export const startsIndex = ({ origin, text, last }: Hypothesis): boolean =>
   last === "[" && /^[\w)\]]/.test((origin.textBefore + text).slice(-2));

@@ -10,6 +10,7 @@ import { innermost } from "../outline/uses.ts";
 import { isCommandArgument } from "../outline/walk.ts";
 import type { Hypothesis } from "../prediction/hypothesis.ts";
 import {
+  awaitsColon,
   followsValue,
   isCondition,
   isHeader,
@@ -104,7 +105,7 @@ function allowsKeywordAfterValue(at: Hypothesis, word: string): boolean {
   if (word === "do") return allowsDo(at);
   if (word === "in") return lead === "for" && !lexemes.includes(word);
   if (word === "then") return (lead === "if" || clauses.has(lead)) && !lexemes.includes(word);
-  return MODIFIER.test(word) && !isHeader(at);
+  return MODIFIER.test(word) && !isHeader(at) && !awaitsColon(at);
 }
 
 /** In `it "adds" do` the block is meant for the command. In `puts a.map do` it is not. */
