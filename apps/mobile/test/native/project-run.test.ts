@@ -117,6 +117,8 @@ describe("a script gets", () => {
       workingFolder: "",
       args: ["a", "b c", "d e", "", "*", "$HOME", "~"],
     });
+    setRunOptions(script.id, { args: "“it’s — so” ‘a b’ —all" });
+    expect(startRun().options.args).toEqual(["it's — so", "a b", "--all"]);
     setRunOptions(script.id, { args: "don't" });
     expect(startRun).toThrow("not closed");
   });

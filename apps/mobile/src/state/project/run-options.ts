@@ -37,10 +37,17 @@ export function runOptionsOf(script: FileEntry): { args: string; folder?: Workin
   return { args: saved?.args ?? "", folder: chosen ?? folders.find(({ path }) => path === usual) };
 }
 
+/** Undoes what a phone's keyboard makes of quotes and of the `--` before an option. */
+const straighten = (typed: string) =>
+  typed
+    .replace(/[‘’‚]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/(^|\s)—(?=\w)/g, "$1--");
+
 /** As a shell would, but `*`, `~` and `$HOME` stay as they are. */
 export function splitArguments(typed: string): string[] {
   try {
-    return split(typed);
+    return split(straighten(typed));
   } catch {
     throw new Refusal("The arguments have a quote that is not closed, or a \\ at the end");
   }
