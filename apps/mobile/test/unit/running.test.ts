@@ -58,6 +58,16 @@ describe("Run again", () => {
     ]);
   });
 
+  test("does not run a script that was deleted, whose console keeps its name", async () => {
+    const runner = replay([DONE]);
+    const session = await open("a.rb", "1");
+    const run = await started(() => runFile(session));
+    await run.result;
+    await deleteFile(session.fileId);
+    await runAgain(run, {});
+    expect([runner.runs.length, run.name]).toEqual([1, "a.rb"]);
+  });
+
   test("repeats a file with its unsaved text, also after its tab was closed", async () => {
     const runner = replay([DONE]);
     const session = await open("a.rb", "1");

@@ -10,7 +10,7 @@ import type { Place, RunFailure } from "@workbench/ruby-runtime";
 
 import { followSelection } from "@/lib/console/follow-selection";
 import { innermostPerFile } from "@/lib/console/places";
-import { explain } from "@/lib/refusal";
+import { explain, Refusal } from "@/lib/refusal";
 
 import { readText } from "../files/file-actions";
 import { fileById } from "../files/file-index";
@@ -97,8 +97,9 @@ export function runSelection(session: EditorSession): void {
 
 /** The file, or the part of it that was selected, as it reads now. */
 async function presentCode(request: RunRequest): Promise<Code | undefined> {
-  const file = fileById(request.sourceFileId ?? "");
-  if (!file) return undefined;
+  if (request.sourceFileId === undefined) return undefined;
+  const file = fileById(request.sourceFileId);
+  if (!file) throw new Refusal("This script was deleted");
   const now = sessionOf(file.id)?.view.state;
   if (!request.selection) {
     return {

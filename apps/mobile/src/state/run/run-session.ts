@@ -3,6 +3,7 @@ import type { Span } from "@workbench/ruby-editor";
 import type { Place, RubyRunner, RunEvent, RunFailure } from "@workbench/ruby-runtime";
 
 import { OutputLog } from "@/lib/console/output-log";
+import { nameOf } from "@/lib/files/paths";
 
 import type { OpenFilesSnapshot } from "../editor/open-files";
 import type { FileLine } from "../editor/show-file";
@@ -81,7 +82,9 @@ export class RunSession {
 
   /** Tracked inside a Legend selector. */
   get name(): string {
-    return this.request.name ?? fileById(this.request.sourceFileId ?? "")?.name ?? "main.rb";
+    const { name, sourceFileId = "" } = this.request;
+    const { fileName = "main.rb" } = this.project.options;
+    return name ?? fileById(sourceFileId)?.name ?? nameOf(fileName);
   }
 
   /** The request that opened this console, before any VM was replaced. */
