@@ -6,7 +6,7 @@ import { BackHandler, Platform } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
 import { WithConsole } from "@/components/console/WithConsole";
-import { attachConsole } from "@/state/run/console";
+import { attachConsole, hideConsole, openConsole } from "@/state/run/console";
 import { RunController } from "@/state/run/run-controller";
 
 import { ASK, DONE } from "../unit/support/run-events";
@@ -54,6 +54,15 @@ test("the prompt pairs brackets, and Return sends the entry", async () => {
   const runner = await show([{ type: "paused", scope: { variables: [], methods: [] } }]);
   await typeKeys("p(size\n", "console-input");
   expect(runner.entries).toEqual(["p(size)"]);
+});
+
+test("text that was not sent is still at the prompt after Back", async () => {
+  const runner = await show([{ type: "paused", scope: { variables: [], methods: [] } }]);
+  await typeKeys("total", "console-input");
+  await act(() => hideConsole("screen"));
+  await act(() => openConsole("screen"));
+  await press("Send");
+  expect(runner.entries).toEqual(["total"]);
 });
 
 test("the platform's slider moves to the nearest step", async () => {

@@ -20,6 +20,8 @@ export class Terminal {
   readonly output$ = observable(opaqueObject(this.transcript.output()));
   /** What the user has typed for `gets` and not sent yet. It outlives the screen. */
   readonly draft$ = observable("");
+  /** The same for the prompt. */
+  promptDraft = "";
   /** Set for a recorded run. */
   log?: OutputLog;
   /** Off at `binding.irb`, whose entries are no part of the recording. */

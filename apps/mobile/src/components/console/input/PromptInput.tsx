@@ -7,14 +7,21 @@ import { CodeField } from "@/components/editor/CodeField";
 import { useScratchSession } from "@/components/editor/use-session";
 import { useLandscape } from "@/components/ui/use-landscape";
 import { returnSendsEntry } from "@/lib/console/entry";
-import { useEditor } from "@/state/editor/session";
+import { useEditor, type EditorSession } from "@/state/editor/session";
 import type { Prompt } from "@/state/run/prompt";
 import type { RunSession } from "@/state/run/run-session";
+import type { Terminal } from "@/state/run/terminal";
 
 import { Composer, type ComposerAction } from "./Composer";
 import type { Turn } from "./use-turn";
 
 type Props = { session: RunSession; turn: Turn; prompt: Prompt; pausesScript: boolean };
+
+/** Restores what was typed and not sent, and keeps it until the returned function is called. */
+function keepDraftIn(terminal: Terminal, field: EditorSession): () => void {
+  if (terminal.promptDraft) field.replaceText(terminal.promptDraft);
+  return field.onEdit(() => (terminal.promptDraft = field.view.state.document.toString()));
+}
 
 /** The prompt's field, with the editor's colours, pairs, keys and chips. */
 export function PromptInput({ session, turn, prompt, pausesScript }: Props) {
@@ -26,6 +33,7 @@ export function PromptInput({ session, turn, prompt, pausesScript }: Props) {
   useEffect(() => {
     if (turn !== null) field.focus();
   }, [field, turn]);
+  useEffect(() => keepDraftIn(session.terminal, field), [session.terminal, field]);
 
   const fieldText = () => field.view.state.document.toString();
   function send() {
