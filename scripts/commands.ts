@@ -3,7 +3,7 @@ import { join } from "node:path";
 
 import { installChromium, installTestGems, installWebKit, installZbar } from "./install.ts";
 import { serveWeb } from "./serve.ts";
-import { app, execute, root } from "./shell.ts";
+import { app, execute, root, WORKERS } from "./shell.ts";
 import { buildWeb } from "./web-build.ts";
 
 const DEFAULT_PORT = 8081;
@@ -42,7 +42,7 @@ async function test() {
   await checkSource();
   // Installing mostly waits for the network and the disk, so the build runs meanwhile.
   await Promise.all([installTestTools(), buildWeb()]);
-  await execute("vitest", ["run"]);
+  await execute("vitest", ["run", `--maxWorkers=${WORKERS}`]);
   await execute("jest", [], { cwd: app });
   await execute("playwright", ["test"]);
 }
@@ -51,7 +51,17 @@ async function build() {
   await buildWeb();
   // Hermes's compiler ships for x64 only on Linux. A phone build compiles the bundle itself.
   const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
-  await expo("export", "-p", "ios", "-p", "android", "--output-dir", "dist/native", ...bytecode);
+  await expo(
+    "export",
+    "-p",
+    "ios",
+    "-p",
+    "android",
+    "--output-dir",
+    "dist/native",
+    `--max-workers=${WORKERS}`,
+    ...bytecode,
+  );
 }
 
 async function bench(args: string[]) {

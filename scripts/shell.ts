@@ -1,9 +1,13 @@
 import { spawn } from "node:child_process";
 import { existsSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { delimiter, join, resolve } from "node:path";
 
 export const root = resolve(import.meta.dirname, "..");
 export const app = join(root, "apps/mobile");
+
+/** Metro and Vitest would each leave one core idle, which on two cores doubles their time. */
+export const WORKERS = Math.min(availableParallelism(), 4);
 
 export class CommandFailed extends Error {
   readonly status: number;

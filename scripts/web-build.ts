@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { existsSync, globSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { basename, join } from "node:path";
 
-import { app, execute, root } from "./shell.ts";
+import { app, execute, root, WORKERS } from "./shell.ts";
 import { makeMovable, STAND_IN_PATH } from "./web-folder.ts";
 
 export const webFolder = join(app, "dist/web");
@@ -32,10 +32,14 @@ export async function buildWeb(): Promise<void> {
   if (existsSync(webFolder) && existsSync(stamp) && readFileSync(stamp, "utf8") === inputs) return;
   console.log("Building the app for a browser…");
   rmSync(stamp, { force: true });
-  await execute("expo", ["export", "--platform", "web", "--output-dir", webFolder], {
-    cwd: app,
-    env: { WEB_BASE_PATH: STAND_IN_PATH },
-  });
+  await execute(
+    "expo",
+    ["export", "--platform", "web", "--output-dir", webFolder, `--max-workers=${WORKERS}`],
+    {
+      cwd: app,
+      env: { WEB_BASE_PATH: STAND_IN_PATH },
+    },
+  );
   const routes = globSync("**/[a-z]*.tsx", { cwd: join(app, "src/app") })
     .map((path) => basename(path, ".tsx"))
     .filter((name) => name !== "index");
