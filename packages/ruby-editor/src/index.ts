@@ -1,8 +1,7 @@
 // Text. Offsets and columns are UTF-16 units; rows count from zero.
 export { changesBetween, type TextVersion } from "./text/change-log.ts";
 export { mapOffset, type Change, type ChangeSet, type Span } from "./text/change.ts";
-export { TextDocument, type Position } from "./text/document.ts";
-export type { EditKind } from "./text/history.ts";
+export { TextDocument } from "./text/document.ts";
 export { lineSpan, mapMarks, mapRow } from "./text/marks.ts";
 export { longestLineLength, sameText } from "./text/queries.ts";
 export { caretAt, selectionSpan, type Selection } from "./text/selection.ts";
@@ -11,15 +10,13 @@ export { caretAt, selectionSpan, type Selection } from "./text/selection.ts";
 export { colourRuns, highlight, tokenize, type ColourRun } from "./ruby/highlight.ts";
 export { indentationFor } from "./ruby/indentation.ts";
 export { matchingPair } from "./ruby/matching.ts";
-export type { Frame, FrameKind, LineState } from "./ruby/nesting.ts";
-export { repairPaste, type PasteProblem, type PasteRepair } from "./ruby/paste/repair.ts";
-export { Syntax, type Language } from "./ruby/syntax.ts";
-export { tokenKinds, type Token, type TokenKind, type TokenRole } from "./ruby/token.ts";
-export type { LineSyntax } from "./ruby/tokenize.ts";
+export { repairPaste, type PasteProblem } from "./ruby/paste/repair.ts";
+export type { Language, Syntax } from "./ruby/syntax.ts";
+export { tokenKinds, type Token, type TokenKind } from "./ruby/token.ts";
 
 // The editor. Each command is a pure function that returns the next state.
 export { pressTab, shiftLeft, shiftRight, toggleComment } from "./commands/block.ts";
-export { applyEdit, replaceRange, replaceSelection, type Edit } from "./commands/edit.ts";
+export { applyEdit, replaceRange, replaceSelection } from "./commands/edit.ts";
 export { moveCaret, type Direction } from "./commands/move.ts";
 export {
   defaultOptions,
@@ -29,7 +26,6 @@ export {
 } from "./commands/options.ts";
 export { enclose } from "./commands/pairs.ts";
 export { offerRepair, type RepairOffer } from "./commands/repair.ts";
-export { pressReturn } from "./commands/return.ts";
 export { caretRow, goToRow, selectRow } from "./commands/rows.ts";
 export {
   createEditorState,

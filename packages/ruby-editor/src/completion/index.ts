@@ -1,6 +1,6 @@
 export { acceptSuggestion } from "./chips/accept.ts";
 export type { Suggestion } from "./chips/suggestion.ts";
-export { subjectOf, type Hint, type Subject } from "./hint.ts";
+export { subjectOf, type Hint } from "./hint.ts";
 export type { LiveScope } from "./live-scope.ts";
 export { tokenizeUpTo } from "./outline/outline-reader.ts";
 export { Project } from "./project/project.ts";

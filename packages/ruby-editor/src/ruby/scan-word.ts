@@ -25,7 +25,7 @@ export function nameEnd(text: string, from: number): number {
 }
 
 /** Whether an `=` is at `at` that does not begin `=>` or `=~`. */
-export function assignsAt(text: string, at: number): boolean {
+function assignsAt(text: string, at: number): boolean {
   return text[at] === "=" && text[at + 1] !== ">" && text[at + 1] !== "~";
 }
 
