@@ -1,7 +1,7 @@
 import { spawnSync } from "node:child_process";
 
 /** The installed Ruby that development tools use: `RUBY`, else `ruby` on the PATH. */
-const RUBY = process.env.RUBY ?? "ruby";
+export const RUBY = process.env.RUBY ?? "ruby";
 
 /** Runs the installed Ruby and returns what it prints. Throws unless that is a working Ruby 4. */
 export function runRuby(args: readonly string[], input?: string): string {
