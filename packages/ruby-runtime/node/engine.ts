@@ -7,6 +7,8 @@ export type EngineOptions = {
   onLost(): void;
   /** An IANA name. The default is this machine's zone. */
   timeZone?: string;
+  /** Keeps Ruby on the engine's baseline compiler. Short scripts end before optimising it pays. */
+  baselineOnly?: boolean;
 };
 
 /** A browser page that behaves as react-native-webview does towards the sandbox. */

@@ -32,8 +32,9 @@ async function bridgedPage(browser: Browser, { onMessage, onLost }: EngineOption
 
 /** Chromium, with the bridge of an Android WebView. */
 export async function launchChromium(options: EngineOptions): Promise<Engine> {
+  const compilers = options.baselineOnly ? ["--js-flags=--liftoff-only"] : [];
   const browser = await chromium.launch({
-    ...chromiumOptions("--allow-file-access-from-files"),
+    ...chromiumOptions("--allow-file-access-from-files", ...compilers),
     ...launchOptions(options.timeZone),
   });
   const page = await bridgedPage(browser, options);

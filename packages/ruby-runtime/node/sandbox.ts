@@ -5,9 +5,8 @@ import { buildDist, DIST } from "../build/dist.ts";
 import { SandboxRunner } from "../src/index.ts";
 import type { Engine, EngineName, EngineOptions } from "./engine.ts";
 
-export type SandboxOptions = {
+export type SandboxOptions = Pick<EngineOptions, "timeZone" | "baselineOnly"> & {
   engine?: EngineName;
-  timeZone?: string;
   /** The folder of `sandbox.html` and `ruby.wasm`. The default is dist/, built if it is stale. */
   folder?: string;
   /** Sees each raw message from the page. */
@@ -34,6 +33,7 @@ export async function openSandbox(options: SandboxOptions = {}): Promise<Sandbox
   });
   const engine = await launchEngine(options.engine ?? "chromium", {
     timeZone: options.timeZone,
+    baselineOnly: options.baselineOnly,
     onLost: () => runner.frameLost(),
     onMessage(text) {
       options.onMessage?.(text);

@@ -23,12 +23,13 @@ export async function launchWebKitGtk({
   onMessage,
   onLost,
   timeZone,
+  baselineOnly,
 }: EngineOptions): Promise<Engine> {
   const port = await freePort();
   const driver = spawn("xvfb-run", ["-a", "WebKitWebDriver", `--port=${port}`], {
     detached: true,
     stdio: "ignore",
-    env: environmentWith(timeZone),
+    env: { ...environmentWith(timeZone), ...(baselineOnly && { JSC_useOMGJIT: "0" }) },
   });
   await once(driver, "spawn");
   const killDriver = () => {

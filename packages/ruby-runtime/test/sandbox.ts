@@ -7,7 +7,7 @@ import type { RunEvent } from "../src/index.ts";
 /** A real sandbox for the tests of the surrounding `describe`. */
 export function useSandbox(options: SandboxOptions = {}) {
   let sandbox: Sandbox;
-  beforeAll(async () => void (sandbox = await openSandbox(options)));
+  beforeAll(async () => void (sandbox = await openSandbox({ baselineOnly: true, ...options })));
   afterAll(() => sandbox.close());
   return {
     get runner() {

@@ -12,7 +12,8 @@ const program = (name: string) =>
 vi.stubEnv("JSC_maxPerThreadStackUsage", "400000");
 
 describe.each(ENGINES)("in %s", (engine) => {
-  const sandbox = useSandbox({ engine });
+  // Each compiler gives a call a different amount of stack.
+  const sandbox = useSandbox({ engine, baselineOnly: false });
 
   test("recursion goes 2,000 levels deep through every core method that takes a block", async () => {
     const parts = 6;

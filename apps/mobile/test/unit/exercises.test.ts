@@ -15,7 +15,7 @@ const answers: Record<string, { right: string; wrong: string[] }> = parse(
 
 describe("on real Ruby", () => {
   let sandbox: Sandbox;
-  beforeAll(async () => void (sandbox = await openSandbox()));
+  beforeAll(async () => void (sandbox = await openSandbox({ baselineOnly: true })));
   afterAll(() => sandbox.close());
 
   const run: RunProgram = async ({ code, input }) => {

@@ -13,7 +13,9 @@ import { LocalWatch } from "./support/local-watch";
 // The app's own state runs here on real Ruby. Only the device under it is replaced.
 const opened = vi.hoisted(() => ({}) as { sandbox: Sandbox });
 vi.mock("@/state/run/ruby-runner", async () => {
-  opened.sandbox = await (await import("@workbench/ruby-runtime/node")).openSandbox();
+  opened.sandbox = await (
+    await import("@workbench/ruby-runtime/node")
+  ).openSandbox({ baselineOnly: true });
   return { rubyRunner: opened.sandbox.runner };
 });
 
