@@ -35,7 +35,7 @@ export function CodeChip({ label, best, onPress, ...props }: Props) {
         selectable={false}
         className={classes(
           "overflow-hidden rounded-2xl border px-[9.5px] py-1.5 text-center font-mono text-[14px] leading-[18px] text-ink",
-          best ? "border-ink/25 bg-selected" : "border-line bg-ink/4",
+          best ? "border-ink/25 bg-selected" : "border-line bg-page",
         )}
       >
         {label}

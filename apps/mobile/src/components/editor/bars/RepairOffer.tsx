@@ -24,7 +24,7 @@ export function RepairOffer({ session }: { session: EditorSession }) {
   return (
     <View
       {...keepFocus}
-      className="flex-row items-center gap-2 border-t border-amber/30 bg-amber/10 pl-3"
+      className="flex-row items-center gap-2 border-t border-amber/30 bg-card pl-3"
     >
       <Text role="alert" numberOfLines={2} className="flex-1 text-[13px]">
         This code has {problems}.

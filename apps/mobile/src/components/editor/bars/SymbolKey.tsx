@@ -87,8 +87,8 @@ export function SymbolKey({ symbols, isOpen, onOpen, onClose, onType }: Props) {
     >
       <View
         className={classes(
-          "flex-1 items-center justify-center rounded-lg",
-          pressed ? "bg-ink/20" : "bg-ink/8",
+          "flex-1 items-center justify-center rounded-lg border border-line",
+          pressed ? "bg-selected" : "bg-card",
         )}
       >
         <Text
