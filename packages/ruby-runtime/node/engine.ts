@@ -2,8 +2,11 @@ export const ENGINES = ["chromium", "webkit"] as const;
 export type EngineName = (typeof ENGINES)[number];
 
 export type EngineOptions = {
-  /** Called with each string that the page gives to `ReactNativeWebView.postMessage`. */
-  onMessage(text: string): void;
+  /**
+   * Called with each string that the page gives to `ReactNativeWebView.postMessage`. `pageMs` is
+   * the time since the last `post` arrived there, so it leaves out the driver's own delays.
+   */
+  onMessage(text: string, pageMs: number): void;
   onLost(): void;
   /** An IANA name. The default is this machine's zone. */
   timeZone?: string;

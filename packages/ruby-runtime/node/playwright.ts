@@ -8,6 +8,12 @@ import { type Engine, type EngineOptions, environmentWith } from "./engine.ts";
 /** Playwright's WebKit lets no page read other files, so it gets them from this made-up origin. */
 const FILES_ORIGIN = "http://files.invalid";
 
+const BRIDGE = `{
+  let postedAt = 0;
+  addEventListener("message", () => (postedAt = performance.now()), { capture: true });
+  window.ReactNativeWebView = { postMessage: (text) => tellDriver(text, performance.now() - postedAt) };
+}`;
+
 const launchOptions = (timeZone?: string) => ({
   handleSIGINT: false,
   handleSIGTERM: false,
@@ -24,9 +30,7 @@ async function bridgedPage(browser: Browser, { onMessage, onLost }: EngineOption
   const page = await browser.newPage();
   page.on("crash", () => onLost());
   await page.exposeFunction("tellDriver", onMessage);
-  await page.addInitScript(
-    "window.ReactNativeWebView = { postMessage: (text) => tellDriver(text) }",
-  );
+  await page.addInitScript(BRIDGE);
   return page;
 }
 

@@ -10,7 +10,7 @@ export type SandboxOptions = Pick<EngineOptions, "timeZone" | "baselineOnly"> & 
   /** The folder of `sandbox.html` and `ruby.wasm`. The default is dist/, built if it is stale. */
   folder?: string;
   /** Sees each raw message from the page. */
-  onMessage?(text: string): void;
+  onMessage?: EngineOptions["onMessage"];
 };
 
 export type Sandbox = { runner: SandboxRunner; close(): Promise<void> };
@@ -35,8 +35,8 @@ export async function openSandbox(options: SandboxOptions = {}): Promise<Sandbox
     timeZone: options.timeZone,
     baselineOnly: options.baselineOnly,
     onLost: () => runner.frameLost(),
-    onMessage(text) {
-      options.onMessage?.(text);
+    onMessage(text, pageMs) {
+      options.onMessage?.(text, pageMs);
       runner.receive(text);
     },
   });

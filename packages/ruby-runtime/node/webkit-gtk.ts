@@ -11,12 +11,15 @@ const START_LIMIT_MS = 30_000;
 /** WebDriver runs one command at a time, so each call delivers messages and briefly collects some. */
 const EXCHANGE = `
   const [incoming, reply] = arguments;
-  const box = (window.driverBox ??= { texts: [] });
-  window.ReactNativeWebView ??= { postMessage(text) { box.texts.push(text); box.send?.(); } };
+  const box = (window.driverBox ??= { messages: [], postedAt: 0 });
+  window.ReactNativeWebView ??= {
+    postMessage(text) { box.messages.push([text, performance.now() - box.postedAt]); box.send?.(); },
+  };
+  if (incoming.length > 0) box.postedAt = performance.now();
   for (const data of incoming) window.dispatchEvent(new MessageEvent("message", { data }));
   const timer = setTimeout(() => box.send(), 10);
-  box.send = () => { clearTimeout(timer); box.send = null; reply(box.texts.splice(0)); };
-  if (box.texts.length > 0) box.send();`;
+  box.send = () => { clearTimeout(timer); box.send = null; reply(box.messages.splice(0)); };
+  if (box.messages.length > 0) box.send();`;
 
 /** WebKitGTK, with the bridge of an iOS WebView. */
 export async function launchWebKitGtk({
@@ -64,8 +67,11 @@ export async function launchWebKitGtk({
   async function exchange(): Promise<void> {
     while (connected) {
       const args = [outgoing.splice(0)];
-      const texts = await command<string[]>(`${session}/execute/async`, { script: EXCHANGE, args });
-      for (const text of texts) onMessage(text);
+      const messages = await command<[text: string, pageMs: number][]>(`${session}/execute/async`, {
+        script: EXCHANGE,
+        args,
+      });
+      for (const message of messages) onMessage(...message);
     }
   }
 
@@ -96,7 +102,7 @@ export async function launchWebKitGtk({
         onLost();
       });
       // WebDriver cannot add the bridge before the page's script runs, so its greeting was missed.
-      onMessage(JSON.stringify({ type: "loaded" }));
+      onMessage(JSON.stringify({ type: "loaded" }), 0);
     },
     post: (text) => void outgoing.push(text),
     async close() {
