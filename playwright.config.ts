@@ -7,7 +7,8 @@ export default defineConfig({
   globalSetup: "./e2e/support/serve-app.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // One more than a small machine has cores, since each test spends part of its time waiting.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: "list",
@@ -16,7 +17,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 30_000,
-    // Each test boots Ruby afresh, and would be over before optimising it paid.
-    launchOptions: chromiumOptions("--js-flags=--liftoff-only"),
+    // Each test boots Ruby afresh, and would be over before optimising it paid. Drawing without a
+    // GPU is quicker than emulating one.
+    launchOptions: chromiumOptions("--js-flags=--liftoff-only", "--disable-gpu"),
   },
 });

@@ -4,6 +4,8 @@ import { decodeQr, scanQr } from "./support/qr.ts";
 import { listenToSpeech } from "./support/settings.ts";
 import { browseTo, expect, selectInPage, test } from "./support/site.ts";
 
+test.use({ rubyLoads: "at launch" });
+
 const NO_FILES = "No files yet — tap + to create your first script";
 
 test("1. a fresh install has no files", async ({ app }) => {

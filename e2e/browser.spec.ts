@@ -2,6 +2,9 @@ import { LANDSCAPE, type App } from "./support/app.ts";
 import { importFiles } from "./support/files.ts";
 import { browseTo, expect, selectInPage, shownPage, tapInPage, test } from "./support/site.ts";
 
+// Some of these run code after going offline.
+test.use({ rubyLoads: "at launch" });
+
 const heading = (app: App) => shownPage(app).getByRole("heading");
 
 async function runSelected(app: App, selector: string) {

@@ -71,12 +71,25 @@ export const paceClicks = (page: Page) =>
     addEventListener("click", setTime, { capture: true });
   });
 
+/** Holds back the download of Ruby until the first run, which half of the tests never reach. */
+const loadRubyAtFirstRun = (page: Page) =>
+  page.addInitScript(() => {
+    if (!location.hash.startsWith("#wasm=")) return;
+    const firstRun = new Promise<void>((resolve) =>
+      addEventListener("message", ({ data }) => JSON.parse(data).type === "run" && resolve()),
+    );
+    const realFetch = fetch;
+    window.fetch = (...request) => firstRun.then(() => realFetch(...request));
+  });
+
 /** Opens a fresh install, and fails the test on any uncaught error in the page. */
-export const test = base.extend<{ app: App }>({
-  app: async ({ page }, provide) => {
+export const test = base.extend<{ app: App; rubyLoads: "at launch" | "at the first run" }>({
+  rubyLoads: ["at the first run", { option: true }],
+  app: async ({ page, rubyLoads }, provide) => {
     const errors: Error[] = [];
     page.on("pageerror", (error) => errors.push(error));
     await paceClicks(page);
+    if (rubyLoads === "at the first run") await loadRubyAtFirstRun(page);
     await page.goto("/");
     await provide(new App(page));
     expect(errors).toEqual([]);
