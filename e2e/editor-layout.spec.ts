@@ -125,3 +125,29 @@ test("long paragraphs need no plain editor, and its search shows the match", asy
   await expect(match).toBeInViewport();
   await expect(match).not.toHaveCSS("background-color", "rgba(0, 0, 0, 0)");
 });
+
+test("above the keyboard in landscape, the console, a hint and a task leave room for the code", async ({
+  app,
+  page,
+}) => {
+  await app.tab("Learn").click();
+  await app.part("lesson-row").first().click();
+  await app.button("Try it").click();
+  await input(app).fill("if true\n  puts 1\nputs 2\nputs 3");
+  await app.button("Run").click();
+  await app.expectState("Error");
+  await input(app).press("Control+End");
+
+  for (const width of [568, LANDSCAPE.width]) {
+    await page.setViewportSize({ width, height: 200 });
+    for (const line of ["puts 1", "puts 2", "puts 3"]) {
+      await expect(codeRow(app, line)).toBeInViewport({ ratio: 0.9 });
+    }
+    const hint = await app.part("problem").boundingBox();
+    expect(hint?.y).toBeLessThan(44);
+  }
+
+  await input(app).blur();
+  await app.expectState("Error");
+  await expect(app.button("Check")).toBeVisible();
+});

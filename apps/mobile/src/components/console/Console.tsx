@@ -9,6 +9,7 @@ import { useAndroidBack } from "@/components/ui/use-android-back";
 import { runAgain, showFailedLine } from "@/state/editor/running";
 import { closeConsole, hideConsole } from "@/state/run/console";
 import type { RunRequest, RunSession } from "@/state/run/run-session";
+import { isActive } from "@/state/run/run-view";
 
 import type { Placement, Room } from "./console-layout";
 import { ConsoleFrame } from "./ConsoleFrame";
@@ -34,8 +35,9 @@ export function Console({ session, owner, placement, isOfOtherFile, room = {}, o
   const run = useSelector(() => session.view$.get());
   const [expanded, setExpanded] = useState(false);
   const outputArea = useOutputArea(session.terminal);
-  const { cramped, stopTyping } = room;
-  const folded = Boolean(cramped && stopTyping);
+  const { cramped, strip, stopTyping } = room;
+  // Beside the code no header stays, and a script that is still running needs its Stop.
+  const folded = Boolean(stopTyping && (cramped || (strip && !isActive(run))));
   useAndroidBack(useIsFocused() && placement !== "alone", () => hideConsole(owner));
 
   function close() {

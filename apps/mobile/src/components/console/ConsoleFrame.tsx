@@ -25,7 +25,7 @@ type Props = {
   placement: Placement;
   room: Room;
   expanded: boolean;
-  /** Only the header shows. */
+  /** Under the code only the header shows, and beside it nothing. */
   folded: boolean;
   input: ReactNode;
   children: ReactNode;
@@ -40,6 +40,7 @@ export function ConsoleFrame({ run, placement, room, expanded, folded, input, ch
   const split = useLandscape() && isLow && run.prompt !== null && !room.stopTyping;
 
   function size(): ViewStyle | undefined {
+    if (placement === "beside" && folded) return { display: "none" };
     if (placement === "beside")
       return split ? StyleSheet.absoluteFill : { width: `${BESIDE_SHARE * 100}%` };
     if (folded) return undefined;

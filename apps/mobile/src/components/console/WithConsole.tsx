@@ -16,6 +16,7 @@ import { useConsoleHost } from "./use-console-host";
 /** Below this height there is no room both to type and to read the console. */
 const CRAMPED_HEIGHT = 720;
 const TINY_HEIGHT = 400;
+const STRIP_HEIGHT = 260;
 
 /** The run that this owner's console shows, if it is open. */
 export const useShownRun = (owner: string): RunView | null =>
@@ -40,6 +41,8 @@ export function WithConsole({ owner, children, fileId, stopTyping, onRepair, reo
   const landscape = useLandscape();
   const [{ width, height }, setSize] = useState<Size>({ width: 0, height: 0 });
   const cramped = !landscape && height < CRAMPED_HEIGHT;
+  const tiny = cramped && height < TINY_HEIGHT;
+  const strip = landscape && height < STRIP_HEIGHT;
 
   // A script may ask for the console's size before the console has been laid out.
   const fontSize = useSelector(settings$.fontSize);
@@ -64,7 +67,7 @@ export function WithConsole({ owner, children, fileId, stopTyping, onRepair, reo
           owner={owner}
           placement={landscape ? "beside" : "below"}
           isOfOtherFile={fileId !== session.firstRequest.sourceFileId}
-          room={{ cramped, tiny: cramped && height < TINY_HEIGHT, stopTyping }}
+          room={{ cramped, tiny, strip, stopTyping }}
           onRepair={onRepair}
         />
       )}

@@ -11,6 +11,8 @@ export type Room = {
   cramped?: boolean;
   /** It is so low that a prompt needs all of it. */
   tiny?: boolean;
+  /** The screen is on its side, and a keyboard has left it only a strip. */
+  strip?: boolean;
   /** Given while the user types in the screen's content. */
   stopTyping?: () => void;
 };

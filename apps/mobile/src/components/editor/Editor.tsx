@@ -53,7 +53,7 @@ export function Editor({ session, file, exercise }: Props) {
       <View onLayout={onLayout}>
         <TopBars key={file.id} session={session} file={file} layout={layout} exercise={exercise} />
       </View>
-      {exercise && <PinnedTask exercise={exercise} />}
+      {exercise && <PinnedTask exercise={exercise} hidden={focused && layout.taskGivesWay} />}
       {hasTabRow && <FileTabs shown={session} />}
       <ConflictNotice session={session} />
       <Well className="min-h-0 flex-1 overflow-hidden border-y border-line">

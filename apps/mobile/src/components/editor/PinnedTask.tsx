@@ -10,10 +10,10 @@ export type Exercise = {
   task: ReactNode;
 };
 
-/** An exercise's task, which stays above the code. */
-export function PinnedTask({ exercise }: { exercise: Exercise }) {
+/** An exercise's task, above the code. While hidden it keeps its verdict. */
+export function PinnedTask({ exercise, hidden }: { exercise: Exercise; hidden: boolean }) {
   return (
-    <View {...keepFocus} className="px-3">
+    <View {...keepFocus} className={hidden ? "hidden" : "px-3"}>
       {exercise.task}
     </View>
   );

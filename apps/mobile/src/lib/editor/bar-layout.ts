@@ -7,6 +7,7 @@ const LEAST_WIDTH = {
   name: 68,
   tabs: 180,
   hint: 360,
+  rowWithHint: 540,
   searchRow: 640,
   searchLabels: 340,
 };
@@ -21,6 +22,8 @@ export type BarLayout = {
   inTopRow: { tabs: boolean; hint: boolean };
   /** The row of tabs gives way to the code while the user types. */
   tabsGiveWay: boolean;
+  /** So does an exercise's task. */
+  taskGivesWay: boolean;
   /** Search stands in the top row, under it, or in its place. */
   search: "inside" | "below" | "instead";
   /** Replace and Replace all are words, and not icons. */
@@ -34,7 +37,7 @@ export function barLayout({ width, height, hasTabs }: Room): BarLayout {
   const folded = height < LEAST_HEIGHT.twoRows;
   const isLow = height < LEAST_HEIGHT.extraRows;
   const isWide = folded && width >= LEAST_WIDTH.searchRow;
-  const inTopRow = { tabs: isLow && hasTabs, hint: isLow && isWide };
+  const inTopRow = { tabs: isLow && hasTabs, hint: isLow && width >= LEAST_WIDTH.rowWithHint };
 
   const besideTools = folded
     ? MAIN_BUTTONS +
@@ -46,6 +49,7 @@ export function barLayout({ width, height, hasTabs }: Room): BarLayout {
     toolSlots: Math.max(1, Math.floor((width - MARGINS - besideTools) / BUTTON)),
     inTopRow,
     tabsGiveWay: height < LEAST_HEIGHT.tabsWhileTyping,
+    taskGivesWay: isLow,
     search: isWide ? "inside" : isLow ? "instead" : "below",
     replaceLabels: !isWide && width >= LEAST_WIDTH.searchLabels,
   };
