@@ -10,7 +10,7 @@ const TYPED = /«(.*?)»\n?/g;
 
 describe("on real Ruby", { timeout: 90_000 }, () => {
   let sandbox: Sandbox;
-  beforeAll(async () => void (sandbox = await openSandbox()), 90_000);
+  beforeAll(async () => void (sandbox = await openSandbox({ baselineOnly: true })), 90_000);
   afterAll(() => sandbox.close());
 
   const examples = lessons.flatMap(({ id, examples }) =>
