@@ -1,5 +1,5 @@
 import { expect, test, type App } from "./support/app.ts";
-import { importFiles } from "./support/files.ts";
+import { importFiles, row } from "./support/files.ts";
 import { heading, listenToSpeech } from "./support/settings.ts";
 import { shownPage } from "./support/site.ts";
 
@@ -56,7 +56,7 @@ test("the execution voice speaks only while it is on", async ({ app, page }) => 
   const runScript = async (name: string, code: string, state: string) => {
     await app.tab("Files").click();
     await app.saveFile(name, code);
-    await app.text(name).click();
+    await row(app, name).click();
     await app.button("Run").click();
     await app.expectState(state);
     await app.button("Back").click();
