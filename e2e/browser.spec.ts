@@ -65,8 +65,10 @@ test("links, forms, redirects, back, forward and reload", async ({ app, site }) 
   await tapInPage(shownPage(app).getByText("Two"));
   await expect(app.part("address-input")).toHaveValue(two);
   await tapInPage(shownPage(app).getByRole("textbox"));
-  await app.page.keyboard.press("Enter");
+  // The key comes up afterwards, since a frame that is being replaced may never acknowledge it.
+  await app.page.keyboard.down("Enter");
   await expect(heading(app)).toHaveText("Found");
+  await app.page.keyboard.up("Enter");
   await app.button("Go back").click();
   await expect(heading(app)).toHaveText("Two");
   await app.button("Go forward").click();
