@@ -1,4 +1,5 @@
 import type { App } from "./support/app.ts";
+import { heading } from "./support/settings.ts";
 import { expect, shownPage, tapInPage, test } from "./support/site.ts";
 
 async function openLesson(app: App, title: string) {
@@ -25,7 +26,7 @@ test("Copy to new file opens the code in the Editor, and never replaces a file",
   await openLesson(app, "Hello, Ruby");
   for (const name of ["hello.rb", "hello 2.rb"]) {
     await tap(app, "Copy to new file");
-    await expect(app.text(name)).toBeVisible();
+    await expect(heading(app, name)).toBeVisible();
     await expect(app.part("editor-input")).toHaveValue('puts "Hello, world!"\n');
     await app.button("Back").click();
   }
